@@ -1,0 +1,45 @@
+/** Packages that ship only ES modules or Flow, and so must be compiled for Jest. */
+const UNCOMPILED_PACKAGE_PREFIXES = [
+  '@expo',
+  '@gluestack',
+  '@legendapp',
+  '@react-native',
+  '@reduxjs',
+  '@shopify',
+  'd3-',
+  'expo',
+  'immer',
+  'internmap',
+  'lucide-react-native',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+    modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/\\.cache'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      // expo-router's testing library installs an incomplete mock; the real module supports Jest.
+      '^react-native-reanimated/mock$': 'react-native-reanimated',
+    },
+    transform: {
+      '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first screen test on a cold cache compiles the whole app.
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: '1.5GB',
+};

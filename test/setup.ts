@@ -1,0 +1,11 @@
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
+
+// There is no layout engine under Jest, so FlashList gets the measurements of a phone.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 130, height: 100 }),
+}));
