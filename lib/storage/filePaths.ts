@@ -1,0 +1,3 @@
+export function getImagePath(imageHash: string): string {
+  return `images/${imageHash}.jpg`;
+}

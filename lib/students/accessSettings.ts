@@ -1,0 +1,59 @@
+import { array, boolean, number, object, string, type InferType, type NumberSchema } from 'yup';
+
+import { MAX_TEXT_SCALE, MIN_TEXT_SCALE } from '@/constants/limits';
+
+export interface NumericRange {
+  min: number;
+  max: number;
+  step: number;
+}
+
+export const ACCESS_RANGES = {
+  holdDurationMs: { min: 0, max: 3000, step: 250 },
+  repeatIgnoreMs: { min: 0, max: 5000, step: 250 },
+  scanIntervalMs: { min: 500, max: 10_000, step: 500 },
+  advanceDelayMs: { min: 1200, max: 10_000, step: 400 },
+  speechRate: { min: 0.5, max: 1.5, step: 0.25 },
+  textScale: { min: MIN_TEXT_SCALE, max: MAX_TEXT_SCALE, step: 0.25 },
+} satisfies Record<string, NumericRange>;
+
+function createRangeSchema(range: NumericRange): NumberSchema {
+  return number().min(range.min).max(range.max);
+}
+
+export const accessSettingsSchema = object({
+  isDragEnabled: boolean().default(true),
+  /** How long a touch must last before it counts. */
+  holdDurationMs: createRangeSchema(ACCESS_RANGES.holdDurationMs).default(0),
+  /** How long input is ignored after an accepted press. */
+  repeatIgnoreMs: createRangeSchema(ACCESS_RANGES.repeatIgnoreMs).default(0),
+
+  scanMode: string().oneOf(['off', 'oneSwitch', 'twoSwitches']).default('off'),
+  scanIntervalMs: createRangeSchema(ACCESS_RANGES.scanIntervalMs).default(2000),
+  /** `KeyEvent.key` values. Selects with one switch; moves the highlight with two. */
+  firstSwitchKeys: array(string().required()).default(['Space', '1']),
+  /** `KeyEvent.key` values. Selects in both scan modes. */
+  secondSwitchKeys: array(string().required()).default(['Enter', '3']),
+  isScreenSwitchEnabled: boolean().default(false),
+  isScanSpeechEnabled: boolean().default(false),
+
+  advanceMode: string().oneOf(['automatic', 'manual']).default('automatic'),
+  advanceDelayMs: createRangeSchema(ACCESS_RANGES.advanceDelayMs).default(1200),
+
+  background: string().oneOf(['standard', 'black', 'white']).default('standard'),
+  highlightColor: string().oneOf(['teal', 'yellow', 'red', 'blue', 'pink']).default('teal'),
+  /** These three override the device settings of the same name when present. */
+  textScale: createRangeSchema(ACCESS_RANGES.textScale),
+  soundOn: boolean(),
+  reduceMotion: boolean(),
+
+  voiceId: string(),
+  speechRate: createRangeSchema(ACCESS_RANGES.speechRate).default(1),
+  isCategorySpeechEnabled: boolean().default(false),
+  /** Set by hand on desktop, where a browser cannot detect a screen reader. */
+  isScreenReaderUser: boolean().default(false),
+});
+
+export type AccessSettings = InferType<typeof accessSettingsSchema>;
+
+export const DEFAULT_ACCESS_SETTINGS: AccessSettings = accessSettingsSchema.cast({});

@@ -1,0 +1,15 @@
+export type HapticPattern = 'selection' | 'success';
+
+export interface DeviceService {
+  playHaptic(pattern: HapticPattern): void;
+  /** Keeps the display on until the returned function is called. */
+  keepDisplayAwake(): () => void;
+  /** Makes a browser confirm closing or reloading the page until the returned function is called. */
+  preventUnload(): () => void;
+  setWindowTitle(title: string): void;
+  hideSplashScreen(): void;
+  /** Returns BCP 47 tags in the user's order of preference. */
+  getLanguageTags(): string[];
+  /** Absent on desktop. */
+  openSystemSettings?: () => Promise<void>;
+}

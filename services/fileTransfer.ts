@@ -1,0 +1,47 @@
+/** A file from outside the app: picked, dropped, pasted or opened from another app. */
+export interface InputFile {
+  /** Empty when the platform reports no name. */
+  name: string;
+  /** The name of the enclosing directory, for a file that arrived inside a dropped directory. */
+  directoryName?: string;
+  sizeBytes: number;
+  uri: string;
+  /** Resolves to fewer than `length` bytes only at the end of the file. */
+  readBytes(offset: number, length: number): Promise<Uint8Array>;
+  /** Decodes the whole file as UTF-8. The text may start with a byte order mark. */
+  readText(): Promise<string>;
+  /** Frees the app's temporary copy or handle. The user's own file is never changed. */
+  releaseFile(): Promise<void>;
+}
+
+export interface FilePicker {
+  /** Picks any number of files of any type. Resolves to an empty array on cancel. */
+  pickFiles(): Promise<InputFile[]>;
+}
+
+export interface IncomingFiles {
+  /**
+   * Reports files that were opened with the app, dropped on its window or pasted. Files that
+   * arrive while there is no listener go to the next one. Returns the unsubscribe function.
+   */
+  addFilesListener(
+    onFiles: (files: InputFile[]) => void,
+    onError: (error: unknown) => void,
+  ): () => void;
+}
+
+export type ExportDestination = 'shareSheet' | 'directory' | 'download';
+
+/** A temporary file that is written in parts and then handed to the user. */
+export interface OutputFile {
+  appendText(text: string): Promise<void>;
+  /** A share sheet resolves to `handedOver` whether or not the user sent the file. */
+  deliverFile(destination: ExportDestination): Promise<'handedOver' | 'canceled'>;
+  /** Deletes a file that will not be delivered. */
+  discardFile(): Promise<void>;
+}
+
+export interface FileExporter {
+  destinations: readonly ExportDestination[];
+  createFile(fileName: string, mimeType: string): Promise<OutputFile>;
+}
