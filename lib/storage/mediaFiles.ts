@@ -1,0 +1,57 @@
+import type { AppData } from './appData';
+import { AUDIO_DIRECTORY, getAudioPath, getImagePath, IMAGE_DIRECTORY } from './filePaths';
+import { mapInBatches } from './mapInBatches';
+import { listRecoveryKeys } from './recoveryKeys';
+import { readSnapshots } from './snapshots';
+import type { Stores } from './stores';
+
+/** Returns the members of `paths` that no record in `datasets` refers to. */
+export function findUnreferencedPaths(paths: Iterable<string>, datasets: AppData[]): string[] {
+  const unreferencedPaths = new Set(paths);
+  for (const { cards, categories, students } of datasets) {
+    const records: { imageHash?: string; audioHash?: string }[] = [
+      ...cards,
+      ...categories,
+      ...students,
+    ];
+    for (const { imageHash, audioHash } of records) {
+      if (imageHash) unreferencedPaths.delete(getImagePath(imageHash));
+      if (audioHash) unreferencedPaths.delete(getAudioPath(audioHash));
+    }
+  }
+  return [...unreferencedPaths];
+}
+
+/** `path` contains the hash of `bytes`, so an existing file of the same size is not rewritten. */
+export async function writeMediaFile(
+  stores: Stores,
+  path: string,
+  bytes: Uint8Array,
+): Promise<{ isNewFile: boolean }> {
+  const storedSizeBytes = await stores.fileStore.getSizeBytes(path);
+  if (storedSizeBytes !== bytes.length) await stores.fileStore.writeBytes(path, bytes);
+  return { isNewFile: storedSizeBytes === null };
+}
+
+export async function deleteFiles(stores: Stores, paths: readonly string[]): Promise<void> {
+  await mapInBatches(paths, (path) => stores.fileStore.deleteFile(path));
+}
+
+/**
+ * Deletes the images and clips that neither `datasets` nor a snapshot refers to. Deletes nothing
+ * while a recovery key exists, because the references in its text are unknown.
+ */
+export async function deleteUnreferencedMedia(
+  stores: Stores,
+  datasets: AppData[],
+  isPathRetained: (path: string) => boolean,
+): Promise<void> {
+  if ((await listRecoveryKeys(stores)).length > 0) return;
+  const paths = [
+    ...(await stores.fileStore.listFiles(IMAGE_DIRECTORY)),
+    ...(await stores.fileStore.listFiles(AUDIO_DIRECTORY)),
+  ];
+  const candidates = findUnreferencedPaths(paths, datasets).filter((path) => !isPathRetained(path));
+  if (candidates.length === 0) return;
+  await deleteFiles(stores, findUnreferencedPaths(candidates, await readSnapshots(stores)));
+}

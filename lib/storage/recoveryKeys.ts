@@ -1,0 +1,18 @@
+import type { Stores } from './stores';
+
+const RECOVERY_KEY_PREFIX = 'recovery:';
+
+export async function listRecoveryKeys(stores: Stores): Promise<string[]> {
+  const keys = await stores.keyValueStore.listKeys();
+  return keys.filter((key) => key.startsWith(RECOVERY_KEY_PREFIX));
+}
+
+/** Keeps the invalid `text` of `key` under a new key, so that `key` may be overwritten. */
+export async function copyToRecoveryKey(stores: Stores, key: string, text: string): Promise<void> {
+  for (let index = 0; ; index += 1) {
+    const recoveryKey = `${RECOVERY_KEY_PREFIX}${key}:${index}`;
+    const existingText = await stores.keyValueStore.getItem(recoveryKey);
+    if (existingText === text) return;
+    if (existingText === null) return stores.keyValueStore.setItem(recoveryKey, text);
+  }
+}

@@ -1,0 +1,64 @@
+import { getAudioPath, getImagePath } from '@/lib/storage/filePaths';
+import { deleteFiles, findUnreferencedPaths, writeMediaFile } from '@/lib/storage/mediaFiles';
+import type { Writer } from '@/lib/storage/writeQueue';
+
+import { commitEdit, type Edit } from './commitThunks';
+import { enqueueWrite } from './enqueueWrite';
+import {
+  isMediaRetained,
+  runMaintenance,
+  saveCurrentSnapshot,
+  selectLiveDatasets,
+} from './maintenanceThunks';
+import type { AppThunk } from './types';
+
+export interface ImportTransaction {
+  /** The caller has verified that `hash` is the digest of `bytes`. */
+  writeImage(hash: string, bytes: Uint8Array): Promise<void>;
+  writeAudioClip(hash: string, bytes: Uint8Array): Promise<void>;
+  /** Stores the records, all or nothing. May be called again after a failure. */
+  commitImport(edit: Edit): Promise<void>;
+  /** Deletes the files that this import created and no record uses. Never rejects. */
+  closeImport(): Promise<void>;
+}
+
+/** The caller must end with `closeImport`, whether or not it committed. */
+export function beginImport(): AppThunk<ImportTransaction> {
+  return (dispatch, getState, { persistence }) => {
+    const retainedPaths = new Set<string>();
+    const createdPaths = new Set<string>();
+    persistence.importMediaPaths.add(retainedPaths);
+
+    function writeMedia(path: string, bytes: Uint8Array): Promise<void> {
+      retainedPaths.add(path);
+      return dispatch(
+        enqueueWrite(async (writer) => {
+          const { isNewFile } = await writeMediaFile(writer, path, bytes);
+          if (isNewFile) createdPaths.add(path);
+        }),
+      );
+    }
+
+    async function commitRecords(writer: Writer, edit: Edit): Promise<void> {
+      await dispatch(saveCurrentSnapshot(writer));
+      await dispatch(commitEdit(writer, edit));
+    }
+
+    async function deleteUnusedFiles(writer: Writer): Promise<void> {
+      persistence.importMediaPaths.delete(retainedPaths);
+      const unusedPaths = findUnreferencedPaths(
+        createdPaths,
+        selectLiveDatasets(getState()),
+      ).filter((path) => !isMediaRetained(persistence, path));
+      createdPaths.clear();
+      await deleteFiles(writer, unusedPaths);
+    }
+
+    return {
+      writeImage: (hash, bytes) => writeMedia(getImagePath(hash), bytes),
+      writeAudioClip: (hash, bytes) => writeMedia(getAudioPath(hash), bytes),
+      commitImport: (edit) => dispatch(enqueueWrite((writer) => commitRecords(writer, edit))),
+      closeImport: () => dispatch(runMaintenance(deleteUnusedFiles)),
+    };
+  };
+}

@@ -1,0 +1,64 @@
+import { loadAppData, readAvailableData } from '@/lib/storage/loadAppData';
+import { StorageError } from '@/lib/storage/StorageError';
+
+import { setData } from './dataSlice';
+import { runMaintenance, scheduleMediaCleanup, scheduleSnapshot } from './maintenanceThunks';
+import { resetSummaries } from './sessionsSlice';
+import { archiveInterruptedSession } from './sessionThunks';
+import { addNotices, setStorageStatus, type StorageStatus } from './storageSlice';
+import type { AppThunk } from './types';
+import { setUndoEntry } from './undoSlice';
+
+/** Sets the outcome of a load, unless another window took the writer lock during it. */
+function finishLoading(status: StorageStatus): AppThunk {
+  return (dispatch, getState) => {
+    if (getState().storage.status !== 'openElsewhere') dispatch(setStorageStatus(status));
+  };
+}
+
+/** Replaces the state with the stored data. A failure is reported in `storage.status`. */
+export function loadStoredData(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { persistence }) => {
+    try {
+      const { data, notices } = await persistence.writeQueue.enqueueTask(loadAppData);
+      dispatch(setData(data));
+      dispatch(setUndoEntry(null));
+      dispatch(resetSummaries());
+      dispatch(addNotices(notices));
+      dispatch(finishLoading('ready'));
+      dispatch(scheduleSnapshot());
+      if (notices.length === 0) dispatch(scheduleMediaCleanup());
+    } catch (error) {
+      const isNewerVersion = error instanceof StorageError && error.reason === 'newerVersion';
+      dispatch(finishLoading(isNewerVersion ? 'newerVersion' : 'unreadable'));
+    }
+    await dispatch(runMaintenance((writer) => dispatch(archiveInterruptedSession(writer))));
+  };
+}
+
+/** Acquires the writer lock and loads the stored data. Dispatch it once per store. */
+export function openStorage(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { writerLock }) => {
+    const markOpenElsewhere = (): void => void dispatch(setStorageStatus('openElsewhere'));
+    if (await writerLock.acquireLock(markOpenElsewhere)) await dispatch(loadStoredData());
+    else markOpenElsewhere();
+  };
+}
+
+/** Takes the writer lock from another window and loads what that window has stored. */
+export function takeOverStorage(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { writerLock, persistence }) => {
+    await persistence.writeQueue.discardRollbacks();
+    await writerLock.takeOverLock(() => dispatch(setStorageStatus('openElsewhere')));
+    dispatch(setStorageStatus('loading'));
+    await dispatch(loadStoredData());
+  };
+}
+
+/** Shows whatever can be read after a failed load. Changes stay blocked. */
+export function openReadOnly(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { persistence }) => {
+    dispatch(setData(await readAvailableData(persistence.stores)));
+    dispatch(finishLoading('readOnly'));
+  };
+}
