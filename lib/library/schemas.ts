@@ -17,6 +17,13 @@ const uniqueIdsSchema = array(idSchema.required()).test({
   test: (ids) => !ids || new Set(ids).size === ids.length,
 });
 
+/** Expands `#RGB` to `#RRGGBB`, the form that an alpha suffix can be appended to. */
+const colorSchema = string()
+  .transform((value: unknown) =>
+    typeof value === 'string' ? value.replace(/^#(\w)(\w)(\w)$/, '#$1$1$2$2$3$3') : value,
+  )
+  .matches(/^#[0-9a-f]{6}$/i);
+
 const recordFields = {
   id: idSchema.required(),
   /** The id that the record had before "Add as copies". Absent on an original. */
@@ -38,7 +45,7 @@ export const categorySchema = object({
   name: createTextSchema(MAX_CATEGORY_NAME_LENGTH).required(),
   imageHash: hashSchema,
   audioHash: hashSchema,
-  color: string().matches(/^#([0-9a-f]{3}){1,2}$/i),
+  color: colorSchema,
   cardIds: uniqueIdsSchema.required(),
 });
 

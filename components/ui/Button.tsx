@@ -1,0 +1,113 @@
+import { Button as BaseButton } from '@gluestack-ui/themed/build/components/Button';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import {
+  View,
+  type PressableStateCallbackType,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { RADIUS, SIZES, SPACING, type ColorRole } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { getInteractionStyle } from './interactionStyle';
+import { Text } from './Text';
+import { createStyles, useTheme } from './theme';
+
+const CONTENT_COLORS = {
+  primary: 'onPrimary',
+  secondary: 'text',
+  plain: 'primary',
+  destructive: 'onPrimary',
+  plainDestructive: 'error',
+} satisfies Record<string, ColorRole>;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  onPressIn?: () => void;
+  onPressOut?: () => void;
+  variant?: keyof typeof CONTENT_COLORS;
+  size?: 'compact' | 'regular' | 'large';
+  icon?: LucideIcon;
+  isDisabled?: boolean;
+  maxTextScale?: number;
+  /** Positions the button in its parent. */
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  isDisabled = false,
+  maxTextScale,
+  style,
+  ...pressProps
+}: ButtonProps): ReactNode {
+  const theme = useTheme();
+  const styles = useStyles();
+  const color = CONTENT_COLORS[variant];
+  return (
+    <BaseButton
+      aria-label={label}
+      isDisabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.button, style]}
+      {...pressProps}
+    >
+      {(state: PressableStateCallbackType) => (
+        <View
+          style={[
+            styles.content,
+            styles[size],
+            styles[variant],
+            getInteractionStyle(state, { feedback: 'scale', isDisabled, theme }),
+          ]}
+        >
+          {icon && <Icon icon={icon} color={color} />}
+          <Text
+            variant={size === 'compact' ? 'bodyStrong' : 'button'}
+            color={color}
+            isCentered
+            maxScale={maxTextScale}
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        </View>
+      )}
+    </BaseButton>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  button: { borderRadius: RADIUS.control, maxWidth: '100%' },
+  content: {
+    alignItems: 'center',
+    borderRadius: RADIUS.control,
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: SPACING.sm,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  label: { flexShrink: 1 },
+  compact: { minHeight: SIZES.touchTarget },
+  regular: { minHeight: SIZES.control },
+  large: { minHeight: SIZES.studentTouchTarget },
+  primary: { backgroundColor: colors.primary },
+  secondary: {
+    backgroundColor: colors.surface,
+    borderColor: colors.divider,
+    borderWidth: SIZES.border,
+    paddingHorizontal: SPACING.md,
+  },
+  plain: { paddingHorizontal: SPACING.sm },
+  destructive: { backgroundColor: colors.error },
+  plainDestructive: { paddingHorizontal: SPACING.sm },
+}));

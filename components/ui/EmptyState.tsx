@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+import { Heading } from './Heading';
+import { Illustration, type IllustrationName } from './Illustration';
+import { Text } from './Text';
+
+const MAX_WIDTH = 420;
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  /** The buttons for what to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ illustration, title, message, children }: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      <View style={styles.summary}>
+        <Illustration name={illustration} />
+        <Heading variant="title" isCentered>
+          {title}
+        </Heading>
+        {message !== undefined && (
+          <Text color="secondaryText" isCentered>
+            {message}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'center', gap: SPACING.md, maxWidth: MAX_WIDTH, width: '100%' },
+  summary: { alignItems: 'center', gap: SPACING.sm },
+});

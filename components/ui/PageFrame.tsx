@@ -1,0 +1,114 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { useServices } from '@/hooks/useServices';
+import { useWindowTitle } from '@/hooks/useWindowTitle';
+
+import { Heading } from './Heading';
+import { PageHeader, type PageHeaderOptions } from './PageHeader';
+import { createStyles } from './theme';
+import { usePageColumn, type PageColumn } from './usePageColumn';
+
+const LARGE_TITLE_MAX_TEXT_SCALE = 1.4;
+
+export interface PageOptions extends PageHeaderOptions {
+  /** Shown beside the large title. */
+  titleActions?: ReactNode;
+  /** Stays between the header and the scrolling content, for an error or a progress bar. */
+  banner?: ReactNode;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
+  maxWidth?: number;
+}
+
+interface PageParts {
+  /** The first item of the scrolling content. */
+  largeTitle: ReactNode;
+  scrollProps: ScrollViewProps;
+  column: PageColumn;
+}
+
+interface PageFrameProps extends PageOptions {
+  renderContent: (parts: PageParts) => ReactNode;
+}
+
+/** What Page and ListPage share: header, collapsing title, safe areas and keyboard avoidance. */
+export function PageFrame({
+  titleActions,
+  banner,
+  footer,
+  maxWidth,
+  renderContent,
+  ...header
+}: PageFrameProps): ReactNode {
+  const styles = useStyles();
+  const { screenReader } = useServices();
+  const insets = useSafeAreaInsets();
+  const column = usePageColumn(maxWidth);
+  const titleRef = useRef<View>(null);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+
+  useWindowTitle(header.title);
+  useFocusEffect(
+    useCallback(() => {
+      if (titleRef.current) screenReader.focusView(titleRef.current);
+    }, [screenReader]),
+  );
+
+  const largeTitle = header.variant !== 'form' && (
+    <View style={styles.titleRow}>
+      <Heading
+        ref={titleRef}
+        level={1}
+        variant="largeTitle"
+        maxScale={LARGE_TITLE_MAX_TEXT_SCALE}
+        style={styles.title}
+      >
+        {header.title}
+      </Heading>
+      {titleActions}
+    </View>
+  );
+  const scrollProps: ScrollViewProps = {
+    automaticallyAdjustKeyboardInsets: true,
+    keyboardShouldPersistTaps: 'handled',
+    scrollEventThrottle: 16,
+    onScroll: (event) =>
+      setIsCollapsed(event.nativeEvent.contentOffset.y > TYPOGRAPHY.largeTitle.lineHeight),
+  };
+  const { paddingLeft, paddingRight, paddingBottom } = column;
+
+  return (
+    // iOS insets the scroll view itself. An edge-to-edge Android window does not resize.
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={styles.page}
+    >
+      <View style={{ paddingTop: insets.top, paddingLeft, paddingRight }}>
+        <PageHeader {...header} isCollapsed={isCollapsed} titleRef={titleRef} />
+        {banner ? <View style={styles.banner}>{banner}</View> : null}
+      </View>
+      {renderContent({
+        largeTitle,
+        scrollProps,
+        column: footer ? { ...column, paddingBottom: SPACING.lg } : column,
+      })}
+      {footer ? (
+        <View style={[styles.footer, { paddingLeft, paddingRight, paddingBottom }]}>{footer}</View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  page: { backgroundColor: colors.background, flex: 1 },
+  titleRow: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  title: { flexGrow: 1 },
+  banner: { gap: SPACING.sm, paddingBottom: SPACING.md },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.md },
+}));

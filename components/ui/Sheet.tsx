@@ -1,0 +1,90 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import { useServices } from '@/hooks/useServices';
+
+import { Heading } from './Heading';
+import { SheetPanel } from './SheetPanel';
+import { useLayout } from './useLayout';
+
+const TITLE_MAX_TEXT_SCALE = 1.4;
+
+interface SheetProps {
+  title: string;
+  /** Called for the scrim, a downward swipe, Android's back button and Escape. */
+  onClose: () => void;
+  /** Buttons that stay below the scrolling content. */
+  footer?: ReactNode;
+  /** For a virtualized list: the sheet takes the full height and does not scroll its children. */
+  isFullHeight?: boolean;
+  children?: ReactNode;
+}
+
+/**
+ * A bottom sheet, or a centered dialog in a wide window. It is open while it is mounted. iOS cannot
+ * present two sibling modals: replace one sheet with the next, or render the next inside it.
+ */
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  isFullHeight = false,
+  children,
+}: SheetProps): ReactNode {
+  const { screenReader } = useServices();
+  const { isStacked } = useLayout();
+  const titleRef = useRef<View>(null);
+  const [isPresented, setIsPresented] = useState(false);
+
+  // Presenting a frame later lets iOS finish dismissing the sheet that this one replaces.
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setIsPresented(true));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
+
+  const footerView = footer ? <View style={styles.footer}>{footer}</View> : null;
+  // With very large text a fixed footer would leave no room for the content.
+  const isFooterScrolled = isStacked && !isFullHeight;
+
+  return (
+    <Modal
+      aria-label={title}
+      visible={isPresented}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+      onShow={() => titleRef.current && screenReader.focusView(titleRef.current)}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <SheetPanel
+          isFullHeight={isFullHeight}
+          onClose={onClose}
+          header={
+            <Heading ref={titleRef} isCentered maxScale={TITLE_MAX_TEXT_SCALE}>
+              {title}
+            </Heading>
+          }
+        >
+          {isFullHeight ? (
+            <View style={[styles.fill, styles.content]}>{children}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+              <View style={styles.content}>{children}</View>
+              {isFooterScrolled && footerView}
+            </ScrollView>
+          )}
+          {!isFooterScrolled && footerView}
+        </SheetPanel>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+});

@@ -1,0 +1,42 @@
+import { Switch } from '@gluestack-ui/themed/build/components/Switch';
+import type { ReactNode } from 'react';
+import { Platform, Pressable, StyleSheet } from 'react-native';
+
+import { RowContent } from './RowContent';
+import { useTheme } from './theme';
+
+interface SwitchRowProps {
+  title: string;
+  description?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ title, description, value, onChange }: SwitchRowProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    // The row enlarges the touch target. Assistive technology sees only the switch.
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+      <RowContent
+        title={title}
+        description={description}
+        trailing={
+          <Switch
+            aria-label={title}
+            value={value}
+            onValueChange={onChange}
+            trackColor={{ false: colors.inputBorder, true: colors.primary }}
+            thumbColor={colors.imageBackground}
+            activeThumbColor={colors.imageBackground}
+            ios_backgroundColor={colors.inputBorder}
+            style={Platform.OS === 'web' && styles.webSwitch}
+          />
+        }
+      />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  webSwitch: { height: 26, width: 52 },
+});

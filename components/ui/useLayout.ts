@@ -1,0 +1,31 @@
+import { useWindowDimensions } from 'react-native';
+
+import { BREAKPOINTS, SPACING } from '@/constants/theme';
+
+import { useTheme } from './theme';
+
+/** The window width, at 100% text size, below which a row's parts no longer fit side by side. */
+const MIN_ROW_LAYOUT_WIDTH = 280;
+
+interface Layout {
+  windowWidth: number;
+  gutter: number;
+  /** Sheets become dialogs. */
+  isWide: boolean;
+  hasSidebar: boolean;
+  /** The text is so large for the window that rows must stack their parts. */
+  isStacked: boolean;
+}
+
+export function useLayout(): Layout {
+  const { width } = useWindowDimensions();
+  const { textScale } = useTheme();
+  const isWide = width >= BREAKPOINTS.dialog;
+  return {
+    windowWidth: width,
+    gutter: isWide ? SPACING.xxl : SPACING.lg,
+    isWide,
+    hasSidebar: width >= BREAKPOINTS.sidebar,
+    isStacked: width / textScale < MIN_ROW_LAYOUT_WIDTH,
+  };
+}

@@ -1,0 +1,31 @@
+import { cards } from './cards';
+import { categories } from './categories';
+import { common } from './common';
+import { images } from './images';
+import { lessons } from './lessons';
+import { navigation } from './navigation';
+import { pin } from './pin';
+import { player } from './player';
+import { progress } from './progress';
+import { recovery } from './recovery';
+import { results } from './results';
+import { settings } from './settings';
+import { share } from './share';
+import { students } from './students';
+
+export const en = {
+  cards,
+  categories,
+  common,
+  images,
+  lessons,
+  navigation,
+  pin,
+  player,
+  progress,
+  recovery,
+  results,
+  settings,
+  share,
+  students,
+};

@@ -1,0 +1,26 @@
+// Hermes has no Intl.PluralRules, which i18next needs for plural keys.
+import 'intl-pluralrules';
+
+import { createInstance, type i18n } from 'i18next';
+
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export function createI18n(): i18n {
+  const instance = createInstance();
+  // With inline resources, init completes before it returns.
+  void instance.init({
+    lng: 'en-GB',
+    fallbackLng: 'en',
+    resources: { en: { translation: en } },
+    initAsync: false,
+    // React escapes on screen, and the HTML builders escape for print.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}
