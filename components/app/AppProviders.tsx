@@ -1,0 +1,53 @@
+import { Montserrat_500Medium } from '@expo-google-fonts/montserrat/500Medium';
+import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
+import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
+import { useFonts } from 'expo-font';
+import { useState, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { RenderErrorBoundary } from '@/components/recovery/RenderErrorBoundary';
+import { StorageGate } from '@/components/recovery/StorageGate';
+import { FONTS } from '@/constants/theme';
+import { ServicesContext } from '@/hooks/useServices';
+import { createI18n } from '@/locales/i18n';
+import type { Services } from '@/services/services';
+import { createAppStore } from '@/store/createAppStore';
+
+import { PreferencesProvider } from './PreferencesProvider';
+
+const FONT_ASSETS = {
+  [FONTS.medium]: Montserrat_500Medium,
+  [FONTS.semibold]: Montserrat_600SemiBold,
+  [FONTS.bold]: Montserrat_700Bold,
+};
+
+interface AppProvidersProps {
+  services: Services;
+  children: ReactNode;
+}
+
+export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
+  const [store] = useState(() => createAppStore(services));
+  const [i18n] = useState(createI18n);
+  const [hasLoadedFonts, fontError] = useFonts(FONT_ASSETS);
+  // After a font error the app runs in the system font.
+  if (!hasLoadedFonts && !fontError) return null;
+
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <I18nextProvider i18n={i18n}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <PreferencesProvider>
+              <RenderErrorBoundary>
+                <StorageGate>{children}</StorageGate>
+              </RenderErrorBoundary>
+            </PreferencesProvider>
+          </SafeAreaProvider>
+        </I18nextProvider>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

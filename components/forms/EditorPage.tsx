@@ -1,0 +1,54 @@
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { BAR_MAX_TEXT_SCALE } from '@/constants/theme';
+import type { ExitGuard } from '@/hooks/useExitGuard';
+
+import { DiscardDialog } from './DiscardDialog';
+
+interface EditorPageProps {
+  title: string;
+  exitGuard: ExitGuard;
+  /** Why the last save failed. Shown directly under the Save button. */
+  errorMessage: string | undefined;
+  onSave: () => void;
+  secondaryAction?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export function EditorPage({
+  exitGuard,
+  errorMessage,
+  onSave,
+  secondaryAction,
+  children,
+  ...pageProps
+}: EditorPageProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Page
+      {...pageProps}
+      variant="form"
+      actions={
+        <>
+          {secondaryAction}
+          <Button
+            label={t('common.save')}
+            size="compact"
+            maxTextScale={BAR_MAX_TEXT_SCALE}
+            onPress={onSave}
+          />
+        </>
+      }
+      banner={errorMessage && <Notice tone="error" title={errorMessage} />}
+    >
+      {children}
+      <DiscardDialog exitGuard={exitGuard} />
+    </Page>
+  );
+}

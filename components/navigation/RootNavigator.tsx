@@ -1,0 +1,28 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+
+import { useTheme } from '@/components/ui/theme';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { selectSettings } from '@/store/selectors';
+
+import { useStackOptions } from './useStackOptions';
+
+export function RootNavigator(): ReactNode {
+  const mode = useAppSelector((state) => selectSettings(state).mode);
+  const { isDark } = useTheme();
+  const stackOptions = useStackOptions();
+  return (
+    <>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <Stack screenOptions={stackOptions}>
+        <Stack.Protected guard={mode === 'author'}>
+          <Stack.Screen name="(author)" />
+        </Stack.Protected>
+        <Stack.Protected guard={mode === 'student'}>
+          <Stack.Screen name="student" />
+        </Stack.Protected>
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+
+import { useTheme } from '@/components/ui/theme';
+import { useLayout } from '@/components/ui/useLayout';
+import { NavigationBarSizeContext } from '@/components/ui/usePageColumn';
+import { SIZES, SPACING } from '@/constants/theme';
+
+import { Dock } from './Dock';
+import { Sidebar } from './Sidebar';
+import { TABS, type Tab } from './tabs';
+
+const SIDEBAR_SIZE = { sidebarWidth: SIZES.sidebarWidth, dockHeight: 0 };
+const DOCK_SIZE = { sidebarWidth: 0, dockHeight: SIZES.dockHeight + SIZES.dockInset + SPACING.lg };
+
+export function TabNavigator(): ReactNode {
+  const { colors } = useTheme();
+  const { hasSidebar } = useLayout();
+  const TabBar = hasSidebar ? Sidebar : Dock;
+  return (
+    <NavigationBarSizeContext value={hasSidebar ? SIDEBAR_SIZE : DOCK_SIZE}>
+      <Tabs
+        screenOptions={{
+          headerShown: false,
+          sceneStyle: { backgroundColor: colors.background },
+          tabBarPosition: hasSidebar ? 'left' : 'bottom',
+        }}
+        tabBar={({ state, navigation }) => (
+          <TabBar
+            activeTab={TABS[state.index] ?? TABS[0]}
+            onSelectTab={(tab: Tab) => navigation.navigate(tab.routeName)}
+          />
+        )}
+      >
+        {TABS.map((tab) => (
+          <Tabs.Screen key={tab.routeName} name={tab.routeName} />
+        ))}
+      </Tabs>
+    </NavigationBarSizeContext>
+  );
+}

@@ -1,0 +1,27 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime } from './renderApp';
+
+const FRAME_DURATION_MS = 17;
+
+/** Presses a control, then settles its effects, including a sheet that opens on the next frame. */
+export async function pressControl(role: string, name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime(0);
+  await advanceTime(FRAME_DURATION_MS);
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
+
+export async function enterText(label: string | RegExp, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(0);
+}
+
+/** Queries by label, because `getByRole('switch')` finds nothing under the Android preset. */
+export async function setSwitch(label: string, value: boolean): Promise<void> {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+  await advanceTime(0);
+}
