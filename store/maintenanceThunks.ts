@@ -1,4 +1,5 @@
 import { EMPTY_APP_DATA, type AppData } from '@/lib/storage/appData';
+import { writeMissingCollections } from '@/lib/storage/loadAppData';
 import { deleteUnreferencedMedia } from '@/lib/storage/mediaFiles';
 import { saveSnapshot } from '@/lib/storage/snapshots';
 import type { Writer } from '@/lib/storage/writeQueue';
@@ -37,8 +38,9 @@ export function runMaintenance(task: (writer: Writer) => Promise<void>): AppThun
 export function saveCurrentSnapshot(writer: Writer): AppThunk<Promise<void>> {
   return async (_dispatch, getState) => {
     const { data } = getState();
-    // With a snapshot, the second start of a fresh install would report a restore.
-    if (data !== EMPTY_APP_DATA) await saveSnapshot(writer, data);
+    if (data === EMPTY_APP_DATA) return;
+    await writeMissingCollections(writer, data);
+    await saveSnapshot(writer, data);
   };
 }
 

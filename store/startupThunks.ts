@@ -27,7 +27,8 @@ export function loadStoredData(): AppThunk<Promise<void>> {
       dispatch(addNotices(notices));
       dispatch(finishLoading('ready'));
       dispatch(scheduleSnapshot());
-      if (notices.length === 0) dispatch(scheduleMediaCleanup());
+      const isLoadedInFull = notices.length === 0;
+      if (isLoadedInFull) dispatch(scheduleMediaCleanup());
     } catch (error) {
       const isNewerVersion = error instanceof StorageError && error.reason === 'newerVersion';
       dispatch(finishLoading(isNewerVersion ? 'newerVersion' : 'unreadable'));
@@ -36,9 +37,10 @@ export function loadStoredData(): AppThunk<Promise<void>> {
   };
 }
 
-/** Acquires the writer lock and loads the stored data. Dispatch it once per store. */
+/** Acquires the writer lock and loads the stored data. Does nothing once that has finished. */
 export function openStorage(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { writerLock }) => {
+  return async (dispatch, getState, { writerLock }) => {
+    if (getState().storage.status !== 'loading') return;
     const markOpenElsewhere = (): void => void dispatch(setStorageStatus('openElsewhere'));
     if (await writerLock.acquireLock(markOpenElsewhere)) await dispatch(loadStoredData());
     else markOpenElsewhere();

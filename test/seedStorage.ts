@@ -14,11 +14,13 @@ export interface StorageSeed {
 }
 
 /** Stores `seed` as an earlier launch would have. Call it before the app loads. */
-export function seedStorage(stores: Stores, seed: StorageSeed): Promise<void> {
-  const { data = {}, sessions = [] } = seed;
-  return createWriteQueue(stores).enqueueTask(async (writer) =>
+export async function seedStorage(stores: Stores, seed: StorageSeed): Promise<void> {
+  const { sessions = [] } = seed;
+  const data = { ...(await readStoredData(stores)), ...seed.data };
+  const keys = seed.data ? COLLECTION_KEYS : [];
+  await createWriteQueue(stores).enqueueTask(async (writer) =>
     commitTransaction(writer, [
-      ...COLLECTION_KEYS.filter((key) => data[key]).map((key) => ({ key, data: data[key] })),
+      ...keys.map((key) => ({ key, data: data[key] })),
       ...(await planSessionWrites(writer, { saved: sessions, removed: [] })),
     ]),
   );

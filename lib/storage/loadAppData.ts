@@ -15,7 +15,7 @@ import type { Writer } from './writeQueue';
 
 export type StorageNotice =
   | { type: 'snapshotRestored' }
-  | { type: 'collectionsReset'; keys: CollectionKey[] }
+  | { type: 'collectionsReset' }
   | { type: 'unreadableSessions'; count: number };
 
 interface LoadResult {
@@ -54,40 +54,43 @@ export function createSessionNotices(unreadableCount: number): StorageNotice[] {
   return unreadableCount > 0 ? [{ type: 'unreadableSessions', count: unreadableCount }] : [];
 }
 
-/** Only the files tell a fresh install from a key-value store that has reset itself. */
-async function recoverEmptyStore(writer: Writer): Promise<LoadResult> {
-  const [snapshot] = await readSnapshots(writer);
-  // The index comes first: once the collections exist, the next start skips this recovery.
-  const { unreadableIds } = await repairSessionIndex(writer);
-  const notices = createSessionNotices(unreadableIds.length);
-  if (!snapshot) return { data: EMPTY_APP_DATA, notices };
+/** Settings that cannot be read may have locked the editors, so they never open Author mode. */
+const LOCKED_EMPTY_DATA: AppData = {
+  ...EMPTY_APP_DATA,
+  settings: { ...EMPTY_APP_DATA.settings, mode: 'student' },
+};
 
-  await writeCollections(writer, snapshot, COLLECTION_KEYS);
-  return { data: snapshot, notices: [{ type: 'snapshotRestored' }, ...notices] };
-}
-
-/** Replaces only the invalid collections, because the valid ones may be newer than the snapshot. */
-async function recoverInvalidCollections(
+/** Keeps the valid collections, which may be newer than the snapshot. */
+async function restoreSnapshot(
   writer: Writer,
   collections: StoredCollection[],
+  snapshot: AppData,
 ): Promise<LoadResult> {
-  const [snapshot] = await readSnapshots(writer);
-  const invalidCollections = collections.filter((collection) => collection.status === 'invalid');
-  for (const { key, text } of invalidCollections) await copyToRecoveryKey(writer, key, text);
-
-  const keys = invalidCollections.map(({ key }) => key);
-  const emptyData = keys.includes('settings') ? setStudentMode(EMPTY_APP_DATA) : EMPTY_APP_DATA;
-  const data = mergeCollections(snapshot ?? emptyData, collections);
+  // The index comes first: once the collections exist, the next start skips the recovery.
+  const { unreadableIds } = await repairSessionIndex(writer);
+  const data = mergeCollections(snapshot, collections);
+  const keys = collections.filter(({ status }) => status !== 'valid').map(({ key }) => key);
   await writeCollections(writer, data, keys);
   return {
     data,
-    notices: [snapshot ? { type: 'snapshotRestored' } : { type: 'collectionsReset', keys }],
+    notices: [{ type: 'snapshotRestored' }, ...createSessionNotices(unreadableIds.length)],
   };
 }
 
-/** Settings that cannot be read may have locked the editors, so they never open Author mode. */
-function setStudentMode(data: AppData): AppData {
-  return { ...data, settings: { ...data.settings, mode: 'student' } };
+/** Without a snapshot, a missing collection has never been written and an invalid one is reset. */
+async function loadWithoutSnapshot(
+  writer: Writer,
+  collections: StoredCollection[],
+): Promise<LoadResult> {
+  if (collections.every(({ status }) => status === 'missing')) {
+    const { unreadableIds } = await repairSessionIndex(writer);
+    return { data: EMPTY_APP_DATA, notices: createSessionNotices(unreadableIds.length) };
+  }
+  const keys = collections.filter(({ status }) => status === 'invalid').map(({ key }) => key);
+  const emptyData = keys.includes('settings') ? LOCKED_EMPTY_DATA : EMPTY_APP_DATA;
+  const data = mergeCollections(emptyData, collections);
+  await writeCollections(writer, data, keys);
+  return { data, notices: keys.length > 0 ? [{ type: 'collectionsReset' }] : [] };
 }
 
 /**
@@ -97,11 +100,29 @@ function setStudentMode(data: AppData): AppData {
 export async function loadAppData(writer: Writer): Promise<LoadResult> {
   await rollBackTransaction(writer);
   const collections = await readCollections(writer);
-  if (collections.every(({ status }) => status === 'missing')) return recoverEmptyStore(writer);
-  if (collections.some(({ status }) => status === 'invalid')) {
-    return recoverInvalidCollections(writer, collections);
+  if (collections.every(({ status }) => status === 'valid')) {
+    return { data: mergeCollections(EMPTY_APP_DATA, collections), notices: [] };
   }
-  return { data: mergeCollections(EMPTY_APP_DATA, collections), notices: [] };
+
+  const [snapshot] = await readSnapshots(writer);
+  for (const { key, text } of collections.filter((value) => value.status === 'invalid')) {
+    await copyToRecoveryKey(writer, key, text);
+  }
+  return snapshot
+    ? restoreSnapshot(writer, collections, snapshot)
+    : loadWithoutSnapshot(writer, collections);
+}
+
+/**
+ * Call it before saving a snapshot, because `loadAppData` takes a missing key beside a snapshot
+ * for data loss. It also refills a store that has reset itself while the app was running.
+ */
+export async function writeMissingCollections(writer: Writer, data: AppData): Promise<void> {
+  const storedKeys = await writer.keyValueStore.listKeys();
+  const missingKeys = COLLECTION_KEYS.filter((key) => !storedKeys.includes(key));
+  if (missingKeys.length === 0) return;
+  await repairSessionIndex(writer);
+  await writeCollections(writer, data, missingKeys);
 }
 
 /** Resolves to whatever can be read after `loadAppData` has failed. Writes nothing. */
@@ -114,5 +135,5 @@ export async function readAvailableData(stores: Stores): Promise<AppData> {
   const collections = results
     .filter((result) => result.status === 'fulfilled')
     .map((result) => result.value);
-  return mergeCollections(snapshot ?? setStudentMode(EMPTY_APP_DATA), collections);
+  return mergeCollections(snapshot ?? LOCKED_EMPTY_DATA, collections);
 }

@@ -59,7 +59,7 @@ export async function rollBackTransaction(stores: Stores): Promise<void> {
   await stores.fileStore.deleteFile(JOURNAL_PATH);
 }
 
-/** Applies all of `writes` or none. It must be the last write of its task that can fail. */
+/** Applies all of `writes` or none. A later failure of the same task does not revert them. */
 export async function commitTransaction(writer: Writer, writes: readonly Write[]): Promise<void> {
   if (writes.length === 0) return;
   const journal: JournalEntry[] = await mapInBatches(writes, async ({ data, ...location }) => ({
