@@ -7,8 +7,8 @@ import type { Writer } from '@/lib/storage/writeQueue';
 import { enqueueWrite } from './enqueueWrite';
 import type { AppThunk, Persistence, RootState } from './types';
 
-export const SNAPSHOT_DELAY_MS = 2000;
-export const MEDIA_CLEANUP_DELAY_MS = 10_000;
+const SNAPSHOT_DELAY_MS = 2000;
+const MEDIA_CLEANUP_DELAY_MS = 10_000;
 
 /** The current data, and the data that Undo would bring back. */
 export function selectLiveDatasets({ data, undo }: RootState): AppData[] {

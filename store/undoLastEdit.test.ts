@@ -1,0 +1,80 @@
+import { createLibrary, createSession, createStudent } from '@/test/records';
+import { readStoredData, readStoredSessions } from '@/test/seedStorage';
+import { startStore } from '@/test/startStore';
+
+import { beginImport } from './importTransaction';
+import { selectSessionSummaries } from './selectors';
+import { deleteSessions, finishSession } from './sessionThunks';
+import { undoLastEdit } from './undoLastEdit';
+import { updateData } from './updateData';
+
+jest.useFakeTimers();
+
+async function startWithDeletedLesson() {
+  const app = await startStore({ data: createLibrary() });
+  const deleteLessons = (data) => ({ ...data, lessons: [] });
+  await app.store.dispatch(updateData(deleteLessons, { undoMessage: 'Lesson deleted' }));
+  return app;
+}
+
+describe('undoLastEdit', () => {
+  it('brings a deleted lesson back', async () => {
+    const { services, store } = await startWithDeletedLesson();
+
+    await store.dispatch(undoLastEdit());
+
+    expect(await readStoredData(services)).toMatchObject(createLibrary());
+  });
+
+  it('brings a deleted session back with its attempts', async () => {
+    const { services, store } = await startStore({ sessions: [createSession()] });
+    await store.dispatch(deleteSessions(['session'], { undoMessage: 'Session deleted' }));
+
+    await store.dispatch(undoLastEdit());
+
+    expect(await readStoredSessions(services)).toEqual([createSession()]);
+    expect(selectSessionSummaries(store.getState())).toHaveLength(1);
+  });
+
+  it('reverts what an import replaced and added', async () => {
+    const { services, store } = await startStore({ data: createLibrary() });
+    await store.dispatch(beginImport()).commitImport({
+      update: (data) => ({ ...data, ...createLibrary({ title: 'Imported' }) }),
+      sessions: [createSession()],
+      undoMessage: 'Lesson imported',
+    });
+
+    await store.dispatch(undoLastEdit());
+
+    expect(await readStoredData(services)).toMatchObject(createLibrary());
+    expect(await readStoredSessions(services)).toEqual([]);
+  });
+
+  it('does nothing after the next edit', async () => {
+    const { store } = await startWithDeletedLesson();
+    await store.dispatch(updateData((data) => ({ ...data, students: [createStudent()] })));
+
+    await store.dispatch(undoLastEdit());
+
+    expect(store.getState().data).toMatchObject({ lessons: [], students: [{ name: 'Sam' }] });
+  });
+
+  it('keeps a session that was played after the edit', async () => {
+    const { services, store } = await startWithDeletedLesson();
+    await store.dispatch(finishSession(createSession()));
+
+    await store.dispatch(undoLastEdit());
+
+    expect(await readStoredSessions(services)).toHaveLength(1);
+  });
+
+  it('can be repeated after a failed write', async () => {
+    const { services, store } = await startWithDeletedLesson();
+    services.disk.failNthWrite(2);
+    await expect(store.dispatch(undoLastEdit())).rejects.toThrow();
+
+    await store.dispatch(undoLastEdit());
+
+    expect(await readStoredData(services)).toMatchObject(createLibrary());
+  });
+});
