@@ -26,7 +26,8 @@ export interface KeyEvent {
 export interface KeyboardService {
   /**
    * Reports hardware keys, except those typed into a text field. A listener returns true to
-   * prevent the key's default action. Returns the unsubscribe function.
+   * prevent the key's default action. On a phone, subscribing takes the keyboard focus, so
+   * unsubscribe while a dialog is open. Returns the unsubscribe function.
    */
   addKeyListener(listener: (event: KeyEvent) => boolean): () => void;
 }

@@ -5,10 +5,9 @@ export interface InputFile {
   /** The name of the enclosing directory, for a file that arrived inside a dropped directory. */
   directoryName?: string;
   sizeBytes: number;
-  uri: string;
   /** Resolves to fewer than `length` bytes only at the end of the file. */
   readBytes(offset: number, length: number): Promise<Uint8Array>;
-  /** Decodes the whole file as UTF-8. The text may start with a byte order mark. */
+  /** Decodes the file as UTF-8, possibly with a byte order mark. iOS may reject invalid UTF-8. */
   readText(): Promise<string>;
   /** Frees the app's temporary copy or handle. The user's own file is never changed. */
   releaseFile(): Promise<void>;
@@ -21,8 +20,9 @@ export interface FilePicker {
 
 export interface IncomingFiles {
   /**
-   * Reports files that were opened with the app, dropped on its window or pasted. Files that
-   * arrive while there is no listener go to the next one. Returns the unsubscribe function.
+   * Reports files that were opened with the app, dropped on its window or pasted, to the newest
+   * listener only. Files that arrive while there is no listener go to the next one. Returns the
+   * unsubscribe function.
    */
   addFilesListener(
     onFiles: (files: InputFile[]) => void,

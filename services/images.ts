@@ -32,7 +32,8 @@ export interface ImageProcessor {
   maxConcurrency: number;
   /**
    * Produces an upright JPEG without metadata, on white where the source was transparent, at most
-   * MAX_IMAGE_EDGE_PX on its long edge and never enlarged.
+   * MAX_IMAGE_EDGE_PX on its long edge. A raster image is never enlarged; an SVG is rendered at the
+   * maximum size.
    */
   convertToJpeg(file: InputFile): Promise<ImageConversionResult>;
   /** Resolves to the JPEG bytes of the edited image. `uri` comes from `FileStore.loadUri`. */

@@ -23,7 +23,6 @@ export function createFakeInputFile(
   const file: FakeInputFile = {
     name,
     sizeBytes: bytes.length,
-    uri: `file:///cache/${encodeURIComponent(name)}`,
     isReleased: false,
     bytesRead: 0,
     async readBytes(offset, length) {

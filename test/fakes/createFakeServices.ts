@@ -1,7 +1,7 @@
 import {
   createIncomingFileQueue,
   type IncomingFileQueue,
-} from '@/services/createIncomingFileQueue';
+} from '@/services/shared/createIncomingFileQueue';
 import type { Services } from '@/services/services';
 
 import { createFakeAudioPlayer, type FakeAudioPlayer } from './createFakeAudioPlayer';

@@ -1,4 +1,4 @@
-import type { IncomingFiles, InputFile } from './fileTransfer';
+import type { IncomingFiles, InputFile } from '../fileTransfer';
 
 interface FilesListener {
   onFiles: (files: InputFile[]) => void;

@@ -1,0 +1,18 @@
+import type { SpeechOptions, Voice } from '@/services/sound';
+
+function getPrimarySubtag(languageTag: string): string | undefined {
+  return languageTag.split('-')[0];
+}
+
+/** Prefers the chosen voice, then the exact language tag, then the language, then any voice. */
+export function selectVoice(
+  voices: Voice[],
+  { voiceId, language }: SpeechOptions,
+): Voice | undefined {
+  return (
+    voices.find((voice) => voice.id === voiceId) ??
+    voices.find((voice) => voice.language === language) ??
+    voices.find((voice) => getPrimarySubtag(voice.language) === getPrimarySubtag(language)) ??
+    voices[0]
+  );
+}

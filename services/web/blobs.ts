@@ -1,0 +1,20 @@
+export function createBlob(bytes: Uint8Array, type = ''): Blob {
+  // The cast excludes SharedArrayBuffer, which the app never uses.
+  return new Blob([bytes as Uint8Array<ArrayBuffer>], { type });
+}
+
+export async function readBlobBytes(blob: Blob): Promise<Uint8Array> {
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
+export function readBlobBase64(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => {
+      const dataUrl = String(reader.result);
+      resolve(dataUrl.slice(dataUrl.indexOf(',') + 1));
+    };
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}

@@ -1,0 +1,44 @@
+import noop from 'lodash/noop';
+
+import type { DeviceService } from '../device';
+import { createFailureLogger } from '../shared/createFailureLogger';
+
+async function holdWakeLock(signal: AbortSignal): Promise<void> {
+  const wakeLock = await navigator.wakeLock.request('screen');
+  if (!signal.aborted) await new Promise((resolve) => signal.addEventListener('abort', resolve));
+  await wakeLock.release();
+}
+
+function keepDisplayAwake(): () => void {
+  const controller = new AbortController();
+  const { signal } = controller;
+
+  function requestWakeLock(): void {
+    if (!document.hidden) holdWakeLock(signal).catch(createFailureLogger('keepDisplayAwake'));
+  }
+
+  requestWakeLock();
+  // The browser releases a wake lock whenever the page is hidden.
+  document.addEventListener('visibilitychange', requestWakeLock, { signal });
+  return () => controller.abort();
+}
+
+function preventUnload(): () => void {
+  const controller = new AbortController();
+  const { signal } = controller;
+  window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
+  return () => controller.abort();
+}
+
+export function createDevice(): DeviceService {
+  return {
+    playHaptic: noop,
+    keepDisplayAwake,
+    preventUnload,
+    setWindowTitle(title) {
+      document.title = title;
+    },
+    hideSplashScreen: noop,
+    getLanguageTags: () => [...navigator.languages],
+  };
+}
