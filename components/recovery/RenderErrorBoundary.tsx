@@ -1,5 +1,38 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function RenderErrorBoundary({ children }: PropsWithChildren): ReactNode {
-  return children;
+import { Button } from '@/components/ui/Button';
+
+import { RecoveryScreen } from './RecoveryScreen';
+
+interface BoundaryState {
+  hasError: boolean;
+}
+
+function RenderErrorScreen({ onRemount }: { onRemount: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RecoveryScreen
+      icon={Wrench}
+      title={t('recovery.renderError.title')}
+      message={t('recovery.renderError.message')}
+    >
+      <Button label={t('recovery.renderError.restart')} size="large" onPress={onRemount} />
+    </RecoveryScreen>
+  );
+}
+
+/** Shows a recovery screen in place of `children` that threw. React itself logs the error. */
+export class RenderErrorBoundary extends Component<PropsWithChildren, BoundaryState> {
+  state: BoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): BoundaryState {
+    return { hasError: true };
+  }
+
+  render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return <RenderErrorScreen onRemount={() => this.setState({ hasError: false })} />;
+  }
 }

@@ -1,23 +1,47 @@
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { openStorage } from '@/store/startupThunks';
 
-/** Loads the stored data, then renders `children`. */
+import { OpenElsewhereScreen } from './OpenElsewhereScreen';
+import { RecoveryScreen } from './RecoveryScreen';
+import { UnreadableDataScreen } from './UnreadableDataScreen';
+
+/** Loads the stored data, then renders `children`, or a recovery screen if it cannot be used. */
 export function StorageGate({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { device } = useServices();
   const status = useAppSelector((state) => state.storage.status);
-  const isLoading = status === 'loading';
 
   useEffect(() => {
     void dispatch(openStorage());
   }, [dispatch]);
 
   useEffect(() => {
-    if (!isLoading) device.hideSplashScreen();
-  }, [device, isLoading]);
+    if (status === 'ready') device.hideSplashScreen();
+  }, [device, status]);
 
-  return status === 'ready' || status === 'readOnly' ? children : null;
+  switch (status) {
+    case 'loading':
+      return null;
+    case 'ready':
+    case 'readOnly':
+      return children;
+    case 'unreadable':
+      return <UnreadableDataScreen />;
+    case 'openElsewhere':
+      return <OpenElsewhereScreen />;
+    case 'newerVersion':
+      return (
+        <RecoveryScreen
+          icon={CircleArrowUp}
+          title={t('recovery.newerVersion.title')}
+          message={t('recovery.newerVersion.message')}
+        />
+      );
+  }
 }

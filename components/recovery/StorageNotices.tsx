@@ -1,5 +1,57 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import type { StorageNotice } from '@/lib/storage/loadAppData';
+import { loadStoredData } from '@/store/startupThunks';
+import { dismissNotice } from '@/store/storageSlice';
+
+function getNoticeText(notice: StorageNotice, t: TFunction): { title: string; message: string } {
+  if (notice.type === 'unreadableSessions') {
+    return {
+      title: t('recovery.unreadableSessions.title', { count: notice.count }),
+      message: t('recovery.unreadableSessions.message'),
+    };
+  }
+  return {
+    title: t(`recovery.${notice.type}.title`),
+    message: t(`recovery.${notice.type}.message`),
+  };
+}
+
+/** Tells the user what start-up had to recover, and that saving is blocked in read-only mode. */
 export function StorageNotices(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { status, notices } = useAppSelector((state) => state.storage);
+  return (
+    <>
+      {status === 'readOnly' && (
+        <Notice
+          tone="error"
+          title={t('recovery.readOnly.title')}
+          message={t('recovery.readOnly.message')}
+        >
+          <Button
+            label={t('recovery.retry')}
+            variant="secondary"
+            size="compact"
+            onPress={() => void dispatch(loadStoredData())}
+          />
+        </Notice>
+      )}
+      {notices.map((notice) => (
+        <Notice
+          key={notice.type}
+          tone="warning"
+          isAnnounced
+          onDismiss={() => dispatch(dismissNotice(notice.type))}
+          {...getNoticeText(notice, t)}
+        />
+      ))}
+    </>
+  );
 }

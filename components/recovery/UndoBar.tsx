@@ -1,5 +1,97 @@
+import { useIsFocused } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-export function UndoBar(): ReactNode {
-  return null;
+import { useWriteAction } from '@/components/forms/useWriteAction';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { createStyles } from '@/components/ui/theme';
+import { usePageColumn } from '@/components/ui/usePageColumn';
+import { BAR_MAX_TEXT_SCALE, RADIUS, SHADOWS, SIZES, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useServices } from '@/hooks/useServices';
+import { undoLastEdit } from '@/store/undoLastEdit';
+import { setUndoEntry } from '@/store/undoSlice';
+
+interface UndoBarProps {
+  /** Reports the height that a list must leave free below its last row: 0 without an undo entry. */
+  onHeightChange?: (height: number) => void;
 }
+
+function UndoPanel({ message }: { message: string }): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { screenReader } = useServices();
+  const { runWrite, errorMessage } = useWriteAction();
+  const styles = useStyles();
+  useAnnouncement(t('recovery.undo.announcement', { message }));
+
+  function undoEdit(): void {
+    runWrite(undoLastEdit(), () => void screenReader.announceText(t('recovery.undo.done')));
+  }
+
+  return (
+    <View role="region" aria-label={t('recovery.undo.region')} style={styles.panel}>
+      <View style={styles.row}>
+        <Text
+          variant="bodyStrong"
+          maxScale={BAR_MAX_TEXT_SCALE}
+          numberOfLines={3}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+        <Button
+          label={t('recovery.undo.action')}
+          variant="plain"
+          size="compact"
+          maxTextScale={BAR_MAX_TEXT_SCALE}
+          onPress={undoEdit}
+        />
+        <IconButton
+          icon={X}
+          label={t('common.dismiss')}
+          color="secondaryText"
+          onPress={() => dispatch(setUndoEntry(null))}
+        />
+      </View>
+      <FieldError message={errorMessage} />
+    </View>
+  );
+}
+
+/** Offers Undo above the dock. It has no timeout, because a switch or screen reader takes time. */
+export function UndoBar({ onHeightChange }: UndoBarProps): ReactNode {
+  const message = useAppSelector((state) => state.undo?.message);
+  const isFocused = useIsFocused();
+  const { width, paddingRight, paddingBottom } = usePageColumn(SIZES.dockMaxWidth);
+  const styles = useStyles();
+  return (
+    <View
+      style={[styles.container, { width, right: paddingRight, bottom: paddingBottom }]}
+      onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height)}
+    >
+      {message !== undefined && isFocused && <UndoPanel key={message} message={message} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  container: { pointerEvents: 'box-none', position: 'absolute' },
+  panel: {
+    backgroundColor: colors.primaryContainer,
+    borderColor: colors.primary,
+    borderRadius: RADIUS.card,
+    borderWidth: SIZES.border,
+    boxShadow: SHADOWS.floating,
+    marginTop: SPACING.md,
+    padding: SPACING.xs,
+  },
+  row: { alignItems: 'center', flexDirection: 'row' },
+  message: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+}));
