@@ -16,34 +16,40 @@ function finishLoading(status: StorageStatus): AppThunk {
   };
 }
 
-/** Replaces the state with the stored data. A failure is reported in `storage.status`. */
-export function loadStoredData(): AppThunk<Promise<void>> {
+function replaceState(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { persistence }) => {
-    try {
-      const { data, notices } = await persistence.writeQueue.enqueueTask(loadAppData);
-      dispatch(setData(data));
-      dispatch(setUndoEntry(null));
-      dispatch(resetSummaries());
-      dispatch(addNotices(notices));
-      dispatch(finishLoading('ready'));
-      dispatch(scheduleSnapshot());
-      const isLoadedInFull = notices.length === 0;
-      if (isLoadedInFull) dispatch(scheduleMediaCleanup());
-    } catch (error) {
-      const isNewerVersion = error instanceof StorageError && error.reason === 'newerVersion';
-      dispatch(finishLoading(isNewerVersion ? 'newerVersion' : 'unreadable'));
-    }
+    const { data, notices } = await persistence.writeQueue.enqueueTask(loadAppData);
+    dispatch(setData(data));
+    dispatch(setUndoEntry(null));
+    dispatch(resetSummaries());
+    dispatch(addNotices(notices));
+    dispatch(finishLoading('ready'));
+
+    dispatch(scheduleSnapshot());
+    const isLoadedInFull = notices.length === 0;
+    if (isLoadedInFull) dispatch(scheduleMediaCleanup());
     await dispatch(runMaintenance((writer) => dispatch(archiveInterruptedSession(writer))));
   };
 }
 
-/** Acquires the writer lock and loads the stored data. Does nothing once that has finished. */
-export function openStorage(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { writerLock }) => {
-    if (getState().storage.status !== 'loading') return;
+/** Acquires the writer lock and loads the stored data. Reports a failure in `storage.status`. */
+export function loadStoredData(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { writerLock }) => {
     const markOpenElsewhere = (): void => void dispatch(setStorageStatus('openElsewhere'));
-    if (await writerLock.acquireLock(markOpenElsewhere)) await dispatch(loadStoredData());
-    else markOpenElsewhere();
+    try {
+      if (await writerLock.acquireLock(markOpenElsewhere)) await dispatch(replaceState());
+      else markOpenElsewhere();
+    } catch (error) {
+      const isNewerVersion = error instanceof StorageError && error.reason === 'newerVersion';
+      dispatch(finishLoading(isNewerVersion ? 'newerVersion' : 'unreadable'));
+    }
+  };
+}
+
+/** Performs the first load of a store. Does nothing once that has finished. */
+export function openStorage(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (getState().storage.status === 'loading') await dispatch(loadStoredData());
   };
 }
 

@@ -62,6 +62,8 @@ export async function rollBackTransaction(stores: Stores): Promise<void> {
 /** Applies all of `writes` or none. A later failure of the same task does not revert them. */
 export async function commitTransaction(writer: Writer, writes: readonly Write[]): Promise<void> {
   if (writes.length === 0) return;
+  // A failed start can leave an earlier journal, which must not be overwritten.
+  await rollBackTransaction(writer);
   const journal: JournalEntry[] = await mapInBatches(writes, async ({ data, ...location }) => ({
     location,
     text: await readText(writer, location),
