@@ -20,6 +20,8 @@ export interface PinLock {
 /** The fields beyond `Preferences` describe this device and are never exported or restored. */
 export interface Settings extends Preferences {
   mode: AppMode;
+  /** True from entering Student mode until "Who is playing?" is answered. */
+  isStudentChoicePending?: boolean;
   pinLock?: PinLock;
   /** When a forgotten PIN was removed. Cleared when the author dismisses the notice. */
   pinResetAt?: string;

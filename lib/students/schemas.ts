@@ -21,3 +21,7 @@ export const studentSchema = object({
 });
 
 export type Student = InferType<typeof studentSchema>;
+
+export const studentNameFormSchema = object({
+  name: createTextSchema(MAX_STUDENT_NAME_LENGTH).required(),
+});

@@ -1,1 +1,37 @@
-export const pin = {} as const;
+export const pin = {
+  authorMode: 'Author mode',
+  enter: 'Enter the author PIN',
+  digitsEntered: '{{count}} of 4 digits entered',
+  deleteDigit: 'Delete last digit',
+  wrong: "That isn't the PIN. Try again.",
+  lockout: 'Too many tries. Wait {{seconds}} s.',
+  lockoutAnnouncement: 'Too many tries. Wait 30 seconds, then try again.',
+  forgot: 'Forgot the PIN?',
+  sectionTitle: 'Author PIN',
+  sectionFootnote: 'A PIN stops a student from leaving Student mode and changing lessons.',
+  set: 'Set a PIN',
+  change: 'Change the PIN',
+  remove: 'Remove the PIN',
+  choose: 'Choose a 4-digit PIN',
+  repeat: 'Enter the new PIN again',
+  mismatch: "The PINs didn't match. Start again.",
+  saved: 'PIN saved',
+  removeTitle: 'Remove the PIN?',
+  removeMessage: 'Anyone using this device will be able to open Author mode.',
+  reset: {
+    explanation:
+      'You can remove the PIN after a 24-hour wait. All your lessons and results are kept.',
+    confirmationWord: 'RESET',
+    confirmationLabel: 'Type {{word}} to confirm',
+    confirmationError: 'Type the word {{word}} to start the wait.',
+    start: 'Start the 24-hour wait',
+    pendingTitle: 'A PIN reset is pending',
+    waiting:
+      'From {{time}} you have 24 hours to remove the PIN with "Forgot the PIN?". Entering the right PIN cancels the reset.',
+    available:
+      'Until {{time}} you can remove the PIN with "Forgot the PIN?". Entering the right PIN cancels the reset.',
+    removeMessage: 'The wait is over. All your lessons and results are kept.',
+    completedTitle: 'The PIN was reset',
+    completed: 'It was removed on {{time}}. You can set a new one in Settings.',
+  },
+} as const;

@@ -1,0 +1,54 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useWriteAction } from '@/components/forms/useWriteAction';
+import { Chip } from '@/components/ui/Chip';
+import { MessageDialog } from '@/components/ui/MessageDialog';
+import { BAR_MAX_TEXT_SCALE } from '@/constants/theme';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { selectSettings } from '@/store/selectors';
+import { updateSettings } from '@/store/settingsThunks';
+
+import { PinPrompt } from './PinPrompt';
+
+interface AuthorModeButtonProps {
+  /** Reports the PIN screen, so that the caller can pause switch scanning behind it. */
+  onOpenChange?: (isOpen: boolean) => void;
+}
+
+export function AuthorModeButton({ onOpenChange }: AuthorModeButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const lock = useAppSelector((state) => selectSettings(state).pinLock);
+  const { runWrite, errorMessage, clearError } = useWriteAction();
+  const [isPromptOpen, setIsPromptOpen] = useState(false);
+
+  function togglePrompt(isOpen: boolean): void {
+    setIsPromptOpen(isOpen);
+    onOpenChange?.(isOpen);
+  }
+
+  function enterAuthorMode(): void {
+    togglePrompt(false);
+    runWrite(updateSettings({ mode: 'author' }));
+  }
+
+  return (
+    <>
+      <Chip
+        icon={lock ? Lock : Pencil}
+        label={t('pin.authorMode')}
+        color="secondaryText"
+        maxTextScale={BAR_MAX_TEXT_SCALE}
+        onPress={lock ? () => togglePrompt(true) : enterAuthorMode}
+      />
+      {isPromptOpen && lock && (
+        <PinPrompt lock={lock} onUnlock={enterAuthorMode} onCancel={() => togglePrompt(false)} />
+      )}
+      {errorMessage && (
+        <MessageDialog title={t('pin.authorMode')} message={errorMessage} onClose={clearError} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import {
+  alignWithClock,
+  getRemainingLockoutMs,
+  getResetState,
+  type PinResetState,
+} from '@/lib/pin/pinLock';
+import type { PinLock } from '@/lib/settings/settings';
+import { alignPinLockWithClock } from '@/store/pinThunks';
+
+const SECOND_MS = 1000;
+
+interface PinWaits {
+  lockoutSeconds: number;
+  reset: PinResetState;
+}
+
+/** Follows the lockout and the reset of `lock` as time passes. */
+export function usePinWaits(lock: PinLock): PinWaits {
+  const dispatch = useAppDispatch();
+  const nowMs = useCurrentTime(SECOND_MS);
+  const isAligned = alignWithClock(lock, nowMs) === lock;
+
+  useEffect(() => {
+    if (isAligned) return;
+    // A failure loses nothing, and the write is repeated on the next mount.
+    dispatch(alignPinLockWithClock()).catch((error: unknown) =>
+      console.warn('Cannot align the PIN lock with the clock', error),
+    );
+  }, [dispatch, isAligned, lock]);
+
+  return {
+    lockoutSeconds: Math.ceil(getRemainingLockoutMs(lock, nowMs) / SECOND_MS),
+    reset: getResetState(lock, nowMs),
+  };
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useWriteAction } from '@/components/forms/useWriteAction';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import type { AppThunk } from '@/store/types';
+
+import { StudentNameInput } from './StudentNameInput';
+import { useStudentNameForm } from './useStudentNameForm';
+
+interface StudentNameDialogProps<Result> {
+  title: string;
+  message?: string;
+  saveName: (name: string) => AppThunk<Promise<Result>>;
+  onSaved?: (result: Result) => void;
+  onCancel: () => void;
+}
+
+export function StudentNameDialog<Result>({
+  saveName,
+  onSaved,
+  ...dialogProps
+}: StudentNameDialogProps<Result>): ReactNode {
+  const { t } = useTranslation();
+  const form = useStudentNameForm('');
+  const { runWrite, errorMessage } = useWriteAction();
+  const submitName = form.handleSubmit(({ name }) => runWrite(saveName(name), onSaved));
+  return (
+    <ConfirmDialog
+      {...dialogProps}
+      confirmLabel={t('common.save')}
+      errorMessage={errorMessage}
+      onConfirm={submitName}
+    >
+      <StudentNameInput form={form} onSubmit={submitName} />
+    </ConfirmDialog>
+  );
+}

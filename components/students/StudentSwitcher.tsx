@@ -1,0 +1,71 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useWriteAction } from '@/components/forms/useWriteAction';
+import { Icon } from '@/components/ui/Icon';
+import { joinLabelParts, RowContent } from '@/components/ui/RowContent';
+import { Surface } from '@/components/ui/Surface';
+import { Touchable } from '@/components/ui/Touchable';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { selectActiveStudent, selectSettings, selectStudents } from '@/store/selectors';
+import { updateSettings } from '@/store/settingsThunks';
+
+import { formatStudentName } from './formatStudentName';
+import { StudentAvatar } from './StudentAvatar';
+import { StudentPicker } from './StudentPicker';
+
+interface StudentSwitcherProps {
+  /** Reports "Who is playing?", so that the caller can pause switch scanning behind it. */
+  onOpenChange?: (isOpen: boolean) => void;
+}
+
+/** With several students, shows who is playing, and asks on entering Student mode. */
+export function StudentSwitcher({ onOpenChange }: StudentSwitcherProps): ReactNode {
+  const { t } = useTranslation();
+  const students = useAppSelector(selectStudents);
+  const activeStudent = useAppSelector(selectActiveStudent);
+  const { isStudentChoicePending = false } = useAppSelector(selectSettings);
+  const { runWrite, errorMessage } = useWriteAction();
+  const hasChoice = students.length > 1;
+  const [isOpen, setIsOpen] = useState(hasChoice && isStudentChoicePending);
+
+  useEffect(() => {
+    onOpenChange?.(isOpen);
+  }, [isOpen, onOpenChange]);
+
+  if (!hasChoice || !activeStudent) return null;
+
+  function selectStudent(activeStudentId: string): void {
+    runWrite(updateSettings({ activeStudentId, isStudentChoicePending: false }), () =>
+      setIsOpen(false),
+    );
+  }
+
+  const title = t('students.playing', { name: formatStudentName(activeStudent.name, t) });
+  const description = t('students.switch');
+  return (
+    <Surface>
+      <Touchable
+        label={joinLabelParts(title, description)}
+        feedback="highlight"
+        onPress={() => setIsOpen(true)}
+      >
+        <RowContent
+          title={title}
+          description={description}
+          leading={<StudentAvatar student={activeStudent} />}
+          trailing={<Icon icon={ArrowLeftRight} color="primary" />}
+        />
+      </Touchable>
+      {isOpen && (
+        <StudentPicker
+          students={students}
+          errorMessage={errorMessage}
+          onSelect={selectStudent}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Surface>
+  );
+}

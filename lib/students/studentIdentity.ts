@@ -1,0 +1,14 @@
+import type { Session } from '@/lib/results/schemas';
+
+import type { Student } from './schemas';
+
+/** Identifies a session's student: by id, or by name for a session that has no student id. */
+export function getStudentKey(session: Pick<Session, 'studentId' | 'studentName'>): string {
+  return session.studentId ?? `name:${session.studentName.toLowerCase()}`;
+}
+
+/** Ignores letter case. An empty `name` matches nobody. */
+export function findStudentsByName(students: readonly Student[], name: string): Student[] {
+  if (name === '') return [];
+  return students.filter((student) => student.name.toLowerCase() === name.toLowerCase());
+}

@@ -1,0 +1,114 @@
+import type { Session } from '@/lib/results/schemas';
+import type { AppData } from '@/lib/storage/appData';
+import type { Student } from '@/lib/students/schemas';
+
+import { commitEdit, ensureSummariesLoaded } from './commitThunks';
+import { enqueueWrite } from './enqueueWrite';
+import { selectActiveStudent } from './selectors';
+import { readSessions } from './sessionThunks';
+import type { AppThunk } from './types';
+import { updateData } from './updateData';
+
+type StudentChanges = Partial<Omit<Student, 'id' | 'updatedAt'>>;
+
+function applyStudentChanges(data: AppData, studentId: string, changes: StudentChanges): AppData {
+  const updatedAt = new Date().toISOString();
+  const students = data.students.map((student) =>
+    student.id === studentId ? { ...student, ...changes, updatedAt } : student,
+  );
+  return { ...data, students };
+}
+
+/** Resolves to the id of the new student. */
+export function addStudent(name: string, { isActive = false } = {}): AppThunk<Promise<string>> {
+  return async (dispatch, _getState, { crypto }) => {
+    const student = { id: crypto.createId(), name, updatedAt: new Date().toISOString() };
+    await dispatch(
+      updateData((data) => ({
+        ...data,
+        students: [...data.students, student],
+        settings: isActive ? { ...data.settings, activeStudentId: student.id } : data.settings,
+      })),
+    );
+    return student.id;
+  };
+}
+
+/** Resolves to the active student. Stores an unnamed one first if there is none. */
+export function ensureActiveStudent(): AppThunk<Promise<Student>> {
+  return async (dispatch, getState, { crypto }) => {
+    const activeStudent = selectActiveStudent(getState());
+    if (activeStudent) return activeStudent;
+    const student = { id: crypto.createId(), name: '', updatedAt: new Date().toISOString() };
+    // A concurrent call may have stored its student by the time that this update runs.
+    await dispatch(
+      updateData((data) => (data.students.length > 0 ? data : { ...data, students: [student] })),
+    );
+    return selectActiveStudent(getState()) ?? student;
+  };
+}
+
+/** A name is changed with `renameStudent`, which also updates the sessions. */
+export function updateStudent(
+  studentId: string,
+  changes: Omit<StudentChanges, 'name'>,
+): AppThunk<Promise<void>> {
+  return updateData((data) => applyStudentChanges(data, studentId, changes));
+}
+
+/** Sets the name on the student and on all of the student's sessions, in one transaction. */
+export function renameStudent(studentId: string, name: string): AppThunk<Promise<void>> {
+  return (dispatch) =>
+    dispatch(
+      enqueueWrite(async (writer) => {
+        const summaries = await dispatch(ensureSummariesLoaded(writer));
+        const outdatedIds = summaries
+          .filter((summary) => summary.studentId === studentId && summary.studentName !== name)
+          .map((summary) => summary.id);
+        const { sessions } = await dispatch(readSessions(outdatedIds));
+        const changes: Partial<Session> = {
+          studentName: name,
+          updatedAt: new Date().toISOString(),
+        };
+        await dispatch(
+          commitEdit(writer, {
+            update: (data) => applyStudentChanges(data, studentId, { name }),
+            sessions: sessions.map((session) => ({ ...session, ...changes })),
+          }),
+        );
+      }),
+    );
+}
+
+export function renameActiveStudent(name: string): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const student = await dispatch(ensureActiveStudent());
+    await dispatch(renameStudent(student.id, name));
+  };
+}
+
+/** Sessions that are kept stay listed under the name that they carry. */
+export function deleteStudent(
+  studentId: string,
+  options: { isDeletingResults: boolean; undoMessage: string },
+): AppThunk<Promise<void>> {
+  return (dispatch) =>
+    dispatch(
+      enqueueWrite(async (writer) => {
+        const summaries = await dispatch(ensureSummariesLoaded(writer));
+        const sessionIds = summaries
+          .filter((summary) => summary.studentId === studentId)
+          .map((summary) => summary.id);
+        await dispatch(
+          commitEdit(writer, {
+            update: (data) => ({
+              ...data,
+              students: data.students.filter((student) => student.id !== studentId),
+            }),
+            deletedSessionIds: options.isDeletingResults ? sessionIds : [],
+            undoMessage: options.undoMessage,
+          }),
+        );
+      }),
+    );
+}
