@@ -1,19 +1,19 @@
 import { boolean, number, object, string, type InferType } from 'yup';
 
+import { DEFAULT_TEACHING_OPTIONS as DEFAULTS } from './teachingDefaults';
+
 export const MAX_PROMPT_DELAY_MS = 10_000;
 export const MIN_CARD_LIMIT = 2;
 
 export const teachingOptionsSchema = object({
   /** `keepTrying` and `showMe` apply only to a lesson with immediate feedback. */
-  method: string().oneOf(['standard', 'keepTrying', 'showMe']).default('standard'),
-  promptDelayMs: number().integer().min(0).max(MAX_PROMPT_DELAY_MS).default(3000),
-  cardContent: string().oneOf(['imageAndLabel', 'image', 'label']).default('imageAndLabel'),
+  method: string().oneOf(['standard', 'keepTrying', 'showMe']).default(DEFAULTS.method),
+  promptDelayMs: number().integer().min(0).max(MAX_PROMPT_DELAY_MS).default(DEFAULTS.promptDelayMs),
+  cardContent: string().oneOf(['imageAndLabel', 'image', 'label']).default(DEFAULTS.cardContent),
   /** Absent when a session uses every card of the lesson. */
   cardLimit: number().integer().min(MIN_CARD_LIMIT),
-  isTargetOrderShuffled: boolean().default(false),
-  progressStyle: string().oneOf(['numbers', 'stars']).default('numbers'),
+  isTargetOrderShuffled: boolean().default(DEFAULTS.isTargetOrderShuffled),
+  progressStyle: string().oneOf(['numbers', 'stars']).default(DEFAULTS.progressStyle),
 });
 
 export type TeachingOptions = InferType<typeof teachingOptionsSchema>;
-
-export const DEFAULT_TEACHING_OPTIONS: TeachingOptions = teachingOptionsSchema.cast({});

@@ -2,6 +2,8 @@ import { array, boolean, number, object, string, type InferType, type NumberSche
 
 import { MAX_TEXT_SCALE, MIN_TEXT_SCALE } from '@/constants/limits';
 
+import { DEFAULT_ACCESS_SETTINGS as DEFAULTS } from './accessDefaults';
+
 export interface NumericRange {
   min: number;
   max: number;
@@ -22,38 +24,38 @@ function createRangeSchema(range: NumericRange): NumberSchema {
 }
 
 export const accessSettingsSchema = object({
-  isDragEnabled: boolean().default(true),
+  isDragEnabled: boolean().default(DEFAULTS.isDragEnabled),
   /** How long a touch must last before it counts. */
-  holdDurationMs: createRangeSchema(ACCESS_RANGES.holdDurationMs).default(0),
+  holdDurationMs: createRangeSchema(ACCESS_RANGES.holdDurationMs).default(DEFAULTS.holdDurationMs),
   /** How long input is ignored after an accepted press. */
-  repeatIgnoreMs: createRangeSchema(ACCESS_RANGES.repeatIgnoreMs).default(0),
+  repeatIgnoreMs: createRangeSchema(ACCESS_RANGES.repeatIgnoreMs).default(DEFAULTS.repeatIgnoreMs),
 
-  scanMode: string().oneOf(['off', 'oneSwitch', 'twoSwitches']).default('off'),
-  scanIntervalMs: createRangeSchema(ACCESS_RANGES.scanIntervalMs).default(2000),
+  scanMode: string().oneOf(['off', 'oneSwitch', 'twoSwitches']).default(DEFAULTS.scanMode),
+  scanIntervalMs: createRangeSchema(ACCESS_RANGES.scanIntervalMs).default(DEFAULTS.scanIntervalMs),
   /** `KeyEvent.key` values. Selects with one switch; moves the highlight with two. */
-  firstSwitchKeys: array(string().required()).default(['Space', '1']),
+  firstSwitchKeys: array(string().required()).default(DEFAULTS.firstSwitchKeys),
   /** `KeyEvent.key` values. Selects in both scan modes. */
-  secondSwitchKeys: array(string().required()).default(['Enter', '3']),
-  isScreenSwitchEnabled: boolean().default(false),
-  isScanSpeechEnabled: boolean().default(false),
+  secondSwitchKeys: array(string().required()).default(DEFAULTS.secondSwitchKeys),
+  isScreenSwitchEnabled: boolean().default(DEFAULTS.isScreenSwitchEnabled),
+  isScanSpeechEnabled: boolean().default(DEFAULTS.isScanSpeechEnabled),
 
-  advanceMode: string().oneOf(['automatic', 'manual']).default('automatic'),
-  advanceDelayMs: createRangeSchema(ACCESS_RANGES.advanceDelayMs).default(1200),
+  advanceMode: string().oneOf(['automatic', 'manual']).default(DEFAULTS.advanceMode),
+  advanceDelayMs: createRangeSchema(ACCESS_RANGES.advanceDelayMs).default(DEFAULTS.advanceDelayMs),
 
-  background: string().oneOf(['standard', 'black', 'white']).default('standard'),
-  highlightColor: string().oneOf(['teal', 'yellow', 'red', 'blue', 'pink']).default('teal'),
+  background: string().oneOf(['standard', 'black', 'white']).default(DEFAULTS.background),
+  highlightColor: string()
+    .oneOf(['teal', 'yellow', 'red', 'blue', 'pink'])
+    .default(DEFAULTS.highlightColor),
   /** These three override the device settings of the same name when present. */
   textScale: createRangeSchema(ACCESS_RANGES.textScale),
   soundOn: boolean(),
   reduceMotion: boolean(),
 
   voiceId: string(),
-  speechRate: createRangeSchema(ACCESS_RANGES.speechRate).default(1),
-  isCategorySpeechEnabled: boolean().default(false),
+  speechRate: createRangeSchema(ACCESS_RANGES.speechRate).default(DEFAULTS.speechRate),
+  isCategorySpeechEnabled: boolean().default(DEFAULTS.isCategorySpeechEnabled),
   /** Set by hand on desktop, where a browser cannot detect a screen reader. */
-  isScreenReaderUser: boolean().default(false),
+  isScreenReaderUser: boolean().default(DEFAULTS.isScreenReaderUser),
 });
 
 export type AccessSettings = InferType<typeof accessSettingsSchema>;
-
-export const DEFAULT_ACCESS_SETTINGS: AccessSettings = accessSettingsSchema.cast({});
