@@ -2,14 +2,19 @@ import { defineConfig } from '@playwright/test';
 
 import { DEPLOYMENT_DIRECTORY } from './e2e/support/deployment';
 import { findChromium } from './e2e/support/findChromium';
-import { createServerConfig, FIRST_PORT, getServerUrl } from './e2e/support/staticServer';
+import {
+  createServerConfig,
+  FIRST_PORT,
+  getServerUrl,
+  SAMPLE_APP_PORT,
+  SAMPLE_APP_URL,
+} from './e2e/support/staticServer';
 import { VIEWPORTS } from './e2e/support/viewports';
 
 const PRODUCTION_PORT = FIRST_PORT;
-const SAMPLE_PORT = FIRST_PORT + 1;
 const DEPLOYMENT_PORT = FIRST_PORT + 2;
 
-const SCREENS_PROJECT = { testMatch: '*.screens.ts', use: { baseURL: getServerUrl(SAMPLE_PORT) } };
+const SCREENS_PROJECT = { testMatch: '*.screens.ts', use: { baseURL: SAMPLE_APP_URL } };
 
 export default defineConfig({
   testDir: 'e2e',
@@ -47,7 +52,7 @@ export default defineConfig({
   ],
   webServer: [
     createServerConfig('dist', PRODUCTION_PORT),
-    createServerConfig('dev/dist', SAMPLE_PORT),
+    createServerConfig('dev/dist', SAMPLE_APP_PORT),
     createServerConfig(DEPLOYMENT_DIRECTORY, DEPLOYMENT_PORT),
   ],
 });

@@ -1,5 +1,7 @@
 /** The servers of one test or benchmark run use this port and the two after it. */
 export const FIRST_PORT = Number(process.env.E2E_PORT ?? 4173);
+export const SAMPLE_APP_PORT = FIRST_PORT + 1;
+export const SAMPLE_APP_URL = getServerUrl(SAMPLE_APP_PORT);
 
 interface ServerConfig {
   command: string;
