@@ -1,0 +1,36 @@
+import orderBy from 'lodash/orderBy';
+
+import { getCardKey, getFirstAttempts } from './attempts';
+import type { Session } from './schemas';
+
+const MAX_CARD_COUNT = 6;
+
+export interface CardDifficulty {
+  key: string;
+  label: string;
+  attemptCount: number;
+  /** First attempts that were wrong or prompted. */
+  missCount: number;
+}
+
+/** `sessions` must be newest first, so that each card has its latest label. */
+export function findHardestCards(sessions: readonly Session[]): CardDifficulty[] {
+  const cardsByKey = new Map<string, CardDifficulty>();
+  for (const attempt of sessions.flatMap(getFirstAttempts)) {
+    const key = getCardKey(attempt);
+    const card = cardsByKey.get(key) ?? {
+      key,
+      label: attempt.cardLabel,
+      attemptCount: 0,
+      missCount: 0,
+    };
+    card.attemptCount += 1;
+    if (!attempt.isCorrect || attempt.isPrompted) card.missCount += 1;
+    cardsByKey.set(key, card);
+  }
+  const missedCards = [...cardsByKey.values()].filter((card) => card.missCount > 0);
+  return orderBy(missedCards, ['missCount', 'attemptCount'], ['desc', 'asc']).slice(
+    0,
+    MAX_CARD_COUNT,
+  );
+}
