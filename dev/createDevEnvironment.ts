@@ -15,7 +15,7 @@ export interface DevEnvironment {
   services: Services;
   /** Seeds the storage and injects the faults. Must resolve before the app mounts. */
   applyOptions(options: DevOptions): Promise<void>;
-  isReady: () => boolean;
+  hasAppliedOptions: () => boolean;
 }
 
 /** Returns the platform's real services with in-memory storage in place of the device's. */
@@ -29,7 +29,7 @@ export function createDevEnvironment(): DevEnvironment {
     keyValueStore: createFakeKeyValueStore(disk),
     writerLock: createFakeWriterLock(),
   };
-  let hasAppliedOptions = false;
+  let isApplied = false;
 
   async function applyOptions(options: DevOptions): Promise<void> {
     const { states } = options;
@@ -39,8 +39,8 @@ export function createDevEnvironment(): DevEnvironment {
     if (states.includes('deniedPermissions')) {
       Object.assign(services, createDeniedPermissionOverrides(services));
     }
-    hasAppliedOptions = true;
+    isApplied = true;
   }
 
-  return { services, applyOptions, isReady: () => hasAppliedOptions };
+  return { services, applyOptions, hasAppliedOptions: () => isApplied };
 }
