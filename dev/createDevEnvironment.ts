@@ -1,10 +1,13 @@
 import { Platform } from 'react-native';
 
+import { saveSnapshot } from '@/lib/storage/snapshots';
+import { encodeValue, STORAGE_VERSION } from '@/lib/storage/storedValue';
 import { createPlatformServices } from '@/services/createPlatformServices';
 import type { Services } from '@/services/services';
 import { createFakeDisk } from '@/test/fakes/createFakeDisk';
 import { createFakeKeyValueStore } from '@/test/fakes/createFakeKeyValueStore';
 import { createFakeWriterLock } from '@/test/fakes/createFakeWriterLock';
+import { readStoredData } from '@/test/seedStorage';
 
 import { createMemoryFileStore } from './createMemoryFileStore';
 import type { DevOptions } from './devStates';
@@ -21,24 +24,34 @@ export interface DevEnvironment {
 /** Returns the platform's real services with in-memory storage in place of the device's. */
 export function createDevEnvironment(): DevEnvironment {
   const disk = createFakeDisk();
+  const keyValueStore = createFakeKeyValueStore(disk);
+  const writerLock = createFakeWriterLock();
   const platformServices = createPlatformServices();
   const services: Services = {
     ...platformServices,
     ...(Platform.OS === 'web' && createPhoneOverrides(platformServices)),
     fileStore: createMemoryFileStore(disk),
-    keyValueStore: createFakeKeyValueStore(disk),
-    writerLock: createFakeWriterLock(),
+    keyValueStore,
+    writerLock,
+  };
+  const faultInjectorsByState: Partial<Record<DevState, () => unknown>> = {
+    deniedPermissions: () => Object.assign(services, createDeniedPermissionOverrides(services)),
+    failingReads: () => disk.failReads(),
+    failingWrites: () => disk.failWrites(),
+    newerData: () =>
+      keyValueStore.values.set('cards', JSON.stringify({ version: STORAGE_VERSION + 1 })),
+    openElsewhere: () => (writerLock.isHeldElsewhere = true),
+    renderError: () => keyValueStore.values.set('lessons', encodeValue([{ id: 'invalid' }])),
+    async wipedStore() {
+      await saveSnapshot(services, await readStoredData(services));
+      keyValueStore.values.clear();
+    },
   };
   let isApplied = false;
 
   async function applyOptions(options: DevOptions): Promise<void> {
-    const { states } = options;
     await seedSampleData(services, options);
-    if (states.includes('failingReads')) disk.failReads();
-    if (states.includes('failingWrites')) disk.failWrites();
-    if (states.includes('deniedPermissions')) {
-      Object.assign(services, createDeniedPermissionOverrides(services));
-    }
+    for (const state of options.states) await faultInjectorsByState[state]?.();
     isApplied = true;
   }
 

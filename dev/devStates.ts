@@ -15,6 +15,10 @@ export const DEV_STATES = [
   'deniedPermissions',
   'failingWrites',
   'failingReads',
+  'openElsewhere',
+  'newerData',
+  'wipedStore',
+  'renderError',
 ] as const;
 
 export type DevState = (typeof DEV_STATES)[number];

@@ -3,11 +3,11 @@ import type { Page } from '@playwright/test';
 
 import { formatDevOptions, type DevOptions, type DevState } from '@/dev/devStates';
 
-import { expect, test } from './fixtures';
+import { expect, test, type TestOptions } from './fixtures';
 import { VIEWPORTS, type ViewportName } from './viewports';
 import { waitForStablePage } from './waitForStablePage';
 
-interface ScreenState extends Partial<DevOptions> {
+interface ScreenState extends Partial<DevOptions>, Partial<TestOptions> {
   /** Unique and in kebab case. It starts the name of each screenshot file. */
   name: string;
   url: string;
@@ -75,7 +75,10 @@ function defineScreenshot(screen: ScreenState, viewport: ViewportName): void {
 export function defineScreens(screens: ScreenState[]): void {
   for (const screen of screens) {
     const viewports = screen.viewports ?? ALL_VIEWPORTS;
-    defineAxeTest(screen, viewports[0]);
-    for (const viewport of viewports) defineScreenshot(screen, viewport);
+    test.describe(() => {
+      test.use({ expectedErrorPattern: screen.expectedErrorPattern });
+      defineAxeTest(screen, viewports[0]);
+      for (const viewport of viewports) defineScreenshot(screen, viewport);
+    });
   }
 }
