@@ -10,6 +10,8 @@ export interface DeviceService {
   hideSplashScreen(): void;
   /** Returns BCP 47 tags in the user's order of preference. */
   getLanguageTags(): string[];
+  /** Reloads the page at Home. Absent on phones, where a remounted router starts there. */
+  reloadAtRootUrl?: () => void;
   /** Absent on desktop. */
   openSystemSettings?: () => Promise<void>;
 }

@@ -40,5 +40,6 @@ export function createDevice(): DeviceService {
     },
     hideSplashScreen: noop,
     getLanguageTags: () => [...navigator.languages],
+    reloadAtRootUrl: () => window.location.assign('/'),
   };
 }
