@@ -1,0 +1,38 @@
+import '@/test/expo/mockExpoModules';
+
+import { printDialog } from '@/test/expo/print';
+import { shareSheet } from '@/test/expo/sharing';
+
+import { createPrinter } from './createPrinter';
+
+const printer = createPrinter();
+const DOCUMENT = { html: '<p>Fruit</p>', paperSize: 'a4' };
+
+it.each([
+  ['a4', 595, 842],
+  ['letter', 612, 792],
+])('prints on %s paper', async (paperSize, width, height) => {
+  await printer.printDocument({ ...DOCUMENT, paperSize });
+
+  expect(printDialog.jobs).toEqual([{ html: DOCUMENT.html, width, height }]);
+});
+
+it('resolves when the print dialog is canceled', async () => {
+  printDialog.errorCode = 'ERR_PRINT_INCOMPLETE';
+
+  await expect(printer.printDocument(DOCUMENT)).resolves.toBeUndefined();
+});
+
+it('rejects when printing fails', async () => {
+  printDialog.errorCode = 'ERR_PRINTING_JOB_FAILED';
+
+  await expect(printer.printDocument(DOCUMENT)).rejects.toThrow('ERR_PRINTING_JOB_FAILED');
+});
+
+it('shares a PDF under the given name', async () => {
+  await printer.sharePdf(DOCUMENT, 'Maya report.pdf');
+
+  expect(shareSheet.sharedFiles).toMatchObject([
+    { name: 'Maya report.pdf', mimeType: 'application/pdf', text: 'PDF 595x842 <p>Fruit</p>' },
+  ]);
+});
