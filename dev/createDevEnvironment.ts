@@ -10,7 +10,7 @@ import { createFakeWriterLock } from '@/test/fakes/createFakeWriterLock';
 import { readStoredData } from '@/test/seedStorage';
 
 import { createMemoryFileStore } from './createMemoryFileStore';
-import type { DevOptions } from './devStates';
+import type { DevOptions, DevState } from './devStates';
 import { seedSampleData } from './seedSampleData';
 import { createDeniedPermissionOverrides, createPhoneOverrides } from './serviceOverrides';
 
