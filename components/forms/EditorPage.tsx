@@ -15,6 +15,8 @@ interface EditorPageProps {
   exitGuard: ExitGuard;
   /** Why the last save failed. Shown directly under the Save button. */
   errorMessage: string | undefined;
+  /** Disables Save while an image is being prepared. */
+  isBusy?: boolean;
   onSave: () => void;
   secondaryAction?: ReactNode;
   scrollRef?: Ref<ScrollView>;
@@ -24,6 +26,7 @@ interface EditorPageProps {
 export function EditorPage({
   exitGuard,
   errorMessage,
+  isBusy,
   onSave,
   secondaryAction,
   children,
@@ -41,6 +44,7 @@ export function EditorPage({
             label={t('common.save')}
             size="compact"
             maxTextScale={BAR_MAX_TEXT_SCALE}
+            isDisabled={isBusy}
             onPress={onSave}
           />
         </>

@@ -6,6 +6,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 
@@ -14,6 +15,8 @@ interface FormTextFieldProps<T extends FieldValues> extends Omit<TextFieldProps,
   name: FieldPathByValue<T, string | undefined>;
   characterLimit: number;
   requiredMessage?: string;
+  /** Called for Enter on desktop. On a phone the return key only closes the keyboard. */
+  onSubmit?: () => void;
 }
 
 /** A TextField bound to a form field whose schema comes from `createTextSchema`. */
@@ -21,6 +24,7 @@ export function FormTextField<T extends FieldValues>({
   control,
   name,
   requiredMessage,
+  onSubmit,
   ...props
 }: FormTextFieldProps<T>): ReactNode {
   const { t } = useTranslation();
@@ -36,6 +40,8 @@ export function FormTextField<T extends FieldValues>({
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
+      enterKeyHint="done"
+      onSubmitEditing={Platform.OS === 'web' ? onSubmit : undefined}
       errorMessage={error && (error.type === 'maxLength' ? tooLongMessage : requiredMessage)}
       {...props}
     />

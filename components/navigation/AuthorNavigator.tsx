@@ -1,11 +1,13 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useEditorRecovery } from '@/components/forms/useEditorRecovery';
 import { UndoBar } from '@/components/recovery/UndoBar';
 
 import { useStackOptions } from './useStackOptions';
 
 export function AuthorNavigator(): ReactNode {
+  useEditorRecovery();
   return (
     <>
       <Stack screenOptions={useStackOptions()}>

@@ -6,9 +6,14 @@ import { ListRow, type ListRowProps } from './ListRow';
 import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
 
+export interface SheetAction extends ListRowProps {
+  /** The caller replaces this sheet with another, so the action does not call `onClose`. */
+  isSubmenu?: boolean;
+}
+
 interface ActionSheetProps {
   title: string;
-  actions: readonly ListRowProps[];
+  actions: readonly SheetAction[];
   onClose: () => void;
 }
 
@@ -22,12 +27,12 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
       footer={<Button label={t('common.cancel')} variant="plain" onPress={onClose} />}
     >
       <RowGroup>
-        {actions.map((action) => (
+        {actions.map(({ isSubmenu, ...action }) => (
           <ListRow
             key={action.title}
             {...action}
             onPress={() => {
-              onClose();
+              if (!isSubmenu) onClose();
               action.onPress();
             }}
           />

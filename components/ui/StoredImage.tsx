@@ -14,24 +14,34 @@ interface StoredImageProps {
   imageHash: string | undefined;
   /** `contain` shows the whole image; `cover` crops it to fill the view. */
   fit?: 'contain' | 'cover';
+  onLoad?: (size: { width: number; height: number }) => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A decorative image on white, or a placeholder when its file is missing. */
-export function StoredImage({ imageHash, fit = 'cover', style }: StoredImageProps): ReactNode {
+export function StoredImage({
+  imageHash,
+  fit = 'cover',
+  onLoad,
+  style,
+}: StoredImageProps): ReactNode {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.frame, style]}>
       {imageHash === undefined ? (
         <Placeholder fit={fit} />
       ) : (
-        <ImageContent imageHash={imageHash} fit={fit} />
+        <ImageContent imageHash={imageHash} fit={fit} onLoad={onLoad} />
       )}
     </View>
   );
 }
 
-function ImageContent({ imageHash, fit }: StoredImageProps & { imageHash: string }): ReactNode {
+function ImageContent({
+  imageHash,
+  fit,
+  onLoad,
+}: StoredImageProps & { imageHash: string }): ReactNode {
   const uri = useImageUri(imageHash);
   const [failedUri, setFailedUri] = useState<string>();
   if (uri === undefined) return null;
@@ -46,6 +56,7 @@ function ImageContent({ imageHash, fit }: StoredImageProps & { imageHash: string
       contentFit={fit}
       // The file is already on disk, so a disk cache would only store a second copy.
       cachePolicy="memory"
+      onLoad={(event) => onLoad?.(event.source)}
       onError={() => setFailedUri(uri)}
       style={StyleSheet.absoluteFill}
     />

@@ -14,6 +14,7 @@ interface SwitchRowProps {
 
 export function SwitchRow({ title, description, value, onChange }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
+  const webProps = { activeThumbColor: colors.imageBackground, style: styles.webSwitch };
   return (
     // The row enlarges the touch target. Assistive technology sees only the switch.
     <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
@@ -27,9 +28,8 @@ export function SwitchRow({ title, description, value, onChange }: SwitchRowProp
             onValueChange={onChange}
             trackColor={{ false: colors.inputBorder, true: colors.primary }}
             thumbColor={colors.imageBackground}
-            activeThumbColor={colors.imageBackground}
             ios_backgroundColor={colors.inputBorder}
-            style={Platform.OS === 'web' && styles.webSwitch}
+            {...(Platform.OS === 'web' && webProps)}
           />
         }
       />

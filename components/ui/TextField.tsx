@@ -11,7 +11,9 @@ import { Text } from './Text';
 import { createStyles, useTheme } from './theme';
 
 // gluestack forwards the ref to a TextInput, but declares it as a ref to the props.
-const BaseTextInput = InputField as ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
+const BaseTextInput = InputField as unknown as ComponentType<
+  TextInputProps & { ref?: Ref<TextInput> }
+>;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   label: string;

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
@@ -18,6 +18,7 @@ export interface VirtualGridOptions<T> extends Pick<FlashListProps<T>, 'getItemT
   /** Scrolls with the list, above the items. */
   header?: ReactNode;
   emptyState?: ReactNode;
+  listRef?: Ref<FlashListRef<T>>;
 }
 
 interface VirtualGridProps<T> extends VirtualGridOptions<T> {
@@ -34,6 +35,7 @@ export function VirtualGrid<T>({
   gap = SPACING.md,
   header,
   emptyState,
+  listRef,
   column,
   scrollProps,
 }: VirtualGridProps<T>): ReactNode {
@@ -45,6 +47,7 @@ export function VirtualGrid<T>({
 
   return (
     <FlashList
+      ref={listRef}
       keyboardShouldPersistTaps="handled"
       {...scrollProps}
       style={styles.list}

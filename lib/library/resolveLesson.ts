@@ -28,3 +28,7 @@ export function resolveLesson(lesson: Lesson, index: LibraryIndex): ResolvedLess
   });
   return { ...lesson, categories };
 }
+
+export function listUniqueCards(lesson: Pick<ResolvedLesson, 'categories'>): Card[] {
+  return [...new Set(lesson.categories.flatMap((category) => category.cards))];
+}

@@ -6,3 +6,8 @@ export function normalizeText(text: string): string {
 export function countCharacters(text: string): number {
   return Array.from(normalizeText(text)).length;
 }
+
+/** Cuts the normalized text to at most `maxLength` code points. */
+export function truncateText(text: string, maxLength: number): string {
+  return Array.from(normalizeText(text)).slice(0, maxLength).join('').trim();
+}

@@ -25,6 +25,17 @@ export const common = {
   categoryCount_other: '{{count}} categories',
   lessonCount_one: '{{count}} lesson',
   lessonCount_other: '{{count}} lessons',
+  edit: 'Edit',
+  duplicate: 'Duplicate',
+  copyName: '{{name}} (copy)',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleted: '“{{name}}” deleted',
+  noMatchesHint: 'Check the spelling, or try part of the word.',
+  reorder: {
+    earlier: 'Move earlier',
+    later: 'Move later',
+    moved: '{{name}} is now number {{position}} of {{total}}',
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you changed here has not been saved.',

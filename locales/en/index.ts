@@ -1,3 +1,4 @@
+import { batch } from './batch';
 import { cards } from './cards';
 import { categories } from './categories';
 import { common } from './common';
@@ -12,8 +13,10 @@ import { results } from './results';
 import { settings } from './settings';
 import { share } from './share';
 import { students } from './students';
+import { voice } from './voice';
 
 export const en = {
+  batch,
   cards,
   categories,
   common,
@@ -28,4 +31,5 @@ export const en = {
   settings,
   share,
   students,
+  voice,
 };

@@ -1,0 +1,1 @@
+export { AddImagesScreen as default } from '@/components/batch/AddImagesScreen';

@@ -1,0 +1,1 @@
+export { CategoryEditorScreen as default } from '@/components/categories/CategoryEditorScreen';

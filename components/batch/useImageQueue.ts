@@ -1,0 +1,92 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getImageFailureMessage } from '@/components/images/getImageFailureMessage';
+import { getStorageErrorMessage } from '@/components/recovery/getStorageErrorMessage';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useServices } from '@/hooks/useServices';
+import type { InputFile } from '@/services/fileTransfer';
+import { importImage } from '@/store/imageThunks';
+
+export interface FailedImage {
+  fileName: string;
+  message: string;
+}
+
+export interface QueuedImage {
+  file: InputFile;
+  /** The file's position among all queued files. Conversions can finish out of order. */
+  order: number;
+}
+
+export interface ImageQueue {
+  finishedCount: number;
+  totalCount: number;
+  failures: readonly FailedImage[];
+  enqueueFiles: (files: readonly InputFile[]) => void;
+  /** Drops the files that have not started. Finished images stay. */
+  stopQueue: () => void;
+}
+
+function releasePendingFiles(pendingImages: QueuedImage[]): number {
+  const dropped = pendingImages.splice(0);
+  dropped.forEach(({ file }) => void file.releaseFile());
+  return dropped.length;
+}
+
+/** Imports files a few at a time, so that memory use does not depend on their number. */
+export function useImageQueue(
+  onImported: (image: QueuedImage, imageHash: string) => void,
+): ImageQueue {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { maxConcurrency } = useServices().imageProcessor;
+  const [finishedCount, setFinishedCount] = useState(0);
+  const [totalCount, setTotalCount] = useState(0);
+  const [failures, setFailures] = useState<FailedImage[]>([]);
+  const queueRef = useRef({ pendingImages: [] as QueuedImage[], workerCount: 0, nextOrder: 0 });
+
+  useEffect(() => {
+    const { pendingImages } = queueRef.current;
+    return () => void releasePendingFiles(pendingImages);
+  }, []);
+
+  async function importQueuedImage(image: QueuedImage): Promise<void> {
+    const addFailure = (message: string): void =>
+      setFailures((current) => [...current, { fileName: image.file.name, message }]);
+    try {
+      const result = await dispatch(importImage(image.file));
+      if (result.status === 'saved') onImported(image, result.imageHash);
+      else addFailure(getImageFailureMessage(result.status, t));
+    } catch (error) {
+      addFailure(getStorageErrorMessage(error, t));
+    }
+    setFinishedCount((count) => count + 1);
+  }
+
+  async function runWorker(): Promise<void> {
+    const queue = queueRef.current;
+    queue.workerCount += 1;
+    for (let image = queue.pendingImages.shift(); image; image = queue.pendingImages.shift()) {
+      await importQueuedImage(image);
+    }
+    queue.workerCount -= 1;
+  }
+
+  function enqueueFiles(files: readonly InputFile[]): void {
+    const queue = queueRef.current;
+    queue.pendingImages.push(
+      ...files.map((file, index) => ({ file, order: queue.nextOrder + index })),
+    );
+    queue.nextOrder += files.length;
+    setTotalCount((count) => count + files.length);
+    while (queue.workerCount < maxConcurrency && queue.pendingImages.length > 0) void runWorker();
+  }
+
+  function stopQueue(): void {
+    const droppedCount = releasePendingFiles(queueRef.current.pendingImages);
+    setTotalCount((count) => count - droppedCount);
+  }
+
+  return { finishedCount, totalCount, failures, enqueueFiles, stopQueue };
+}

@@ -1,0 +1,98 @@
+import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NewRecordButton } from '@/components/navigation/NewRecordButton';
+import { TabPage } from '@/components/navigation/TabPage';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import type { Card } from '@/lib/library/schemas';
+
+import { AddImagesButton } from './AddImagesButton';
+import { CardSearchControls } from './CardSearchControls';
+import { CardTile, useMinCardTileWidth } from './CardTile';
+import { SelectionActionBar } from './SelectionActionBar';
+import { useCardSearch } from './useCardSearch';
+import { useCardSelection } from './useCardSelection';
+
+export function CardsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const search = useCardSearch();
+  const selection = useCardSelection();
+  const minTileWidth = useMinCardTileWidth();
+  const [isSelecting, setIsSelecting] = useState(false);
+  const { selectedIds, toggleCard } = selection;
+  const hasCards = search.totalCount > 0;
+
+  const openCard = useCallback((card: Card) => router.push(`/card/${card.id}`), [router]);
+  const selectCard = useCallback(
+    (card: Card) => {
+      setIsSelecting(true);
+      toggleCard(card);
+    },
+    [toggleCard],
+  );
+
+  function stopSelecting(): void {
+    setIsSelecting(false);
+    selection.clearSelection();
+  }
+
+  return (
+    <TabPage
+      title={t('navigation.cards')}
+      titleActions={
+        <>
+          {hasCards && (
+            <Button
+              label={t(isSelecting ? 'common.done' : 'cards.selection.start')}
+              variant="secondary"
+              size="compact"
+              onPress={isSelecting ? stopSelecting : () => setIsSelecting(true)}
+            />
+          )}
+          {!isSelecting && <AddImagesButton size="compact" />}
+          {!isSelecting && <NewRecordButton label={t('cards.new')} href="/card/new" />}
+        </>
+      }
+      footer={
+        isSelecting && (
+          <SelectionActionBar
+            selection={selection}
+            matchingCards={search.cards}
+            onFinish={stopSelecting}
+          />
+        )
+      }
+      list={{
+        items: search.cards,
+        getItemKey: (card) => card.id,
+        renderItem: (card) => (
+          <CardTile
+            card={card}
+            isSelected={isSelecting ? selectedIds.has(card.id) : undefined}
+            onPress={isSelecting ? selectCard : openCard}
+            onLongPress={selectCard}
+          />
+        ),
+        minItemWidth: minTileWidth,
+        header: hasCards && <CardSearchControls search={search} />,
+        emptyState: !hasCards && (
+          <EmptyState
+            illustration="cards"
+            title={t('cards.empty.title')}
+            message={t('cards.empty.message')}
+          >
+            <Button
+              label={t('cards.empty.action')}
+              icon={Plus}
+              onPress={() => router.push('/card/new')}
+            />
+          </EmptyState>
+        ),
+      }}
+    />
+  );
+}

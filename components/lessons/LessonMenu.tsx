@@ -1,0 +1,70 @@
+import { useRouter } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import Printer from 'lucide-react-native/icons/printer';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOpenPreview } from '@/components/player/useOpenPreview';
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import type { ResolvedLesson } from '@/lib/library/resolveLesson';
+import { isDraftLesson } from '@/lib/library/validateLesson';
+
+import { DeleteLessonDialog } from './DeleteLessonDialog';
+import { PrintLessonSheet } from './PrintLessonSheet';
+
+interface LessonMenuProps {
+  lesson: ResolvedLesson;
+  onClose: () => void;
+}
+
+export function LessonMenu({ lesson, onClose }: LessonMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const openPreview = useOpenPreview();
+  const [dialog, setDialog] = useState<'print' | 'delete'>();
+
+  if (dialog === 'print') return <PrintLessonSheet lesson={lesson} onClose={onClose} />;
+  if (dialog === 'delete')
+    return <DeleteLessonDialog lesson={lesson} onDeleted={onClose} onCancel={onClose} />;
+
+  return (
+    <ActionSheet
+      title={lesson.title}
+      onClose={onClose}
+      actions={[
+        {
+          title: t('lessons.preview'),
+          icon: Play,
+          isDisabled: isDraftLesson(lesson),
+          onPress: () => openPreview(lesson),
+        },
+        {
+          title: t('common.edit'),
+          icon: Pencil,
+          onPress: () => router.push(`/lesson/${lesson.id}`),
+        },
+        {
+          title: t('common.duplicate'),
+          icon: Copy,
+          onPress: () => router.push(`/lesson/new?sourceId=${lesson.id}`),
+        },
+        {
+          title: t('lessons.print.action'),
+          icon: Printer,
+          isSubmenu: true,
+          onPress: () => setDialog('print'),
+        },
+        {
+          title: t('lessons.delete.action'),
+          titleColor: 'error',
+          icon: Trash,
+          isSubmenu: true,
+          onPress: () => setDialog('delete'),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NewRecordButton } from '@/components/navigation/NewRecordButton';
+import { TabPage } from '@/components/navigation/TabPage';
+import { StorageNotices } from '@/components/recovery/StorageNotices';
+import { useAppSelector } from '@/hooks/useAppStore';
+import type { ResolvedLesson } from '@/lib/library/resolveLesson';
+import { selectResolvedLessons } from '@/store/librarySelectors';
+
+import { GettingStarted } from './GettingStarted';
+import { LessonMenu } from './LessonMenu';
+import { LessonTile } from './LessonTile';
+
+const MIN_TILE_WIDTH = 300;
+
+/** Author Home. */
+export function LessonsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const lessons = useAppSelector(selectResolvedLessons);
+  const [menuLesson, setMenuLesson] = useState<ResolvedLesson>();
+  return (
+    <>
+      <TabPage
+        title={t('navigation.lessons')}
+        titleActions={<NewRecordButton label={t('lessons.new')} href="/lesson/new" />}
+        list={{
+          items: lessons,
+          getItemKey: (lesson) => lesson.id,
+          renderItem: (lesson) => <LessonTile lesson={lesson} onOpenMenu={setMenuLesson} />,
+          minItemWidth: MIN_TILE_WIDTH,
+          header: <StorageNotices />,
+          emptyState: <GettingStarted />,
+        }}
+      />
+      {menuLesson && <LessonMenu lesson={menuLesson} onClose={() => setMenuLesson(undefined)} />}
+    </>
+  );
+}

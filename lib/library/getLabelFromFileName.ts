@@ -1,0 +1,34 @@
+import upperFirst from 'lodash/upperFirst';
+
+import { normalizeText } from '@/lib/text/normalizeText';
+
+const EXTENSION = /\.[a-z][a-z0-9]{1,4}$/i;
+const COPY_SUFFIX = /(\s*\(\d+\)|(\s+-)?\s+copy(\s+\d+)?)+$/i;
+const GENERATED_NAME_PATTERNS = [
+  /^(img|image|photo|picture|pic|scan|dsc[nf]?|dji|gopr|mvimg|pxl|win|signal|received|fb img) ?e?(\d|$)/i,
+  /^(screenshot|screen shot|whatsapp image|pasted image|captura de pantalla)\b/i,
+  /^(untitled|unnamed|download|images|fullsizerender)( ?\d+)?$/i,
+  // A camera counter, a timestamp or a media store id.
+  /^[a-z]{0,3}[\d .-]{4,}$/i,
+  // A UUID or a hash.
+  /^[0-9a-f-]{16,}( |$)/i,
+];
+
+/** Replaces the separators of a file or directory name with spaces and capitalizes it. */
+export function formatPathSegment(name: string): string {
+  // A hyphen after a single letter is part of the word, as in T-shirt.
+  const words = name.replace(/_/g, ' ').replace(/([^\s-]{2,})-+(?=\S)/g, '$1 ');
+  const text = normalizeText(words.replace(/\s+/g, ' '));
+  // The case of a lone letter is its meaning in an alphabet lesson.
+  return text.length === 1 ? text : upperFirst(text);
+}
+
+/** Returns the label that a file name suggests, or '' for a name that a camera or app generated. */
+export function getLabelFromFileName(fileName: string): string {
+  const baseName = fileName.replace(EXTENSION, '').replace(COPY_SUFFIX, '');
+  const label = formatPathSegment(baseName);
+  const isGenerated = GENERATED_NAME_PATTERNS.some(
+    (pattern) => pattern.test(label) || pattern.test(baseName),
+  );
+  return isGenerated ? '' : label;
+}

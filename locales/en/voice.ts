@@ -1,0 +1,15 @@
+export const voice = {
+  title: 'Your voice',
+  explanation: 'Lessons play this instead of the built-in voice.',
+  record: 'Record your own voice',
+  recording: 'Recording',
+  secondsLeft_one: '{{count}} second left',
+  secondsLeft_other: '{{count}} seconds left',
+  stop: 'Stop recording',
+  play: 'Play',
+  redo: 'Redo',
+  remove: 'Remove',
+  denied: 'Allow microphone access in Settings to record your voice',
+  failed: "Couldn't record. Check that a microphone is connected and not in use, then try again.",
+  missing: 'This recording is missing. Choose Redo to record it again.',
+} as const;

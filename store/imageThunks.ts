@@ -1,0 +1,39 @@
+import { MAX_SOURCE_IMAGE_BYTES } from '@/constants/limits';
+import { getImagePath } from '@/lib/storage/filePaths';
+import type { InputFile } from '@/services/fileTransfer';
+import type { ImageEdit } from '@/services/images';
+
+import { saveImage } from './mediaThunks';
+import type { AppThunk } from './types';
+
+export type ImageFailure = 'tooLarge' | 'tooManyPixels' | 'unsupportedFormat' | 'unreadable';
+
+export type ImageResult = { status: 'saved'; imageHash: string } | { status: ImageFailure };
+
+/** Converts, stores and releases `file`. Rejects only when the write fails. */
+export function importImage(file: InputFile): AppThunk<Promise<ImageResult>> {
+  return async (dispatch, _getState, { imageProcessor }) => {
+    try {
+      if (file.sizeBytes > MAX_SOURCE_IMAGE_BYTES) return { status: 'tooLarge' };
+      const result = await imageProcessor
+        .convertToJpeg(file)
+        .catch(() => ({ status: 'unreadable' }) as const);
+      if (result.status !== 'converted') return result;
+      return { status: 'saved', imageHash: await dispatch(saveImage(result.jpegBytes)) };
+    } finally {
+      await file.releaseFile();
+    }
+  };
+}
+
+/** Stores an edited copy of a stored image. Rejects only when the write fails. */
+export function editImage(imageHash: string, edit: ImageEdit): AppThunk<Promise<ImageResult>> {
+  return async (dispatch, _getState, { fileStore, imageProcessor }) => {
+    if (edit.rotationDegrees === 0 && !edit.crop) return { status: 'saved', imageHash };
+    const uri = await fileStore.loadUri(getImagePath(imageHash));
+    const jpegBytes =
+      uri === null ? null : await imageProcessor.editImage(uri, edit).catch(() => null);
+    if (jpegBytes === null) return { status: 'unreadable' };
+    return { status: 'saved', imageHash: await dispatch(saveImage(jpegBytes)) };
+  };
+}
