@@ -58,7 +58,8 @@ const FEATURE_PATTERNS = [GLUESTACK_IMPORTS, DEVICE_MODULE_IMPORTS];
 
 module.exports = defineConfig([
   globalIgnores([
-    'dist*/',
+    '**/dist*/',
+    'dev/public/',
     '**/.expo/',
     '.cache/',
     'android/',

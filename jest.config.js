@@ -34,7 +34,13 @@ function createProject(platform) {
       '^react-native-reanimated/mock$': 'react-native-reanimated',
     },
     transform: {
-      '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+      '\\.m?[jt]sx?$': [
+        'babel-jest',
+        {
+          caller: { name: 'metro', bundler: 'metro', platform },
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
+      ],
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`],
   };

@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
 
+import { useInterruptionLock } from './useInterruptionLock';
 import { useNavigateBack } from './useNavigateBack';
 import { useServices } from './useServices';
 
@@ -21,6 +22,7 @@ export function useExitGuard(isEnabled: boolean): ExitGuard {
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
   const isBypassedRef = useRef(false);
 
+  useInterruptionLock();
   usePreventRemove(isEnabled, ({ data }) => {
     if (isBypassedRef.current) navigation.dispatch(data.action);
     else setPendingAction(data.action);

@@ -22,7 +22,7 @@ import { useCardForm } from './useCardForm';
 
 export function CardEditorScreen(): ReactNode {
   const { t } = useTranslation();
-  const { speakText } = useSpeech();
+  const { speakPhrases } = useSpeech();
   const { record: card, isMissing } = useEditedRecord(selectCards);
   const {
     form,
@@ -39,6 +39,11 @@ export function CardEditorScreen(): ReactNode {
     name: ['imageHash', 'audioHash', 'categoryIds'],
   });
   if (isMissing) return <NotFoundScreen />;
+
+  function speakCard(): void {
+    const texts = form.getValues(['label', 'description']).filter((text) => text.trim() !== '');
+    void speakPhrases(texts.map((text) => ({ text })));
+  }
 
   return (
     <EditorPage
@@ -69,13 +74,7 @@ export function CardEditorScreen(): ReactNode {
         label={t('cards.description')}
         characterLimit={MAX_CARD_DESCRIPTION_LENGTH}
         onSubmit={submitForm}
-        trailing={
-          <IconButton
-            icon={Volume2}
-            label={t('cards.listen')}
-            onPress={() => void speakText(getSpokenText(form.getValues()))}
-          />
-        }
+        trailing={<IconButton icon={Volume2} label={t('cards.listen')} onPress={speakCard} />}
       />
       <VoiceClipField audioHash={audioHash} onChange={(hash) => setField('audioHash', hash)} />
       <CardCategoriesField

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NewRecordButton } from '@/components/navigation/NewRecordButton';
 import { TabPage } from '@/components/navigation/TabPage';
+import { PinResetNotice } from '@/components/pin/PinResetNotice';
 import { StorageNotices } from '@/components/recovery/StorageNotices';
 import { useAppSelector } from '@/hooks/useAppStore';
 import type { ResolvedLesson } from '@/lib/library/resolveLesson';
@@ -29,7 +30,12 @@ export function LessonsScreen(): ReactNode {
           getItemKey: (lesson) => lesson.id,
           renderItem: (lesson) => <LessonTile lesson={lesson} onOpenMenu={setMenuLesson} />,
           minItemWidth: MIN_TILE_WIDTH,
-          header: <StorageNotices />,
+          header: (
+            <>
+              <StorageNotices />
+              <PinResetNotice />
+            </>
+          ),
           emptyState: <GettingStarted />,
         }}
       />

@@ -2,18 +2,14 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useEditorRecovery } from '@/components/forms/useEditorRecovery';
-import { UndoBar } from '@/components/recovery/UndoBar';
 
 import { useStackOptions } from './useStackOptions';
 
 export function AuthorNavigator(): ReactNode {
   useEditorRecovery();
   return (
-    <>
-      <Stack screenOptions={useStackOptions()}>
-        <Stack.Screen name="(tabs)" />
-      </Stack>
-      <UndoBar />
-    </>
+    <Stack screenOptions={useStackOptions()}>
+      <Stack.Screen name="(tabs)" />
+    </Stack>
   );
 }

@@ -18,7 +18,7 @@ export function StudentModeButton(): ReactNode {
     icon: Smile,
     label: t('navigation.studentMode'),
     maxTextScale: BAR_MAX_TEXT_SCALE,
-    onPress: () => runWrite(updateSettings({ mode: 'student' })),
+    onPress: () => runWrite(updateSettings({ mode: 'student', isStudentChoicePending: true })),
   };
   return (
     <>

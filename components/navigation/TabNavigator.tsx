@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
+import { UndoBar } from '@/components/recovery/UndoBar';
 import { useTheme } from '@/components/ui/theme';
 import { useLayout } from '@/components/ui/useLayout';
 import { NavigationBarSizeContext } from '@/components/ui/usePageColumn';
@@ -17,8 +18,15 @@ export function TabNavigator(): ReactNode {
   const { colors } = useTheme();
   const { hasSidebar } = useLayout();
   const TabBar = hasSidebar ? Sidebar : Dock;
+  const barSize = hasSidebar ? SIDEBAR_SIZE : DOCK_SIZE;
+  const [undoBarHeight, setUndoBarHeight] = useState(0);
+  const coveredSize = useMemo(
+    () => ({ ...barSize, dockHeight: barSize.dockHeight + undoBarHeight }),
+    [barSize, undoBarHeight],
+  );
+
   return (
-    <NavigationBarSizeContext value={hasSidebar ? SIDEBAR_SIZE : DOCK_SIZE}>
+    <NavigationBarSizeContext value={coveredSize}>
       <Tabs
         screenOptions={{
           headerShown: false,
@@ -36,6 +44,9 @@ export function TabNavigator(): ReactNode {
           <Tabs.Screen key={tab.routeName} name={tab.routeName} />
         ))}
       </Tabs>
+      <NavigationBarSizeContext value={barSize}>
+        <UndoBar onHeightChange={setUndoBarHeight} />
+      </NavigationBarSizeContext>
     </NavigationBarSizeContext>
   );
 }

@@ -1,10 +1,10 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { useServices } from '@/hooks/useServices';
 
 import { Heading } from './Heading';
+import { ModalWindow } from './ModalWindow';
 import { SheetPanel } from './SheetPanel';
 import { useLayout } from './useLayout';
 
@@ -32,32 +32,15 @@ export function Sheet({
   isFullHeight = false,
   children,
 }: SheetProps): ReactNode {
-  const { screenReader } = useServices();
   const { isStacked } = useLayout();
   const titleRef = useRef<View>(null);
-  const [isPresented, setIsPresented] = useState(false);
-
-  // Presenting a frame later lets iOS finish dismissing the sheet that this one replaces.
-  useEffect(() => {
-    const frameId = requestAnimationFrame(() => setIsPresented(true));
-    return () => cancelAnimationFrame(frameId);
-  }, []);
 
   const footerView = footer ? <View style={styles.footer}>{footer}</View> : null;
   // With very large text a fixed footer would leave no room for the content.
   const isFooterScrolled = isStacked && !isFullHeight;
 
   return (
-    <Modal
-      aria-label={title}
-      visible={isPresented}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-      onShow={() => titleRef.current && screenReader.focusView(titleRef.current)}
-    >
+    <ModalWindow title={title} titleRef={titleRef} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <SheetPanel
           isFullHeight={isFullHeight}
@@ -79,7 +62,7 @@ export function Sheet({
           {!isFooterScrolled && footerView}
         </SheetPanel>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -1,3 +1,4 @@
+import { access } from './access';
 import { batch } from './batch';
 import { cards } from './cards';
 import { categories } from './categories';
@@ -13,9 +14,11 @@ import { results } from './results';
 import { settings } from './settings';
 import { share } from './share';
 import { students } from './students';
+import { teaching } from './teaching';
 import { voice } from './voice';
 
 export const en = {
+  access,
   batch,
   cards,
   categories,
@@ -31,5 +34,6 @@ export const en = {
   settings,
   share,
   students,
+  teaching,
   voice,
 };
