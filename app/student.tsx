@@ -1,1 +1,1 @@
-export { StudentHomeScreen as default } from '@/components/player/StudentHomeScreen';
+export { StudentHomeScreen as default } from '@/components/player/home/StudentHomeScreen';

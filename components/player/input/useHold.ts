@@ -1,0 +1,27 @@
+import { useState } from 'react';
+
+import { useDeadline } from '@/hooks/useDeadline';
+
+interface Hold {
+  isHolding: boolean;
+  /** Calls `onComplete` after the duration unless cancelled first, and at once if it is 0. */
+  startHold: (onComplete: () => void) => void;
+  cancelHold: () => void;
+}
+
+/** Times a held press. Unlike Pressable's long press, it survives the movement of a tremor. */
+export function useHold(durationMs: number): Hold {
+  const [hold, setHold] = useState<{ endsAtMs: number; onComplete: () => void }>();
+
+  useDeadline(hold?.endsAtMs, () => {
+    setHold(undefined);
+    hold?.onComplete();
+  });
+
+  return {
+    isHolding: hold !== undefined,
+    startHold: (onComplete) =>
+      durationMs === 0 ? onComplete() : setHold({ endsAtMs: Date.now() + durationMs, onComplete }),
+    cancelHold: () => setHold(undefined),
+  };
+}

@@ -1,0 +1,54 @@
+import maxBy from 'lodash/maxBy';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { SPACING, type ColorRole } from '@/constants/theme';
+import { getCurrentTrial, type PlayerPhase, type PlayerState } from '@/lib/player/playerState';
+
+import { formatMessage, getCurrentMessage } from './messages';
+
+const MAX_TEXT_SCALE = 1.5;
+const OUTCOMES = ['correct', 'incorrect', 'tryAgain', 'revealed', 'placed'] as const;
+
+function getMessageColor(phase: PlayerPhase): ColorRole {
+  return phase.type === 'feedback' && phase.outcome === 'correct' ? 'success' : 'text';
+}
+
+/** The question or the outcome. An invisible copy of the longest message keeps the height fixed. */
+export function StatusLine({ state }: { state: PlayerState }): ReactNode {
+  const { t } = useTranslation();
+  const { card, targets } = getCurrentTrial(state);
+  const message = getCurrentMessage(state, t);
+  const longestText = useMemo(() => {
+    const texts = targets.flatMap((target) =>
+      OUTCOMES.map((outcome) => formatMessage(outcome, card, target, t)),
+    );
+    return maxBy(texts, (text) => text.length);
+  }, [card, t, targets]);
+  const textProps = { variant: 'heading', isCentered: true, maxScale: MAX_TEXT_SCALE } as const;
+
+  return (
+    <View style={styles.line}>
+      <View aria-hidden style={styles.spacer}>
+        <Text {...textProps}>{longestText}</Text>
+      </View>
+      <View style={[StyleSheet.absoluteFill, styles.message]}>
+        <Text
+          {...textProps}
+          testID="player-status"
+          color={message ? getMessageColor(state.phase) : 'secondaryText'}
+        >
+          {message?.text ?? t('player.question')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingVertical: SPACING.xs },
+  spacer: { opacity: 0 },
+  message: { justifyContent: 'center' },
+});

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/theme';
+import type { Score } from '@/lib/player/buildSummary';
+
+const DIAMETER = 170;
+const STROKE_WIDTH = 14;
+const CENTER = DIAMETER / 2;
+const RING = { cx: CENTER, cy: CENTER, r: CENTER - STROKE_WIDTH / 2, strokeWidth: STROKE_WIDTH };
+const CIRCUMFERENCE = 2 * Math.PI * RING.r;
+const MAX_SCALE = 1.3;
+/** The longest fraction that fits the ring in the `display` variant, such as "9/10". */
+const MAX_DISPLAY_LENGTH = 4;
+
+export function ScoreRing({ score }: { score: Score }): ReactNode {
+  const { t } = useTranslation();
+  const { colors, textScale } = useTheme();
+  const size = DIAMETER * Math.min(textScale, MAX_SCALE);
+  const fraction = t('player.summary.fraction', { ...score });
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('player.summary.scoreLabel', { ...score })}
+      style={{ height: size, width: size }}
+    >
+      <Svg width={size} height={size} viewBox={`0 0 ${DIAMETER} ${DIAMETER}`}>
+        <Circle {...RING} fill={colors.surface} stroke={colors.divider} />
+        {score.correct > 0 && (
+          <Circle
+            {...RING}
+            fill="none"
+            stroke={colors.primary}
+            strokeDasharray={[(CIRCUMFERENCE * score.correct) / score.total, CIRCUMFERENCE]}
+            strokeLinecap="round"
+            transform={`rotate(-90 ${CENTER} ${CENTER})`}
+          />
+        )}
+      </Svg>
+      <View style={[StyleSheet.absoluteFill, styles.figures]}>
+        <Text
+          variant={fraction.length > MAX_DISPLAY_LENGTH ? 'largeTitle' : 'display'}
+          maxScale={MAX_SCALE}
+        >
+          {fraction}
+        </Text>
+        <Text variant="heading" color="secondaryText" maxScale={MAX_SCALE}>
+          {t('player.summary.percentage', { ...score })}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'center', justifyContent: 'center' },
+});

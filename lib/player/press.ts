@@ -1,0 +1,14 @@
+import type { Session } from '@/lib/results/schemas';
+
+export type InputMethod = NonNullable<Session['inputMethod']>;
+
+/** One activation by touch, drag, key, switch or screen reader. */
+export interface Press {
+  startedAtMs: number;
+  inputMethod: InputMethod;
+}
+
+/** The start decides, so a press that is held from one card into the next never counts. */
+export function isPressAccepted(press: Press, acceptsInputAtMs: number): boolean {
+  return press.startedAtMs >= acceptsInputAtMs;
+}
