@@ -1,11 +1,11 @@
-import type { Session } from '@/lib/results/schemas';
 import type { AppData } from '@/lib/storage/appData';
 import type { Student } from '@/lib/students/schemas';
 
 import { commitEdit, ensureSummariesLoaded } from './commitThunks';
 import { enqueueWrite } from './enqueueWrite';
+import { readUpdatedSessions } from './resultThunks';
 import { selectActiveStudent } from './selectors';
-import { readSessions } from './sessionThunks';
+import { loadSessionSummaries } from './sessionThunks';
 import type { AppThunk } from './types';
 import { updateData } from './updateData';
 
@@ -65,15 +65,11 @@ export function renameStudent(studentId: string, name: string): AppThunk<Promise
         const outdatedIds = summaries
           .filter((summary) => summary.studentId === studentId && summary.studentName !== name)
           .map((summary) => summary.id);
-        const { sessions } = await dispatch(readSessions(outdatedIds));
-        const changes: Partial<Session> = {
-          studentName: name,
-          updatedAt: new Date().toISOString(),
-        };
+        const sessions = await dispatch(readUpdatedSessions(outdatedIds, { studentName: name }));
         await dispatch(
           commitEdit(writer, {
             update: (data) => applyStudentChanges(data, studentId, { name }),
-            sessions: sessions.map((session) => ({ ...session, ...changes })),
+            sessions,
           }),
         );
       }),
@@ -111,4 +107,28 @@ export function deleteStudent(
         );
       }),
     );
+}
+
+export function countStudentSessions(studentId: string): AppThunk<Promise<number>> {
+  return async (dispatch) => {
+    const summaries = await dispatch(loadSessionSummaries());
+    return summaries.filter((summary) => summary.studentId === studentId).length;
+  };
+}
+
+/**
+ * Resolves to false, and changes nothing, when results exist under another name: `name` may then
+ * be a different child's. Without a `student`, it names the active one.
+ */
+export function renameUnlessAmbiguous(
+  student: Student | undefined,
+  name: string,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch) => {
+    const { id, name: storedName } = student ?? (await dispatch(ensureActiveStudent()));
+    const isDifferentName = storedName !== '' && storedName.toLowerCase() !== name.toLowerCase();
+    if (isDifferentName && (await dispatch(countStudentSessions(id))) > 0) return false;
+    await dispatch(renameStudent(id, name));
+    return true;
+  };
 }

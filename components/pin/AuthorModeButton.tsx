@@ -13,24 +13,14 @@ import { updateSettings } from '@/store/settingsThunks';
 
 import { PinPrompt } from './PinPrompt';
 
-interface AuthorModeButtonProps {
-  /** Reports the PIN screen, so that the caller can pause switch scanning behind it. */
-  onOpenChange?: (isOpen: boolean) => void;
-}
-
-export function AuthorModeButton({ onOpenChange }: AuthorModeButtonProps): ReactNode {
+export function AuthorModeButton(): ReactNode {
   const { t } = useTranslation();
   const lock = useAppSelector((state) => selectSettings(state).pinLock);
   const { runWrite, errorMessage, clearError } = useWriteAction();
   const [isPromptOpen, setIsPromptOpen] = useState(false);
 
-  function togglePrompt(isOpen: boolean): void {
-    setIsPromptOpen(isOpen);
-    onOpenChange?.(isOpen);
-  }
-
   function enterAuthorMode(): void {
-    togglePrompt(false);
+    setIsPromptOpen(false);
     runWrite(updateSettings({ mode: 'author' }));
   }
 
@@ -41,10 +31,10 @@ export function AuthorModeButton({ onOpenChange }: AuthorModeButtonProps): React
         label={t('pin.authorMode')}
         color="secondaryText"
         maxTextScale={BAR_MAX_TEXT_SCALE}
-        onPress={lock ? () => togglePrompt(true) : enterAuthorMode}
+        onPress={lock ? () => setIsPromptOpen(true) : enterAuthorMode}
       />
       {isPromptOpen && lock && (
-        <PinPrompt lock={lock} onUnlock={enterAuthorMode} onCancel={() => togglePrompt(false)} />
+        <PinPrompt lock={lock} onUnlock={enterAuthorMode} onCancel={() => setIsPromptOpen(false)} />
       )}
       {errorMessage && (
         <MessageDialog title={t('pin.authorMode')} message={errorMessage} onClose={clearError} />

@@ -8,19 +8,19 @@ import type { AppThunk } from '@/store/types';
 import { StudentNameInput } from './StudentNameInput';
 import { useStudentNameForm } from './useStudentNameForm';
 
-interface StudentNameDialogProps<Result> {
+interface StudentNameDialogProps {
   title: string;
   message?: string;
-  saveName: (name: string) => AppThunk<Promise<Result>>;
-  onSaved?: (result: Result) => void;
+  saveName: (name: string) => AppThunk<Promise<unknown>>;
+  onSaved: () => void;
   onCancel: () => void;
 }
 
-export function StudentNameDialog<Result>({
+export function StudentNameDialog({
   saveName,
   onSaved,
   ...dialogProps
-}: StudentNameDialogProps<Result>): ReactNode {
+}: StudentNameDialogProps): ReactNode {
   const { t } = useTranslation();
   const form = useStudentNameForm('');
   const { runWrite, errorMessage } = useWriteAction();

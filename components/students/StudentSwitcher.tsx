@@ -1,5 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWriteAction } from '@/components/forms/useWriteAction';
@@ -15,13 +15,8 @@ import { formatStudentName } from './formatStudentName';
 import { StudentAvatar } from './StudentAvatar';
 import { StudentPicker } from './StudentPicker';
 
-interface StudentSwitcherProps {
-  /** Reports "Who is playing?", so that the caller can pause switch scanning behind it. */
-  onOpenChange?: (isOpen: boolean) => void;
-}
-
 /** With several students, shows who is playing, and asks on entering Student mode. */
-export function StudentSwitcher({ onOpenChange }: StudentSwitcherProps): ReactNode {
+export function StudentSwitcher(): ReactNode {
   const { t } = useTranslation();
   const students = useAppSelector(selectStudents);
   const activeStudent = useAppSelector(selectActiveStudent);
@@ -29,10 +24,6 @@ export function StudentSwitcher({ onOpenChange }: StudentSwitcherProps): ReactNo
   const { runWrite, errorMessage } = useWriteAction();
   const hasChoice = students.length > 1;
   const [isOpen, setIsOpen] = useState(hasChoice && isStudentChoicePending);
-
-  useEffect(() => {
-    onOpenChange?.(isOpen);
-  }, [isOpen, onOpenChange]);
 
   if (!hasChoice || !activeStudent) return null;
 

@@ -3,6 +3,8 @@ import { Modal, type View } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
 
+import { useModalRegistration } from './openModals';
+
 interface ModalWindowProps {
   title: string;
   /** The view that gets the screen reader's focus once the modal is shown. */
@@ -16,6 +18,7 @@ interface ModalWindowProps {
 export function ModalWindow({ title, titleRef, onClose, children }: ModalWindowProps): ReactNode {
   const { screenReader } = useServices();
   const [isPresented, setIsPresented] = useState(false);
+  useModalRegistration();
 
   // Presenting a frame later lets iOS finish dismissing the modal that this one replaces.
   useEffect(() => {

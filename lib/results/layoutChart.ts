@@ -1,50 +1,110 @@
 import { scaleLinear } from 'd3-scale';
 import { curveStep, line } from 'd3-shape';
-import clamp from 'lodash/clamp';
+import partition from 'lodash/partition';
 
 import { getChanceLevel } from './accuracy';
+import { createBarPath, createMarkerPath, type ChartSeries } from './chartStyles';
+import type { Translator } from './describeResults';
 import { meetsGoalCriterion } from './evaluateGoal';
 import type { MasteryGoal } from './masteryGoal';
 import type { SessionSummary } from './summarizeSession';
 
-export const MARKER_RADIUS = 4.5;
+const GRID_PERCENTS = [0, 50, 100];
 const MIN_MARKER_SPACING = 11;
 const MAX_BAR_WIDTH = 12;
 const PLOT_INSET = 10;
 const LABEL_GAP = 6;
-/** Label widths in multiples of the font size. */
-const PERCENT_LABEL_WIDTH = 2.8;
-const DATE_LABEL_WIDTH = 5;
+const PERCENT_LABEL_WIDTH_EM = 2.8;
+const MIN_WIDTH_FOR_MIDDLE_DATE_EM = 18;
+const MIN_POINT_COUNT_FOR_MIDDLE_DATE = 5;
 
-type Point = [x: number, y: number];
-
-export interface ChartSize {
+interface ChartSize {
   width: number;
   height: number;
   fontSize: number;
 }
 
+export interface ChartPoint {
+  x: number;
+  y: number;
+  summary: SessionSummary;
+}
+
+interface ChartLabel {
+  x: number;
+  y: number;
+  anchor: 'start' | 'middle' | 'end';
+  text: string;
+}
+
 export interface ChartLayout {
   /** SVG path data. */
-  paths: Record<'grid' | 'prompted' | 'chance' | 'goal' | 'accuracy', string>;
-  /** The stroke width of `paths.prompted`. */
-  barWidth: number;
+  paths: Record<ChartSeries, string>;
   /** One for each session, oldest first. */
-  points: { x: number; y: number; meetsGoal: boolean; summary: SessionSummary }[];
-  /** False when markers would overlap. */
-  hasMarkers: boolean;
-  percentLabels: { x: number; y: number; percent: number }[];
-  dateLabels: { x: number; y: number; anchor: 'start' | 'middle' | 'end'; time: string }[];
+  points: ChartPoint[];
+  labels: ChartLabel[];
+  /** True when markers would overlap, and are therefore left out. */
+  isDense: boolean;
 }
 
-function joinLines(lines: Point[][]): string {
-  return lines.map((points) => line()(points)).join('');
+interface Plot {
+  left: number;
+  right: number;
+  getY: (fraction: number) => number;
+  points: ChartPoint[];
+  pointSpacing: number;
 }
 
-function getLabelAnchor(index: number, lastIndex: number): 'start' | 'middle' | 'end' {
-  if (lastIndex === 0) return 'middle';
-  if (index === 0) return 'start';
-  return index === lastIndex ? 'end' : 'middle';
+function createPaths(
+  { left, right, getY, points, pointSpacing }: Plot,
+  goal: MasteryGoal,
+): ChartLayout['paths'] {
+  const createRule = (percent: number): string => `M${left},${getY(percent / 100)}H${right}`;
+  const barWidth = Math.min(pointSpacing / 2, MAX_BAR_WIDTH);
+  const [meetingPoints, otherPoints] = partition(
+    pointSpacing < MIN_MARKER_SPACING ? [] : points,
+    ({ summary }) => meetsGoalCriterion(summary, goal),
+  );
+  // The chance level reaches both edges, and steps where the lesson's category count changed.
+  const chancePoints = points.flatMap(({ x, summary }, index): [number, number][] => {
+    const y = getY(getChanceLevel(summary));
+    return [
+      [index === 0 ? left : x, y],
+      [index === points.length - 1 ? right : x, y],
+    ];
+  });
+  return {
+    grid: GRID_PERCENTS.map(createRule).join(''),
+    prompted: points
+      .filter(({ summary }) => summary.promptedCount > 0)
+      .map(({ x, summary }) =>
+        createBarPath(x, barWidth, getY(0), getY(summary.promptedCount / summary.total)),
+      )
+      .join(''),
+    chance: line().curve(curveStep)(chancePoints) ?? '',
+    goal: createRule(goal.accuracyPercent),
+    accuracy: line()(points.map(({ x, y }) => [x, y])) ?? '',
+    belowGoal: otherPoints.map(createMarkerPath).join(''),
+    meetsGoal: meetingPoints.map(createMarkerPath).join(''),
+  };
+}
+
+/** Returns the text anchor of each point that gets a date, by the point's index. */
+function getDateAnchors(
+  { left, right, points }: Plot,
+  fontSize: number,
+): Map<number, ChartLabel['anchor']> {
+  if (points.length === 1) return new Map([[0, 'middle']]);
+  const lastIndex = points.length - 1;
+  const anchors = new Map<number, ChartLabel['anchor']>([
+    [0, 'start'],
+    [lastIndex, 'end'],
+  ]);
+  const hasRoom = right - left >= MIN_WIDTH_FOR_MIDDLE_DATE_EM * fontSize;
+  if (hasRoom && points.length >= MIN_POINT_COUNT_FOR_MIDDLE_DATE) {
+    anchors.set(Math.floor(lastIndex / 2), 'middle');
+  }
+  return anchors;
 }
 
 /** Lays out the accuracy chart for the screen and the report. `summaries` are newest first. */
@@ -52,69 +112,42 @@ export function layoutChart(
   summaries: readonly SessionSummary[],
   goal: MasteryGoal,
   { width, height, fontSize }: ChartSize,
+  { t, language }: Translator,
 ): ChartLayout {
-  const left = PERCENT_LABEL_WIDTH * fontSize + LABEL_GAP;
-  const lastIndex = summaries.length - 1;
-  const getX = scaleLinear([0, lastIndex], [left + PLOT_INSET, width - PLOT_INSET]);
-  const getY = scaleLinear(
-    [0, 1],
-    [height - fontSize - 2 * LABEL_GAP, Math.max(PLOT_INSET, fontSize / 2)],
-  );
-  const spacing = (width - left) / summaries.length;
+  const left = PERCENT_LABEL_WIDTH_EM * fontSize + LABEL_GAP;
+  const getX = scaleLinear([0, summaries.length - 1], [left + PLOT_INSET, width - PLOT_INSET]);
+  const getY = scaleLinear([0, 1], [height - fontSize - 2 * LABEL_GAP, PLOT_INSET]);
+  const points = [...summaries]
+    .reverse()
+    .map((summary, index) => ({
+      x: getX(index),
+      y: getY(summary.correct / summary.total),
+      summary,
+    }));
+  const plot = { left, right: width, getY, points, pointSpacing: (width - left) / points.length };
 
-  const points = [...summaries].reverse().map((summary, index) => ({
-    x: getX(index),
-    y: getY(summary.correct / summary.total),
-    meetsGoal: meetsGoalCriterion(summary, goal),
-    summary,
+  const percentLabels = GRID_PERCENTS.map((percent): ChartLabel => ({
+    x: left - LABEL_GAP,
+    y: getY(percent / 100) + fontSize / 3,
+    anchor: 'end',
+    text: t('results.percent', { percent }),
   }));
-  const createRule = (percent: number): Point[] => [
-    [left, getY(percent / 100)],
-    [width, getY(percent / 100)],
-  ];
-  const bars = points
-    .filter(({ summary }) => summary.promptedCount > 0)
-    .map(({ x, summary }): Point[] => [
-      [x, getY(0)],
-      [x, getY(summary.promptedCount / summary.total)],
-    ]);
-  // The chance level steps where the lesson's category count changed, and reaches both edges.
-  const chancePoints = points.flatMap(({ x, summary }, index): Point[] => {
-    const y = getY(getChanceLevel(summary));
-    return [
-      [index === 0 ? left : x, y],
-      [index === lastIndex ? width : x, y],
-    ];
+  const dateAnchors = getDateAnchors(plot, fontSize);
+  const dateLabels = points.flatMap(({ x, summary }, index) => {
+    const anchor = dateAnchors.get(index);
+    if (!anchor) return [];
+    return {
+      x,
+      y: height - fontSize / 3,
+      anchor,
+      text: formatDate(summary.startedAt, 'dayAndMonth', language),
+    };
   });
-  const hasMiddleLabel = lastIndex >= 4 && width - left > 4 * DATE_LABEL_WIDTH * fontSize;
-  const labelIndexes = [0, hasMiddleLabel ? Math.floor(lastIndex / 2) : 0, lastIndex];
-  const percents = [0, 50, 100];
 
   return {
-    paths: {
-      grid: joinLines(percents.map(createRule)),
-      prompted: joinLines(bars),
-      chance: line().curve(curveStep)(chancePoints) ?? '',
-      goal: joinLines([createRule(goal.accuracyPercent)]),
-      accuracy: joinLines([points.map(({ x, y }) => [x, y])]),
-    },
-    barWidth: clamp(spacing / 2, 1, MAX_BAR_WIDTH),
+    paths: createPaths(plot, goal),
     points,
-    hasMarkers: spacing >= MIN_MARKER_SPACING,
-    percentLabels: percents.map((percent) => ({
-      x: left - LABEL_GAP,
-      y: getY(percent / 100) + fontSize / 3,
-      percent,
-    })),
-    dateLabels: points.flatMap(({ x, summary }, index) =>
-      labelIndexes.includes(index)
-        ? {
-            x,
-            y: height - fontSize / 3,
-            anchor: getLabelAnchor(index, lastIndex),
-            time: summary.startedAt,
-          }
-        : [],
-    ),
+    labels: [...percentLabels, ...dateLabels],
+    isDense: plot.pointSpacing < MIN_MARKER_SPACING,
   };
 }

@@ -65,3 +65,7 @@ export const sessionSchema = object({
 
 export type Attempt = InferType<typeof attemptSchema>;
 export type Session = InferType<typeof sessionSchema>;
+
+export const sessionNoteFormSchema = object({
+  note: createTextSchema(MAX_SESSION_NOTE_LENGTH).defined(),
+});

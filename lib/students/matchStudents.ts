@@ -1,5 +1,6 @@
-import maxBy from 'lodash/maxBy';
 import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
+import maxBy from 'lodash/maxBy';
 import union from 'lodash/union';
 
 import { indexById } from '@/lib/library/indexById';
@@ -77,8 +78,9 @@ export function applyStudentMatches(
     studentsById.set(id, student);
     studentsByKey.set(key, student);
   }
+  const nextStudents = [...studentsById.values()];
   return {
-    students: [...studentsById.values()],
+    students: isEqual(nextStudents, students) ? students : nextStudents,
     sessions: sessions.map((session) => {
       const student = studentsByKey.get(getStudentKey(session));
       if (!student) return session;

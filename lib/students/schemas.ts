@@ -1,10 +1,26 @@
-import { array, object, type InferType } from 'yup';
+import { array, boolean, number, object, type InferType } from 'yup';
 
 import { MAX_STUDENT_NAME_LENGTH } from '@/constants/limits';
 import { createTextSchema, dateTimeSchema, hashSchema, idSchema } from '@/lib/fieldSchemas';
-import { masteryGoalSchema } from '@/lib/results/masteryGoal';
+import { DEFAULT_MASTERY_GOAL, GOAL_RANGES } from '@/lib/results/masteryGoal';
 
 import { accessSettingsSchema } from './accessSettings';
+
+const { accuracyPercent, sessionCount } = GOAL_RANGES;
+
+const masteryGoalSchema = object({
+  accuracyPercent: number()
+    .integer()
+    .min(accuracyPercent.min)
+    .max(accuracyPercent.max)
+    .default(DEFAULT_MASTERY_GOAL.accuracyPercent),
+  sessionCount: number()
+    .integer()
+    .min(sessionCount.min)
+    .max(sessionCount.max)
+    .default(DEFAULT_MASTERY_GOAL.sessionCount),
+  isOnDifferentDays: boolean().default(DEFAULT_MASTERY_GOAL.isOnDifferentDays),
+});
 
 export const studentSchema = object({
   id: idSchema.required(),

@@ -16,6 +16,7 @@ export const pin = {
   repeat: 'Enter the new PIN again',
   mismatch: "The PINs didn't match. Start again.",
   saved: 'PIN saved',
+  confirmRemoval: 'Remove',
   removeTitle: 'Remove the PIN?',
   removeMessage: 'Anyone using this device will be able to open Author mode.',
   reset: {

@@ -1,6 +1,5 @@
 export const students = {
   title: 'Students',
-  student: 'Student',
   unnamed: 'Unnamed student',
   name: 'Student name',
   nameRequired: 'Enter a name.',
@@ -27,6 +26,7 @@ export const students = {
   lessons: {
     title: 'Assigned lessons',
     all: 'All lessons',
+    some: 'Chosen lessons',
     allDescription: 'Includes lessons that you add later',
   },
   delete: {

@@ -1,0 +1,1 @@
+export { StudentScreen as default } from '@/components/students/StudentScreen';

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import type { Figure } from '@/lib/results/describeResults';
+
+/** Large numbers, each above its label. */
+export function FigureRow({ figures }: { figures: Figure[] }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {figures.map(({ value, label }) => (
+        <View key={label} accessible style={styles.figure}>
+          <Text variant="title">{value}</Text>
+          <Text variant="caption" color="secondaryText">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  figure: { maxWidth: '100%', minWidth: '29%' },
+});

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+
+export function ReadErrorNotice({
+  title,
+  onRetry,
+}: {
+  title: string;
+  onRetry: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Notice tone="error" title={title}>
+      <Button label={t('results.tryAgain')} variant="secondary" onPress={onRetry} />
+    </Notice>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Heading } from '@/components/ui/Heading';
+import { Surface } from '@/components/ui/Surface';
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/theme';
+import { Thumbnail } from '@/components/ui/Thumbnail';
+import { SPACING } from '@/constants/theme';
+import { useAppSelector } from '@/hooks/useAppStore';
+import type { CardDifficulty } from '@/lib/results/findHardestCards';
+import { selectCardsByOrigin } from '@/store/resultSelectors';
+
+const TILE_WIDTH = 100;
+const IMAGE_SIZE = 80;
+
+export function HardestCardsPanel({ cards }: { cards: CardDifficulty[] }): ReactNode {
+  const { t } = useTranslation();
+  const { textScale } = useTheme();
+  const cardsByKey = useAppSelector(selectCardsByOrigin);
+  if (cards.length === 0) return null;
+  return (
+    <Surface isPadded>
+      <Heading>{t('progress.hardestCards.title')}</Heading>
+      <View style={styles.grid}>
+        {cards.map(({ key, label, missCount, attemptCount }) => (
+          <View key={key} accessible style={[styles.tile, { width: TILE_WIDTH * textScale }]}>
+            <Thumbnail imageHash={cardsByKey.get(key)?.imageHash} size={IMAGE_SIZE} />
+            <Text variant="captionStrong" isCentered style={styles.label}>
+              {label}
+            </Text>
+            <Text variant="micro" color="secondaryText" isCentered>
+              {t('progress.hardestCards.missed', { missCount, attemptCount })}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  tile: { alignItems: 'center', maxWidth: '100%' },
+  label: { paddingTop: SPACING.xs },
+});

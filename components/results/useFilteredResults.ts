@@ -1,0 +1,57 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppSelector } from '@/hooks/useAppStore';
+import { filterSessions, type SessionFilter } from '@/lib/results/sessionFilter';
+import {
+  groupByLesson,
+  groupByStudent,
+  type SessionGroup,
+  type StudentGroup,
+} from '@/lib/results/sessionGroups';
+import type { SessionSummary } from '@/lib/results/summarizeSession';
+import { selectLessonsByOrigin } from '@/store/resultSelectors';
+import { selectStudents } from '@/store/selectors';
+
+export interface FilteredResults {
+  /** Every student with results, by name. */
+  students: StudentGroup[];
+  /** Every lesson with results, most recently played first. */
+  lessons: SessionGroup[];
+  filter: SessionFilter;
+  setFilter: (filter: SessionFilter) => void;
+  /** The student of the filter, or else the only student who has results. */
+  student?: StudentGroup;
+  /** The sessions that match the filter, newest first. */
+  summaries: SessionSummary[];
+}
+
+export function useFilteredResults(allSummaries: SessionSummary[]): FilteredResults {
+  const { language } = useTranslation().i18n;
+  const studentRecords = useAppSelector(selectStudents);
+  const lessonsByKey = useAppSelector(selectLessonsByOrigin);
+  const [requestedFilter, setFilter] = useState<SessionFilter>({});
+
+  const students = useMemo(() => {
+    const collator = new Intl.Collator(language);
+    return groupByStudent(allSummaries, studentRecords).sort((first, second) =>
+      collator.compare(first.name, second.name),
+    );
+  }, [allSummaries, language, studentRecords]);
+  const lessons = useMemo(
+    () => groupByLesson(allSummaries, lessonsByKey),
+    [allSummaries, lessonsByKey],
+  );
+
+  // A filter lapses when its last session is deleted or reassigned.
+  const selectedStudent = students.find(({ key }) => key === requestedFilter.studentKey);
+  const studentKey = selectedStudent?.key;
+  const lessonKey = lessons.find(({ key }) => key === requestedFilter.lessonKey)?.key;
+  const summaries = useMemo(
+    () => filterSessions(allSummaries, { studentKey, lessonKey }),
+    [allSummaries, lessonKey, studentKey],
+  );
+
+  const student = students.length === 1 ? students[0] : selectedStudent;
+  return { students, lessons, filter: { studentKey, lessonKey }, setFilter, student, summaries };
+}
