@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWriteAction } from '@/components/forms/useWriteAction';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { DeleteDialog } from '@/components/forms/DeleteDialog';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import type { Student } from '@/lib/students/schemas';
 import { deleteStudent } from '@/store/studentThunks';
@@ -25,7 +24,6 @@ export function DeleteStudentDialog({
   onCancel,
 }: DeleteStudentDialogProps): ReactNode {
   const { t } = useTranslation();
-  const { runWrite, errorMessage } = useWriteAction();
   const [choice, setChoice] = useState<(typeof RESULT_CHOICES)[number]>('keepResults');
   const name = formatStudentName(student.name, t);
   const options = {
@@ -33,13 +31,11 @@ export function DeleteStudentDialog({
     undoMessage: t('students.delete.done', { name }),
   };
   return (
-    <ConfirmDialog
+    <DeleteDialog
       title={t('students.delete.title', { name })}
       message={t('students.delete.message')}
-      confirmLabel={t('common.delete')}
-      isDestructive
-      errorMessage={errorMessage}
-      onConfirm={() => runWrite(deleteStudent(student.id, options), onDeleted)}
+      createThunk={() => deleteStudent(student.id, options)}
+      onDeleted={onDeleted}
       onCancel={onCancel}
     >
       {sessionCount > 0 && (
@@ -53,6 +49,6 @@ export function DeleteStudentDialog({
           onChange={setChoice}
         />
       )}
-    </ConfirmDialog>
+    </DeleteDialog>
   );
 }

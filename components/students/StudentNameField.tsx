@@ -28,7 +28,7 @@ export function StudentNameField({ student }: { student: Student | undefined }):
     ),
   );
 
-  const names = { oldName: student?.name, newName: ambiguousName };
+  const names = { oldName: student?.name ?? '', newName: ambiguousName ?? '' };
   return (
     <>
       <StudentNameInput form={form} onSubmit={submitName} />

@@ -20,6 +20,7 @@ import { DeleteStudentDialog } from './DeleteStudentDialog';
 import { formatStudentName } from './formatStudentName';
 import { GoalRow } from './GoalRow';
 import { StudentNameField } from './StudentNameField';
+import { StudentPhotoField } from './StudentPhotoField';
 
 export function StudentScreen(): ReactNode {
   const { t } = useTranslation();
@@ -37,6 +38,10 @@ export function StudentScreen(): ReactNode {
       banner={errorMessage && <Notice tone="error" title={errorMessage} />}
     >
       <StudentNameField student={student} />
+      <StudentPhotoField
+        student={student}
+        onChange={(imageHash) => runWrite(updateStudent(id, { imageHash }))}
+      />
       <RowGroup>
         <AccessSettingsRow onPress={() => router.navigate(`/access/${id}`)} />
         <GoalRow student={student} />

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import { Modal, type View } from 'react-native';
 
+import { useInterruptionLock } from '@/hooks/useInterruptionLock';
 import { useServices } from '@/hooks/useServices';
 
 import { useModalRegistration } from './openModals';
@@ -19,6 +20,7 @@ export function ModalWindow({ title, titleRef, onClose, children }: ModalWindowP
   const { screenReader } = useServices();
   const [isPresented, setIsPresented] = useState(false);
   useModalRegistration();
+  useInterruptionLock();
 
   // Presenting a frame later lets iOS finish dismissing the modal that this one replaces.
   useEffect(() => {

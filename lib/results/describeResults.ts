@@ -133,7 +133,7 @@ export function describeChart(
   t: TFunction,
 ): { description: string; legend: readonly { series: ChartSeries; label: string }[] } {
   const percents = summaries.map(({ correct, total }) => calculatePercentage(correct, total));
-  const [chance] = summaries.map((summary) => Math.round(100 * getChanceLevel(summary)));
+  const [chance = 0] = summaries.map((summary) => Math.round(100 * getChanceLevel(summary)));
   const legend = [
     { series: 'meetsGoal', label: t('progress.chart.meetsGoal') },
     { series: 'belowGoal', label: t('progress.chart.belowGoal') },

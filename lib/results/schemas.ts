@@ -55,7 +55,7 @@ export const sessionSchema = object({
   /** Unique cards in the deck, answered or not. */
   total: countSchema.required(),
   source: string().oneOf(['local', 'imported']).required(),
-  inputMethod: string().oneOf(['touch', 'keyboard', 'switch', 'screenReader']),
+  inputMethod: string().oneOf(['touch', 'keyboard', 'switch', 'screenReader'] as const),
   teachingOptions: teachingOptionsSchema.optional().default(undefined),
   note: createTextSchema(MAX_SESSION_NOTE_LENGTH),
   isExcludedFromProgress: boolean(),

@@ -22,7 +22,12 @@ export const students = {
     new: 'A new student',
     newDescription: '{{newName}} starts with no results. {{oldName}} keeps theirs.',
   },
-  photo: { add: 'Add a photo', change: 'Change the photo', remove: 'Remove the photo' },
+  photo: {
+    add: 'Add a photo',
+    change: 'Change the photo',
+    remove: 'Remove the photo',
+    description: 'Helps a student who cannot read to find their name',
+  },
   lessons: {
     title: 'Assigned lessons',
     all: 'All lessons',
