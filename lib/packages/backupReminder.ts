@@ -1,0 +1,11 @@
+import type { Settings } from '@/lib/settings/settings';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const REMINDER_DELAY_MS = 30 * DAY_MS;
+
+/** True once a change has had no backup for 30 days. A dismissal holds until the next backup. */
+export function isBackupReminderDue(settings: Settings, nowMs: number): boolean {
+  const { backupOutdatedAt, backupReminderDismissedAt } = settings;
+  if (!backupOutdatedAt || backupReminderDismissedAt) return false;
+  return nowMs - Date.parse(backupOutdatedAt) >= REMINDER_DELAY_MS;
+}

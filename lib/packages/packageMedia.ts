@@ -1,0 +1,67 @@
+import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
+
+import { getAudioPath, getImagePath } from '@/lib/storage/filePaths';
+
+import type { PackageContent } from './packageContent';
+
+export const MEDIA_FIELDS = ['images', 'audioClips'] as const;
+
+export type MediaField = (typeof MEDIA_FIELDS)[number];
+
+interface MediaReference {
+  field: MediaField;
+  hash: string;
+  path: string;
+  /** The label or name of the record that uses the file. */
+  ownerName: string;
+}
+
+/** The names of the records whose image or voice clip is missing. */
+export type MissingMedia = Record<MediaField, string[]>;
+
+export function isMediaField(field: string): field is MediaField {
+  return MEDIA_FIELDS.some((mediaField) => mediaField === field);
+}
+
+export function getMediaPath(field: MediaField, hash: string): string {
+  return field === 'images' ? getImagePath(hash) : getAudioPath(hash);
+}
+
+function listMediaReferences(content: PackageContent<unknown>): MediaReference[] {
+  if (content.packageType === 'results') return [];
+  const owners: { name: string; imageHash?: string; audioHash?: string }[] = [
+    ...content.cards.map((card) => ({ ...card, name: card.label })),
+    ...content.categories,
+    ...(content.packageType === 'backup' ? content.students : []),
+  ];
+  return owners.flatMap(({ name, imageHash, audioHash }) =>
+    MEDIA_FIELDS.flatMap((field) => {
+      const hash = field === 'images' ? imageHash : audioHash;
+      return hash ? [{ field, hash, path: getMediaPath(field, hash), ownerName: name }] : [];
+    }),
+  );
+}
+
+/** Returns one reference for each distinct file of `field`. */
+export function listMediaFiles(
+  content: PackageContent<unknown>,
+  field: MediaField,
+): MediaReference[] {
+  const references = listMediaReferences(content).filter((reference) => reference.field === field);
+  return uniqBy(references, 'hash');
+}
+
+export function listMediaPaths(content: PackageContent<unknown>): string[] {
+  return uniq(listMediaReferences(content).map(({ path }) => path));
+}
+
+export function findMissingMedia(
+  content: PackageContent<unknown>,
+  availablePaths: ReadonlySet<string>,
+): MissingMedia {
+  const references = listMediaReferences(content).filter(({ path }) => !availablePaths.has(path));
+  const listOwnerNames = (mediaField: MediaField): string[] =>
+    uniq(references.filter(({ field }) => field === mediaField).map(({ ownerName }) => ownerName));
+  return { images: listOwnerNames('images'), audioClips: listOwnerNames('audioClips') };
+}

@@ -1,0 +1,73 @@
+import type { Library } from '@/lib/library/schemas';
+import {
+  applyImportPlan,
+  hasWrittenRecords,
+  listWrittenRecords,
+  type ImportPlan,
+} from '@/lib/packages/importPlan';
+import { planBackupRestore } from '@/lib/packages/mergeBackup';
+import { copyLibrary, planLessonsImport, type MergeChoice } from '@/lib/packages/mergeLessons';
+import { planResultsImport } from '@/lib/packages/mergeResults';
+import type { BackupContent } from '@/lib/packages/packageContent';
+import type { Session } from '@/lib/results/schemas';
+import type { StudentMatch } from '@/lib/students/matchStudents';
+
+import type { ImportTransaction } from './importTransaction';
+import { loadSessionSummaries } from './sessionThunks';
+import type { AppThunk } from './types';
+import type { UndoOptions } from './updateData';
+
+export interface CommitOptions extends UndoOptions {
+  /** The transaction that the package was staged in. */
+  transaction: ImportTransaction;
+}
+
+/** Stores a staged package, all or nothing, and resolves to what was written. */
+export type ImportThunk = AppThunk<Promise<ImportPlan>>;
+
+async function commitPlan(
+  plan: ImportPlan,
+  { transaction, undoMessage }: CommitOptions,
+): Promise<ImportPlan> {
+  await transaction.commitImport({
+    update: (data) => applyImportPlan(data, plan),
+    sessions: listWrittenRecords(plan.sessions),
+    undoMessage: hasWrittenRecords(plan) ? undoMessage : undefined,
+  });
+  return plan;
+}
+
+export function importLessons(
+  library: Library,
+  mergeChoice: MergeChoice,
+  options: CommitOptions,
+): ImportThunk {
+  return (_dispatch, getState, { crypto }) => {
+    const incoming =
+      mergeChoice === 'copy' ? copyLibrary(library, () => crypto.createId()) : library;
+    return commitPlan(planLessonsImport(getState().data, incoming), options);
+  };
+}
+
+export function importResults(
+  sessions: Session[],
+  matches: StudentMatch[],
+  options: CommitOptions,
+): ImportThunk {
+  return async (dispatch, getState, { crypto }) => {
+    const summaries = await dispatch(loadSessionSummaries());
+    const plan = planResultsImport(
+      { summaries, students: getState().data.students },
+      { sessions, matches },
+      { createId: () => crypto.createId(), updatedAt: new Date().toISOString() },
+    );
+    return commitPlan(plan, options);
+  };
+}
+
+export function restoreBackup(backup: BackupContent, options: CommitOptions): ImportThunk {
+  return async (dispatch, getState) => {
+    const summaries = await dispatch(loadSessionSummaries());
+    return commitPlan(planBackupRestore(getState().data, summaries, backup), options);
+  };
+}
