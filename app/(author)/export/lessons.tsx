@@ -1,0 +1,1 @@
+export { ExportLessonsScreen as default } from '@/components/share/ExportLessonsScreen';

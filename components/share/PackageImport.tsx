@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StagedPackage } from '@/lib/packages/stagedPackage';
+import type { ImportTransaction } from '@/store/importTransaction';
+
+import { BackupPreview } from './BackupPreview';
+import { ImportReport } from './ImportReport';
+import { LessonsPreview } from './LessonsPreview';
+import { listImportOmissions } from './listWarnings';
+import type { PreviewProps } from './PreviewSheet';
+import { ResultsPreview } from './ResultsPreview';
+import { usePackageCommit } from './usePackageCommit';
+import { WarningList } from './WarningList';
+
+interface PackageImportProps {
+  staged: StagedPackage;
+  transaction: ImportTransaction;
+  /** Shown at the top of the preview. */
+  notices: ReactNode;
+  hasNextPackage: boolean;
+  onClose: () => void;
+}
+
+/** The preview of one package, followed by the report of its import. */
+export function PackageImport({
+  staged,
+  transaction,
+  notices,
+  hasNextPackage,
+  onClose,
+}: PackageImportProps): ReactNode {
+  const { t } = useTranslation();
+  const { content } = staged;
+  const reportTitle = t(`share.import.reportTitles.${content.packageType}`);
+  const commit = usePackageCommit({ transaction, undoMessage: reportTitle });
+  const omissions = (
+    <WarningList title={t('share.omissions.title')} warnings={listImportOmissions(staged, t)} />
+  );
+
+  if (commit.plan) {
+    return (
+      <ImportReport
+        title={reportTitle}
+        plan={commit.plan}
+        hasNextPackage={hasNextPackage}
+        onClose={onClose}
+      >
+        {omissions}
+      </ImportReport>
+    );
+  }
+
+  const previewProps: PreviewProps = {
+    commit,
+    onCancel: onClose,
+    notices: (
+      <>
+        {notices}
+        {omissions}
+      </>
+    ),
+  };
+  switch (content.packageType) {
+    case 'lessons':
+      return <LessonsPreview content={content} {...previewProps} />;
+    case 'results':
+      return <ResultsPreview content={content} {...previewProps} />;
+    case 'backup':
+      return <BackupPreview content={content} {...previewProps} />;
+  }
+}

@@ -1,0 +1,66 @@
+import noop from 'lodash/noop';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import type { PackageContent } from '@/lib/packages/packageContent';
+import type { CommitOptions, ImportThunk } from '@/store/importThunks';
+
+import { LibraryCover } from './LibraryCover';
+import { PackageSummary } from './PackageSummary';
+import type { PackageCommit } from './usePackageCommit';
+
+export interface PreviewProps {
+  commit: PackageCommit;
+  notices: ReactNode;
+  onCancel: () => void;
+}
+
+interface PreviewSheetProps extends PreviewProps {
+  content: PackageContent;
+  createThunk: (options: CommitOptions) => ImportThunk;
+  children: ReactNode;
+}
+
+/** What the previews of all package types share: the counts, the notices and the buttons. */
+export function PreviewSheet({
+  content,
+  commit,
+  notices,
+  createThunk,
+  onCancel,
+  children,
+}: PreviewSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { isSaving, errorMessage, startCommit } = commit;
+  return (
+    <Sheet
+      title={t(`share.import.previewTitles.${content.packageType}`)}
+      onClose={isSaving ? noop : onCancel}
+      footer={
+        <>
+          {errorMessage !== undefined && <Notice tone="error" title={errorMessage} />}
+          <Button
+            label={t(isSaving ? 'share.import.saving' : 'share.import.confirm')}
+            isDisabled={isSaving}
+            onPress={() => startCommit(createThunk)}
+          />
+          <Button
+            label={t('common.cancel')}
+            variant="plain"
+            isDisabled={isSaving}
+            onPress={onCancel}
+          />
+        </>
+      }
+    >
+      {notices}
+      <PackageSummary content={content}>
+        {content.packageType !== 'results' && <LibraryCover library={content} />}
+      </PackageSummary>
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PinGate } from '@/components/pin/PinGate';
+import { StudentNameGate } from '@/components/students/StudentNameGate';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { buildResultsExport } from '@/lib/packages/exportContent';
+import { selectActiveStudent, selectSessionSummaries, selectStudents } from '@/store/selectors';
+
+import { ExportSheet } from './ExportSheet';
+import { NoResultsDialog } from './NoResultsDialog';
+import { SummariesGate } from './SummariesGate';
+
+/** Exports all sessions of the active student and nobody else's, without the author's notes. */
+export function SendResultsFlow({ onClose }: { onClose: () => void }): ReactNode {
+  return (
+    <SummariesGate onCancel={onClose}>
+      <ActiveStudentExport onClose={onClose} />
+    </SummariesGate>
+  );
+}
+
+function ActiveStudentExport({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const students = useAppSelector(selectStudents);
+  const student = useAppSelector(selectActiveStudent);
+  const summaries = useAppSelector(selectSessionSummaries);
+  const content = useMemo(() => {
+    const ownSummaries = summaries.filter(({ studentId }) => student && studentId === student.id);
+    return buildResultsExport(ownSummaries, students, { hasNotes: false });
+  }, [student, students, summaries]);
+
+  if (content.sessions.length === 0) return <NoResultsDialog onClose={onClose} />;
+  const namedExport = (
+    <StudentNameGate onCancel={onClose}>
+      <ExportSheet
+        title={t('share.results.sendTitle', { name: content.studentName })}
+        content={content}
+        onClose={onClose}
+      />
+    </StudentNameGate>
+  );
+  return students.length > 1 ? <PinGate onCancel={onClose}>{namedExport}</PinGate> : namedExport;
+}
