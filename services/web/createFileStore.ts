@@ -1,4 +1,4 @@
-import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
+import { createStore, del, get, promisifyRequest } from 'idb-keyval';
 import once from 'lodash/once';
 
 import { detectAudioFormat } from '@/lib/audio/detectAudioFormat';
@@ -6,6 +6,7 @@ import { detectAudioFormat } from '@/lib/audio/detectAudioFormat';
 import { createFailureLogger } from '../shared/createFailureLogger';
 import type { FileStore } from '../storage';
 import { createBlob, readBlobBase64, readBlobBytes } from './blobs';
+import { createBatchWriter } from './createBatchWriter';
 import { createObjectUrlCache } from './createObjectUrlCache';
 
 /** Several times the number of thumbnails that fit on a large display. */
@@ -24,6 +25,7 @@ function getMimeType(path: string, bytes: Uint8Array): string | undefined {
 
 export function createFileStore(): FileStore {
   const store = createStore('cubby-sort-files', 'files');
+  const writeInBatch = createBatchWriter(store);
   const objectUrls = createObjectUrlCache(MAX_OBJECT_URL_COUNT);
   // Firefox prompts for this, so it waits until there is something to keep.
   const requestPersistence = once(() => {
@@ -40,7 +42,7 @@ export function createFileStore(): FileStore {
   }
 
   async function writeFile(path: string, file: StoredFile): Promise<void> {
-    await set(path, file, store);
+    await writeInBatch(path, file);
     objectUrls.revokeUrl(path);
     requestPersistence();
   }
