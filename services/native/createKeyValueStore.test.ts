@@ -1,12 +1,12 @@
 import '@/test/expo/mockExpoModules';
 
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { captureWarnings } from '@/test/captureWarnings';
+import { asyncStorage } from '@/test/expo/asyncStorage';
+import { disk } from '@/test/expo/disk';
 
 import { createKeyValueStore } from './createKeyValueStore';
 
 const store = createKeyValueStore();
-
-beforeEach(() => AsyncStorage.clear());
 
 it('reads back a value', async () => {
   await store.setItem('cards', '[]');
@@ -24,7 +24,17 @@ it('lists the keys that have not been removed', async () => {
 });
 
 it('rejects a failed read instead of reporting an absent key', async () => {
-  AsyncStorage.getItem.mockRejectedValueOnce(new Error('Row too big'));
+  asyncStorage.isReadable = false;
 
-  await expect(store.getItem('cards')).rejects.toThrow('Row too big');
+  await expect(store.getItem('cards')).rejects.toThrow('Failed to read');
+});
+
+it.each(['setItem', 'removeItem'])('keeps the old value when %s fails', async (method) => {
+  captureWarnings();
+  await store.setItem('cards', 'old');
+  disk.isFull = true;
+
+  await expect(store[method]('cards', 'new')).rejects.toThrow('disk is full');
+
+  expect(await store.getItem('cards')).toBe('old');
 });

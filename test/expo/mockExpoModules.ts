@@ -1,5 +1,6 @@
 // Import this file before the code under test. Each fake reproduces the behavior of the module's
 // Swift and Kotlin source that the services depend on, and its state is reset before each test.
+import { asyncStorageModule } from './asyncStorage';
 import { audioModule } from './audio';
 import { cryptoModule } from './crypto';
 import { fileSystemModule } from './fileSystem';
@@ -17,9 +18,7 @@ import {
   splashScreenModule,
 } from './system';
 
-jest.doMock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+jest.doMock('@react-native-async-storage/async-storage', () => asyncStorageModule);
 jest.doMock('expo', () => expoModule);
 jest.doMock('expo-audio', () => audioModule);
 jest.doMock('expo-crypto', () => cryptoModule);
