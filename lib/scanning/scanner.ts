@@ -5,6 +5,12 @@ const MAX_LOOP_COUNT = 3;
 
 export type SwitchName = 'first' | 'second';
 
+export const SWITCH_NAMES: Record<AccessSettings['scanMode'], SwitchName[]> = {
+  off: [],
+  oneSwitch: ['first'],
+  twoSwitches: ['first', 'second'],
+};
+
 type ScannerRules = Pick<AccessSettings, 'scanMode' | 'scanIntervalMs' | 'repeatIgnoreMs'>;
 
 export interface ScannerState {

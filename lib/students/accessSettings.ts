@@ -4,7 +4,10 @@ import { MAX_TEXT_SCALE, MIN_TEXT_SCALE } from '@/constants/limits';
 
 import { DEFAULT_ACCESS_SETTINGS as DEFAULTS } from './accessDefaults';
 
-export interface NumericRange {
+export const BACKGROUNDS = ['standard', 'black', 'white'] as const;
+export const HIGHLIGHT_COLOR_NAMES = ['teal', 'yellow', 'red', 'blue', 'pink'] as const;
+
+interface NumericRange {
   min: number;
   max: number;
   step: number;
@@ -42,10 +45,8 @@ export const accessSettingsSchema = object({
   advanceMode: string().oneOf(['automatic', 'manual']).default(DEFAULTS.advanceMode),
   advanceDelayMs: createRangeSchema(ACCESS_RANGES.advanceDelayMs).default(DEFAULTS.advanceDelayMs),
 
-  background: string().oneOf(['standard', 'black', 'white']).default(DEFAULTS.background),
-  highlightColor: string()
-    .oneOf(['teal', 'yellow', 'red', 'blue', 'pink'])
-    .default(DEFAULTS.highlightColor),
+  background: string().oneOf(BACKGROUNDS).default(DEFAULTS.background),
+  highlightColor: string().oneOf(HIGHLIGHT_COLOR_NAMES).default(DEFAULTS.highlightColor),
   /** These three override the device settings of the same name when present. */
   textScale: createRangeSchema(ACCESS_RANGES.textScale),
   soundOn: boolean(),

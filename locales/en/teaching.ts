@@ -1,1 +1,22 @@
-export const teaching = {} as const;
+export const teaching = {
+  title: 'Teaching options',
+  method: 'Teaching method',
+  methods: { standard: 'Standard', keepTrying: 'Keep trying', showMe: 'Show me' },
+  methodDescriptions: {
+    standard: 'A tick or a cross, then the next card.',
+    keepTrying: 'A wrong choice fades and the card stays. Only the first choice is scored.',
+    showMe: 'The right answer lights up after a wait. There is never a cross.',
+  },
+  needsFeedback: '"Keep trying" and "Show me" need immediate feedback.',
+  promptDelay: 'Wait before helping',
+  promptDelayDescription: 'Later answers count as "with help".',
+  cardContent: 'Each card shows',
+  cardContents: { imageAndLabel: 'Picture and word', image: 'Picture only', label: 'Word only' },
+  limitCards: 'Shorter sessions',
+  limitCardsDescription: 'Use only some cards, drawn evenly from the categories.',
+  cardLimit: 'Cards per session',
+  shuffleTargets: 'Shuffle category positions',
+  shuffleTargetsDescription: 'For a student who keeps choosing the same side.',
+  stars: 'Stars for progress',
+  starsDescription: 'Shown instead of "Card 3 of 6".',
+} as const;

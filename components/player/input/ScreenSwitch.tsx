@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePageColumn } from '@/components/ui/usePageColumn';
 import { SIZES, SPACING } from '@/constants/theme';
-import type { SwitchName } from '@/lib/scanning/scanner';
+import { SWITCH_NAMES } from '@/lib/scanning/scanner';
 
 import { useAccess } from '../useAccess';
 import { useHold } from './useHold';
@@ -27,14 +27,13 @@ export function ScreenSwitch({ scanner }: { scanner: Scanner }): ReactNode {
   const { paddingLeft, paddingRight } = usePageColumn(Infinity);
   const { startHold, cancelHold } = useHold(UNLOCK_HOLD_MS);
   const [isLocked, setIsLocked] = useState(true);
-  const names: SwitchName[] =
-    useAccess().scanMode === 'twoSwitches' ? ['first', 'second'] : ['first'];
+  const { scanMode } = useAccess();
 
   return (
     <>
       {isLocked && (
         <View style={[StyleSheet.absoluteFill, styles.switches]}>
-          {names.map((name) => (
+          {SWITCH_NAMES[scanMode].map((name) => (
             <View
               key={name}
               testID={`screen-switch-${name}`}

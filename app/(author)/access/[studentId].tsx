@@ -1,0 +1,1 @@
+export { AccessSettingsScreen as default } from '@/components/access/AccessSettingsScreen';

@@ -1,0 +1,72 @@
+import type { Page } from '@playwright/test';
+
+import { defineScreens } from '../support/defineScreens';
+import { getButton, pressButton } from '../support/pageActions';
+import { answerSampleCard, playRoadOrSky } from '../support/sampleLessons';
+
+const LASTING_FEEDBACK = { advanceDelayMs: 600_000 };
+const LASTING_SCAN = { scanMode: 'oneSwitch', scanIntervalMs: 600_000 } as const;
+
+async function chooseShowMe(page: Page): Promise<void> {
+  await pressButton(page, /^Teaching options/);
+  await page.getByRole('radio', { name: 'Show me' }).click();
+}
+
+defineScreens([
+  { name: 'student-home', url: '/student', states: ['studentMode', 'pin'] },
+  { name: 'student-home-empty', url: '/student', states: ['studentMode', 'empty'] },
+  {
+    name: 'student-home-scanning',
+    url: '/student',
+    states: ['studentMode', 'longContent'],
+    accessSettings: { ...LASTING_SCAN, isScreenSwitchEnabled: true },
+  },
+  { name: 'player', url: '/play/fruit-or-vegetable', states: ['studentMode'] },
+  {
+    name: 'player-correct',
+    url: '/play/house',
+    states: ['studentMode'],
+    accessSettings: { ...LASTING_FEEDBACK, reduceMotion: true },
+    runSteps: (page) => answerSampleCard(page, { position: 1, isCorrect: true }),
+  },
+  {
+    name: 'player-incorrect',
+    url: '/play/habitats',
+    states: ['studentMode', 'failingWrites'],
+    accessSettings: { advanceMode: 'manual' },
+    runSteps: (page) => answerSampleCard(page, { position: 1, isCorrect: false }),
+  },
+  { name: 'player-long-content', url: '/play/long-names', states: ['studentMode', 'longContent'] },
+  {
+    name: 'player-plain-scanning',
+    url: '/play/road-or-sky',
+    states: ['studentMode'],
+    accessSettings: { ...LASTING_SCAN, background: 'black', highlightColor: 'yellow' },
+    runSteps: (page) => page.getByTestId('scan-highlight').waitFor(),
+  },
+  {
+    name: 'player-prompt',
+    url: '/lessons/fruit-or-vegetable',
+    async runSteps(page) {
+      await chooseShowMe(page);
+      await page.getByRole('switch', { name: 'Stars for progress' }).click();
+      await pressButton(page, 'Done');
+      await pressButton(page, 'Preview');
+      await page.getByTestId('prompted-badge').waitFor();
+    },
+  },
+  { name: 'summary', url: '/play/road-or-sky', states: ['studentMode'], runSteps: playRoadOrSky },
+  { name: 'teaching-options', url: '/lessons/fruit-or-vegetable', runSteps: chooseShowMe },
+  {
+    name: 'access-switches',
+    url: '/access/sam',
+    accessSettings: { scanMode: 'twoSwitches' },
+    runSteps: (page) => pressButton(page, /^Switch to move/),
+  },
+  {
+    name: 'access-display',
+    url: '/access/sam',
+    accessSettings: { background: 'black', highlightColor: 'yellow' },
+    runSteps: (page) => getButton(page, /^Background/).scrollIntoViewIfNeeded(),
+  },
+]);
