@@ -3,6 +3,7 @@ import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { useServices } from '@/hooks/useServices';
 
 import { RecoveryScreen } from './RecoveryScreen';
 
@@ -12,13 +13,18 @@ interface BoundaryState {
 
 function RenderErrorScreen({ onRemount }: { onRemount: () => void }): ReactNode {
   const { t } = useTranslation();
+  const { device } = useServices();
   return (
     <RecoveryScreen
       icon={Wrench}
       title={t('recovery.renderError.title')}
       message={t('recovery.renderError.message')}
     >
-      <Button label={t('recovery.renderError.restart')} size="large" onPress={onRemount} />
+      <Button
+        label={t('recovery.renderError.restart')}
+        size="large"
+        onPress={device.reloadAtRootUrl ?? onRemount}
+      />
     </RecoveryScreen>
   );
 }

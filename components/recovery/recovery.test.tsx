@@ -1,0 +1,217 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { STORAGE_VERSION } from '@/lib/storage/storedValue';
+import { createFakeInputFile } from '@/test/fakes/createFakeInputFile';
+import { createFakeJpeg } from '@/test/fakes/createFakeJpeg';
+import { createFakeServices } from '@/test/fakes/createFakeServices';
+import { createCard, createCategory, createLibrary } from '@/test/records';
+import { advanceTime, renderApp, restartApp } from '@/test/renderApp';
+import { readStoredData, seedStorage } from '@/test/seedStorage';
+import { enterText, pressButton } from '@/test/userActions';
+
+const LESSON_TITLE = 'Fruit or vehicle?';
+const BACKGROUND_TASK_DURATION_MS = 10_000;
+
+async function createSeededServices() {
+  const services = createFakeServices();
+  await seedStorage(services, { data: createLibrary() });
+  return services;
+}
+
+async function renderWithFailingReads() {
+  const services = await createSeededServices();
+  services.disk.failReads();
+  return renderApp({ services });
+}
+
+describe('unreadable data', () => {
+  it('replaces the splash screen with a focused explanation', async () => {
+    const { services } = await renderWithFailingReads();
+
+    expect(screen.getByRole('heading', { name: /couldn't be opened/ })).toBeOnTheScreen();
+    expect(services.device.isSplashScreenVisible).toBe(false);
+    expect(services.screenReader.transcript).toMatchObject([{ type: 'focus' }]);
+  });
+
+  it('opens the library when Retry succeeds', async () => {
+    const { services } = await renderWithFailingReads();
+    services.disk.clearFaults();
+
+    await pressButton('Retry');
+
+    expect(screen.getByText(LESSON_TITLE)).toBeOnTheScreen();
+  });
+
+  it('says what to try when Retry fails', async () => {
+    await renderWithFailingReads();
+
+    await pressButton('Retry');
+
+    expect(screen.getByText(/It still won't open/)).toBeOnTheScreen();
+  });
+
+  it('field case: refuses a new card in that launch, and the next launch has the whole library', async () => {
+    const services = await createSeededServices();
+    services.disk.failReads((key) => key === 'cards');
+    services.imagePicker.queueImages([createFakeInputFile('pear.jpg', createFakeJpeg('pear'))]);
+    await renderApp({ services });
+    await pressButton('Continue without saving');
+    expect(screen.getByText('Saving is switched off')).toBeOnTheScreen();
+
+    await pressButton('Cards');
+    await pressButton('Add a new card');
+    await enterText(/^Label/, 'Pear');
+    await pressButton('Add image');
+    await pressButton('Files');
+    expect(await screen.findByText(/nothing can be saved for now/)).toBeOnTheScreen();
+    services.disk.clearFaults();
+    await restartApp(services);
+
+    expect(await readStoredData(services)).toMatchObject(createLibrary());
+  });
+});
+
+describe('start-up', () => {
+  it('restores a wiped store and says so until the notice is dismissed', async () => {
+    const { services } = await renderApp({ data: createLibrary() });
+    await advanceTime(BACKGROUND_TASK_DURATION_MS);
+    services.keyValueStore.values.clear();
+
+    await restartApp(services);
+    expect(screen.getByText(LESSON_TITLE)).toBeOnTheScreen();
+    expect(screen.getByText('Your work was restored')).toBeOnTheScreen();
+
+    await pressButton('Dismiss');
+    expect(screen.queryByText('Your work was restored')).toBeNull();
+  });
+
+  it('reports damaged settings in Student mode', async () => {
+    const services = await createSeededServices();
+    services.keyValueStore.values.set('settings', '{');
+
+    const { getPathname } = await renderApp({ services });
+
+    expect(getPathname()).toBe('/student');
+    expect(screen.getByText('Some of your saved work was damaged')).toBeOnTheScreen();
+  });
+
+  it('asks for an update when the data has a newer version', async () => {
+    const services = await createSeededServices();
+    services.keyValueStore.values.set('cards', JSON.stringify({ version: STORAGE_VERSION + 1 }));
+
+    await renderApp({ services });
+
+    expect(screen.getByRole('heading', { name: /Update Cubby Sort/ })).toBeOnTheScreen();
+  });
+});
+
+describe('another window', () => {
+  it('hides the library when it takes the lock', async () => {
+    const { services } = await renderApp({ data: createLibrary() });
+
+    act(() => services.writerLock.loseLock());
+
+    expect(screen.getByRole('heading', { name: /open in another window/ })).toBeOnTheScreen();
+    expect(screen.queryByText(LESSON_TITLE)).toBeNull();
+  });
+
+  it('can be taken over', async () => {
+    const services = await createSeededServices();
+    services.writerLock.isHeldElsewhere = true;
+    await renderApp({ services });
+
+    await pressButton('Use it here');
+
+    expect(screen.getByText(LESSON_TITLE)).toBeOnTheScreen();
+  });
+});
+
+describe('a render error', () => {
+  let consoleError;
+  beforeEach(() => {
+    consoleError = jest.spyOn(console, 'error').mockImplementation();
+  });
+  afterEach(() => consoleError.mockRestore());
+
+  it('shows a recovery screen that leads back to Home', async () => {
+    const library = createLibrary();
+    library.cards.push(createCard({ id: 'malformed', label: null }));
+    await renderApp({ data: library });
+
+    await pressButton('Cards');
+    expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
+
+    await pressButton('Back to Home');
+    expect(screen.getByText(LESSON_TITLE)).toBeOnTheScreen();
+  });
+});
+
+describe('Undo', () => {
+  const library = createLibrary();
+  library.categories.push(createCategory({ id: 'unused', name: 'Unused' }));
+
+  async function deleteRecord(url = '/card/banana', action = 'Delete card') {
+    const app = await renderApp({ data: library, url });
+    await pressButton(action);
+    await pressButton('Delete');
+    await screen.findByRole('button', { name: 'Undo' });
+    return app;
+  }
+
+  it.each([
+    ['card', '/card/banana'],
+    ['category', '/category/unused'],
+    ['lesson', '/lesson/lesson'],
+  ])('brings a deleted %s back', async (recordType, url) => {
+    const { services } = await deleteRecord(url, `Delete ${recordType}`);
+
+    await pressButton('Undo');
+
+    expect(await readStoredData(services)).toMatchObject(library);
+  });
+
+  it('is announced once when it is offered, and when it is done', async () => {
+    const { services } = await deleteRecord();
+
+    await pressButton('Undo');
+
+    expect(services.screenReader.getAnnouncements()).toEqual([
+      '“Banana” deleted. Undo is at the bottom of the screen.',
+      'Undone',
+    ]);
+  });
+
+  it('has no timeout', async () => {
+    await deleteRecord();
+
+    await advanceTime(600_000);
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
+  it('can be dismissed', async () => {
+    await deleteRecord();
+
+    await pressButton('Dismiss');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  it('does not cover an editor', async () => {
+    await deleteRecord();
+
+    await pressButton(/^Add a new/);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  it('reports a failed write and stays available', async () => {
+    const { services } = await deleteRecord();
+    services.disk.failWrites();
+
+    await pressButton('Undo');
+
+    expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+});
