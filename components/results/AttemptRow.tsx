@@ -12,11 +12,11 @@ import { useLayout } from '@/components/ui/useLayout';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { getCardKey } from '@/lib/results/attempts';
 import { formatCategoryName, formatSeconds } from '@/lib/results/describeResults';
+import { joinDetails } from '@/lib/results/joinDetails';
 import { resolveSessionCategory } from '@/lib/results/resolveSessionCategory';
 import type { Attempt, Session } from '@/lib/results/schemas';
 import { selectCardsByOrigin, selectCategoriesByOrigin } from '@/store/resultSelectors';
 
-import { joinDetails } from './joinDetails';
 import { StatusLabel } from './StatusLabel';
 
 const OUTCOME_STYLES = {

@@ -1,7 +1,7 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ImportFileButton } from '@/components/share/ImportFileButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Spinner';
@@ -17,7 +17,6 @@ interface NoResultsStateProps {
 /** Explains why there are no sessions: they are loading, unreadable, or not played yet. */
 export function NoResultsState({ status, onRetry }: NoResultsStateProps): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
   if (status === 'loading') return <Spinner />;
   if (status === 'failed')
     return <ReadErrorNotice title={t('results.loadFailed')} onRetry={onRetry} />;
@@ -27,7 +26,7 @@ export function NoResultsState({ status, onRetry }: NoResultsStateProps): ReactN
       title={t('results.empty.title')}
       message={t('results.empty.message')}
     >
-      <Button label={t('results.empty.action')} onPress={() => router.navigate('/share')} />
+      <ImportFileButton />
     </EmptyState>
   );
 }

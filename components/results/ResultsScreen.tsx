@@ -15,6 +15,7 @@ import type { Period } from '@/lib/results/sessionFilter';
 
 import { LessonProgress } from './progress/LessonProgress';
 import { ProgressRow } from './progress/ProgressRow';
+import { ReportButton } from './report/ReportButton';
 import { ResultFilters } from './ResultFilters';
 import { NoMatchesState, NoResultsState } from './ResultsEmptyStates';
 import { SessionRow } from './SessionRow';
@@ -97,6 +98,16 @@ export function ResultsScreen(): ReactNode {
     <TabPage
       title={t('navigation.results')}
       maxWidth={SIZES.formMaxWidth}
+      titleActions={
+        hasResults && (
+          <ReportButton
+            results={results}
+            period={period}
+            todayMs={todayMs}
+            onChangePeriod={setPeriod}
+          />
+        )
+      }
       list={{
         items,
         gap: 0,

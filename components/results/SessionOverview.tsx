@@ -6,13 +6,13 @@ import { Surface } from '@/components/ui/Surface';
 import { Text } from '@/components/ui/Text';
 import { isCountedInProgress } from '@/lib/results/accuracy';
 import { describeResponseTimes, describeScore, type Figure } from '@/lib/results/describeResults';
+import { joinDetails } from '@/lib/results/joinDetails';
 import { calculateResponseTimes } from '@/lib/results/responseTimes';
 import type { Session } from '@/lib/results/schemas';
 import type { SessionSummary } from '@/lib/results/summarizeSession';
 import { formatDate } from '@/locales/formatDate';
 
 import { FigureRow } from './FigureRow';
-import { joinDetails } from './joinDetails';
 
 interface SessionOverviewProps {
   summary: SessionSummary;

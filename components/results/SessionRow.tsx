@@ -9,11 +9,11 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLayout } from '@/components/ui/useLayout';
 import { describeScore } from '@/lib/results/describeResults';
+import { joinDetails } from '@/lib/results/joinDetails';
 import { getLessonKey } from '@/lib/results/sessionFilter';
 import type { SessionSummary } from '@/lib/results/summarizeSession';
 import { formatDate } from '@/locales/formatDate';
 
-import { joinDetails } from './joinDetails';
 import { LessonThumbnail } from './LessonThumbnail';
 
 export const SessionRow = memo(function SessionRow({

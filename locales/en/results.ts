@@ -25,7 +25,6 @@ export const results = {
   empty: {
     title: 'No results yet',
     message: 'Results appear here when a student plays a lesson, or sends you a results file.',
-    action: 'Import results',
   },
   noMatches: {
     title: 'No sessions match',

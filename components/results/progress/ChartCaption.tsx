@@ -14,10 +14,9 @@ import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { calculatePercentage } from '@/lib/player/calculateScore';
 import type { Translator } from '@/lib/results/describeResults';
+import { joinDetails } from '@/lib/results/joinDetails';
 import type { SessionSummary } from '@/lib/results/summarizeSession';
 import { formatDate } from '@/locales/formatDate';
-
-import { joinDetails } from '../joinDetails';
 
 interface ChartCaptionProps {
   /** Newest first. */
