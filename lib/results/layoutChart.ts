@@ -2,6 +2,8 @@ import { scaleLinear } from 'd3-scale';
 import { curveStep, line } from 'd3-shape';
 import partition from 'lodash/partition';
 
+import { formatDate } from '@/locales/formatDate';
+
 import { getChanceLevel } from './accuracy';
 import { createBarPath, createMarkerPath, type ChartSeries } from './chartStyles';
 import type { Translator } from './describeResults';
