@@ -1,4 +1,5 @@
 import { MAX_SOURCE_IMAGE_BYTES } from '@/constants/limits';
+import { releaseFiles } from '@/lib/releaseFiles';
 import { getImagePath } from '@/lib/storage/filePaths';
 import type { InputFile } from '@/services/fileTransfer';
 import type { ImageEdit } from '@/services/images';
@@ -21,7 +22,7 @@ export function importImage(file: InputFile): AppThunk<Promise<ImageResult>> {
       if (result.status !== 'converted') return result;
       return { status: 'saved', imageHash: await dispatch(saveImage(result.jpegBytes)) };
     } finally {
-      await file.releaseFile();
+      await releaseFiles([file]);
     }
   };
 }

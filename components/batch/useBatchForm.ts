@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useEditorInput, useEditorRegistration } from '@/components/forms/editorStack';
+import { useImageDrop } from '@/components/images/useImageDrop';
 import { useLibraryEdit, type DraftWarning } from '@/components/lessons/useLibraryEdit';
 import { useExitGuard, type ExitGuard } from '@/hooks/useExitGuard';
 import { useServices } from '@/hooks/useServices';
@@ -53,6 +54,7 @@ export function useBatchForm(): BatchForm {
 
   const enqueueInitialFiles = useEffectEvent(() => queue.enqueueFiles(input.files ?? []));
   useEffect(() => enqueueInitialFiles(), []);
+  useImageDrop(queue.enqueueFiles);
 
   const entries = mergeEqualEntries(
     items.map((item) => ({

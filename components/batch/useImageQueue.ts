@@ -5,6 +5,7 @@ import { getImageFailureMessage } from '@/components/images/getImageFailureMessa
 import { getStorageErrorMessage } from '@/components/recovery/getStorageErrorMessage';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
+import { releaseFiles } from '@/lib/releaseFiles';
 import type { InputFile } from '@/services/fileTransfer';
 import { importImage } from '@/store/imageThunks';
 
@@ -30,7 +31,7 @@ export interface ImageQueue {
 
 function releasePendingFiles(pendingImages: QueuedImage[]): number {
   const dropped = pendingImages.splice(0);
-  dropped.forEach(({ file }) => void file.releaseFile());
+  void releaseFiles(dropped.map(({ file }) => file));
   return dropped.length;
 }
 

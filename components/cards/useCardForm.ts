@@ -2,6 +2,7 @@ import { array, string } from 'yup';
 
 import { useEditorRegistration, useOpenEditor } from '@/components/forms/editorStack';
 import { useEditorForm, type EditorForm } from '@/components/forms/useEditorForm';
+import { useImageDrop } from '@/components/images/useImageDrop';
 import { useImageField, type ImageField } from '@/components/images/useImageField';
 import { useLibraryEdit, type DraftWarning } from '@/components/lessons/useLibraryEdit';
 import { MAX_CARD_LABEL_LENGTH } from '@/constants/limits';
@@ -65,6 +66,8 @@ export function useCardForm(card: Card | undefined): CardForm {
       openEditor('/add-pictures', { files }, hasChanges || card ? 'push' : 'replace');
     else if (files[0]) void importFile(files[0]);
   }
+
+  useImageDrop(receiveFiles);
 
   function saveValues({ categoryIds, description, ...values }: CardValues): void {
     const updatedAt = new Date().toISOString();

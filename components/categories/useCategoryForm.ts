@@ -2,8 +2,9 @@ import pick from 'lodash/pick';
 import union from 'lodash/union';
 import { useTranslation } from 'react-i18next';
 
-import { useEditorRegistration } from '@/components/forms/editorStack';
+import { useEditorRegistration, useOpenEditor } from '@/components/forms/editorStack';
 import { useEditorForm, type EditorForm } from '@/components/forms/useEditorForm';
+import { useImageDrop } from '@/components/images/useImageDrop';
 import { useLibraryEdit, type DraftWarning } from '@/components/lessons/useLibraryEdit';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/constants/limits';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -49,6 +50,9 @@ export function useCategoryForm(
     getValues: form.getValues,
     onNestedSave: (cardIds) => setField('cardIds', union(form.getValues('cardIds'), cardIds)),
   });
+
+  const openEditor = useOpenEditor();
+  useImageDrop((files) => openEditor('/add-pictures', { files }));
 
   function saveValues(values: CategoryValues): void {
     const savedCategory = {

@@ -5,7 +5,11 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import type { ExitGuard } from '@/hooks/useExitGuard';
 
 /** Asks before unsaved changes are lost, whenever `exitGuard` has intercepted an exit. */
-export function DiscardDialog({ exitGuard }: { exitGuard: ExitGuard }): ReactNode {
+export function DiscardDialog({
+  exitGuard,
+}: {
+  exitGuard: Omit<ExitGuard, 'exitWithoutConfirmation'>;
+}): ReactNode {
   const { t } = useTranslation();
   if (!exitGuard.isExitPending) return null;
   return (

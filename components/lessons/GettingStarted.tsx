@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ImportFileButton } from '@/components/share/ImportFileButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
@@ -68,6 +69,7 @@ export function GettingStarted(): ReactNode {
         icon={action.icon}
         onPress={() => router.push(action.href)}
       />
+      <ImportFileButton />
     </EmptyState>
   );
 }

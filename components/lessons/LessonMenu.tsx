@@ -3,6 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +51,11 @@ export function LessonMenu({ lesson, onClose }: LessonMenuProps): ReactNode {
           title: t('common.duplicate'),
           icon: Copy,
           onPress: () => router.push(`/lesson/new?sourceId=${lesson.id}`),
+        },
+        {
+          title: t('navigation.share'),
+          icon: Share,
+          onPress: () => router.push(`/export/lessons?lessonId=${lesson.id}`),
         },
         {
           title: t('lessons.print.action'),

@@ -5,6 +5,7 @@ import { NewRecordButton } from '@/components/navigation/NewRecordButton';
 import { TabPage } from '@/components/navigation/TabPage';
 import { PinResetNotice } from '@/components/pin/PinResetNotice';
 import { StorageNotices } from '@/components/recovery/StorageNotices';
+import { BackupReminder } from '@/components/share/BackupReminder';
 import { useAppSelector } from '@/hooks/useAppStore';
 import type { ResolvedLesson } from '@/lib/library/resolveLesson';
 import { selectResolvedLessons } from '@/store/librarySelectors';
@@ -34,6 +35,7 @@ export function LessonsScreen(): ReactNode {
             <>
               <StorageNotices />
               <PinResetNotice />
+              <BackupReminder />
             </>
           ),
           emptyState: <GettingStarted />,

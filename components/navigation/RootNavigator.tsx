@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
+import { ImportProvider } from '@/components/share/ImportProvider';
 import { useTheme } from '@/components/ui/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectSettings } from '@/store/selectors';
@@ -13,7 +14,7 @@ export function RootNavigator(): ReactNode {
   const { isDark } = useTheme();
   const stackOptions = useStackOptions();
   return (
-    <>
+    <ImportProvider>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack screenOptions={stackOptions}>
         <Stack.Protected guard={mode === 'author'}>
@@ -23,6 +24,6 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="student" />
         </Stack.Protected>
       </Stack>
-    </>
+    </ImportProvider>
   );
 }

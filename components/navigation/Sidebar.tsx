@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, View } from 'react-native';
@@ -11,13 +12,14 @@ import { BAR_MAX_TEXT_SCALE, RADIUS, SIZES, SPACING } from '@/constants/theme';
 
 import { getActiveItemProps, type NavigationItemProps } from './BarItem';
 import { StudentModeButton } from './StudentModeButton';
-import { TABS, type TabBarProps } from './tabs';
+import { LINKS, TABS, type TabBarProps } from './tabs';
 
 const LOGO_SIZE = 40;
 const ITEM_MAX_TEXT_SCALE = 1.6;
 
 export function Sidebar({ activeTab, onSelectTab }: TabBarProps): ReactNode {
   const { t } = useTranslation();
+  const router = useRouter();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const safeAreaStyle = {
@@ -47,6 +49,14 @@ export function Sidebar({ activeTab, onSelectTab }: TabBarProps): ReactNode {
             label={t(tab.labelKey)}
             isActive={tab === activeTab}
             onPress={() => onSelectTab(tab)}
+          />
+        ))}
+        {LINKS.map(({ href, icon, labelKey }) => (
+          <SidebarItem
+            key={href}
+            icon={icon}
+            label={t(labelKey)}
+            onPress={() => router.push(href)}
           />
         ))}
         <View style={styles.footer}>

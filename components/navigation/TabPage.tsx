@@ -1,12 +1,17 @@
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { useOpenEditor } from '@/components/forms/editorStack';
+import { useImageDrop } from '@/components/images/useImageDrop';
 import { ListPage, type ListPageProps } from '@/components/ui/ListPage';
 import { useLayout } from '@/components/ui/useLayout';
-import { SIZES } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 
+import { BarItem } from './BarItem';
 import { StudentModeButton } from './StudentModeButton';
+import { LINKS } from './tabs';
 
 /** A tab's screen. Without a sidebar, its header carries the sidebar's other controls. */
 export function TabPage<T>(
@@ -14,6 +19,8 @@ export function TabPage<T>(
 ): ReactNode {
   const { hasSidebar } = useLayout();
   const isFocused = useIsFocused();
+  const openEditor = useOpenEditor();
+  useImageDrop((files) => openEditor('/add-pictures', { files }), 'packages');
   // On web an inactive tab is only covered by the active one, and would still take keyboard focus.
   const isHidden = Platform.OS === 'web' && !isFocused;
   return (
@@ -22,13 +29,27 @@ export function TabPage<T>(
         variant="tab"
         maxWidth={SIZES.gridMaxWidth}
         leading={!hasSidebar && <StudentModeButton />}
+        actions={!hasSidebar && <HeaderLinks />}
         {...props}
       />
     </View>
   );
 }
 
+function HeaderLinks(): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <View style={styles.links}>
+      {LINKS.map(({ href, icon, labelKey }) => (
+        <BarItem key={href} icon={icon} label={t(labelKey)} onPress={() => router.push(href)} />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  links: { flexDirection: 'row', gap: SPACING.md },
   page: { flex: 1 },
   hidden: { visibility: 'hidden' },
 });

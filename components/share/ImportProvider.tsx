@@ -42,6 +42,7 @@ export function ImportProvider({ children }: { children: ReactNode }): ReactNode
   const actions = useMemo(
     (): ImportActions => ({
       importFiles: (files) => enqueueRequest({ type: 'files', files }),
+      reportError: (error) => enqueueRequest({ type: 'error', error }),
       pickAndImportFiles: () =>
         hasPin ? enqueueRequest({ type: 'pick' }) : pickImportFiles(filePicker, enqueueRequest),
     }),
@@ -50,12 +51,8 @@ export function ImportProvider({ children }: { children: ReactNode }): ReactNode
 
   // Subscribes before any screen's effect, because only the newest listener receives files.
   useLayoutEffect(
-    () =>
-      incomingFiles.addFilesListener(
-        (files) => enqueueRequest({ type: 'files', files }),
-        (error) => enqueueRequest({ type: 'error', error }),
-      ),
-    [enqueueRequest, incomingFiles],
+    () => incomingFiles.addFilesListener(actions.importFiles, actions.reportError),
+    [actions, incomingFiles],
   );
 
   return (

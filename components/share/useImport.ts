@@ -6,6 +6,8 @@ export interface ImportActions {
   /** Opens the import flow as soon as no lesson, editor or sheet is open. Releases `files`. */
   importFiles: (files: InputFile[]) => void;
   pickAndImportFiles: () => void;
+  /** Tells the user that an incoming file could not be read. */
+  reportError: (error: unknown) => void;
 }
 
 export const ImportContext = createContext<ImportActions | null>(null);

@@ -22,8 +22,8 @@ export const lessons = {
     },
   },
   conflict: {
-    title_one: '{{labels}} is in more than one category',
-    title_other: '{{labels}} are in more than one category',
+    title_one: '{{labels}} is in two categories',
+    title_other: '{{labels}} are each in two categories',
     message: 'This lesson stays a draft until every card has one right answer.',
     action_one: 'Leave {{labels}} out of this lesson',
     action_other: 'Leave these {{count}} cards out of this lesson',
