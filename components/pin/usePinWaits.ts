@@ -22,15 +22,14 @@ interface PinWaits {
 export function usePinWaits(lock: PinLock): PinWaits {
   const dispatch = useAppDispatch();
   const nowMs = useCurrentTime(SECOND_MS);
-  const isAligned = alignWithClock(lock, nowMs) === lock;
 
   useEffect(() => {
-    if (isAligned) return;
-    // A failure loses nothing, and the write is repeated on the next mount.
+    if (alignWithClock(lock, nowMs) === lock) return;
+    // A failure loses nothing, and the write is repeated on the next tick.
     dispatch(alignPinLockWithClock()).catch((error: unknown) =>
       console.warn('Cannot align the PIN lock with the clock', error),
     );
-  }, [dispatch, isAligned, lock]);
+  }, [dispatch, lock, nowMs]);
 
   return {
     lockoutSeconds: Math.ceil(getRemainingLockoutMs(lock, nowMs) / SECOND_MS),

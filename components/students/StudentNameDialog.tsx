@@ -32,7 +32,7 @@ export function StudentNameDialog({
       errorMessage={errorMessage}
       onConfirm={submitName}
     >
-      <StudentNameInput form={form} onSubmit={submitName} />
+      <StudentNameInput form={form} label={t('students.shortName')} onSubmit={submitName} />
     </ConfirmDialog>
   );
 }

@@ -31,7 +31,7 @@ export function StudentNameField({ student }: { student: Student | undefined }):
   const names = { oldName: student?.name ?? '', newName: ambiguousName ?? '' };
   return (
     <>
-      <StudentNameInput form={form} onSubmit={submitName} />
+      <StudentNameInput form={form} label={t('students.name')} onSubmit={submitName} />
       <FieldError message={errorMessage} />
       {isDirty && <Button label={t('students.saveName')} onPress={submitName} />}
       {student && ambiguousName && (

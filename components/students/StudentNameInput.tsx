@@ -8,16 +8,17 @@ import type { StudentNameForm } from './useStudentNameForm';
 
 interface StudentNameInputProps {
   form: StudentNameForm;
+  label: string;
   onSubmit: () => void;
 }
 
-export function StudentNameInput({ form, onSubmit }: StudentNameInputProps): ReactNode {
+export function StudentNameInput({ form, label, onSubmit }: StudentNameInputProps): ReactNode {
   const { t } = useTranslation();
   return (
     <FormTextField
       control={form.control}
       name="name"
-      label={t('students.name')}
+      label={label}
       characterLimit={MAX_STUDENT_NAME_LENGTH}
       requiredMessage={t('students.nameRequired')}
       autoCapitalize="words"

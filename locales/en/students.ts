@@ -2,6 +2,7 @@ export const students = {
   title: 'Students',
   unnamed: 'Unnamed student',
   name: 'Student name',
+  shortName: 'Name',
   nameRequired: 'Enter a name.',
   saveName: 'Save name',
   add: 'Add a student',
