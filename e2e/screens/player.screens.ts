@@ -46,7 +46,7 @@ defineScreens([
   },
   {
     name: 'player-prompt',
-    url: '/lessons/fruit-or-vegetable',
+    url: '/lesson/fruit-or-vegetable',
     async runSteps(page) {
       await chooseShowMe(page);
       await page.getByRole('switch', { name: 'Stars for progress' }).click();
@@ -55,8 +55,14 @@ defineScreens([
       await page.getByTestId('prompted-badge').waitFor();
     },
   },
-  { name: 'summary', url: '/play/road-or-sky', states: ['studentMode'], runSteps: playRoadOrSky },
-  { name: 'teaching-options', url: '/lessons/fruit-or-vegetable', runSteps: chooseShowMe },
+  {
+    name: 'summary',
+    url: '/play/road-or-sky',
+    states: ['studentMode'],
+    accessSettings: { advanceDelayMs: 0 },
+    runSteps: playRoadOrSky,
+  },
+  { name: 'teaching-options', url: '/lesson/fruit-or-vegetable', runSteps: chooseShowMe },
   {
     name: 'access-switches',
     url: '/access/sam',

@@ -8,9 +8,9 @@ export function getCard(page: Page): Locator {
   return page.getByTestId('player-card');
 }
 
-/** Moves the page's clock past the time in which a new card or the Summary ignores presses. */
+/** A new card or the Summary ignores presses for a fixed time, with no visible state to wait for. */
 export async function skipInputGuard(page: Page): Promise<void> {
-  await page.clock.fastForward(INPUT_GUARD_MS);
+  await page.waitForTimeout(INPUT_GUARD_MS);
 }
 
 /** Waits until the card at `position`, counted from 1, accepts input. Returns its accessible name. */

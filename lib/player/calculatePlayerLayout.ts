@@ -12,6 +12,7 @@ const SEVERAL_ROWS_HEIGHT_FRACTION = 0.38;
 const MAX_TARGET_HEIGHT = 240;
 const MIN_IMAGE_SIZE = 36;
 const MAX_IMAGE_SIZE = 150;
+const IMAGE_WIDTH_FRACTION = 0.85;
 /** The mean width of a bold Montserrat letter, as a fraction of the font size. */
 const CHARACTER_WIDTH_FRACTION = 0.62;
 const MAX_NAME_LINE_COUNT = 2;
@@ -119,7 +120,7 @@ export function calculatePlayerLayout(input: LayoutInput): PlayerLayout {
     estimateLineCount(gridInput, grid) * TYPOGRAPHY[grid.nameVariant].lineHeight * textScale;
   const freeSize = isImageBesideName
     ? Math.min(minHeight, targetWidth / 4)
-    : Math.min(minHeight - nameHeight - SPACING.md, targetWidth);
+    : Math.min(minHeight - nameHeight - SPACING.md, targetWidth * IMAGE_WIDTH_FRACTION);
   const imageSize = clamp(Math.floor(freeSize - TARGET_INSET), MIN_IMAGE_SIZE, MAX_IMAGE_SIZE);
 
   const { nameVariant } = grid;

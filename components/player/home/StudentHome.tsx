@@ -7,6 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { AuthorModeButton } from '@/components/pin/AuthorModeButton';
 import { PinResetNotice } from '@/components/pin/PinResetNotice';
 import { StorageNotices } from '@/components/recovery/StorageNotices';
+import { AddLessonsButton } from '@/components/share/AddLessonsButton';
+import { SendResultsButton } from '@/components/share/SendResultsButton';
 import { StudentSwitcher } from '@/components/students/StudentSwitcher';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -86,6 +88,17 @@ export function StudentHome({ studentName: name }: { studentName: string }): Rea
           />
         }
       />
+      <View
+        style={[
+          styles.footer,
+          { paddingLeft: column.paddingLeft, paddingRight: column.paddingRight },
+        ]}
+      >
+        <ButtonRow>
+          <AddLessonsButton {...FOOTER_BUTTON_PROPS} />
+          <SendResultsButton {...FOOTER_BUTTON_PROPS} />
+        </ButtonRow>
+      </View>
     </StudentFrame>
   );
 }

@@ -45,6 +45,7 @@ export function TargetFace({ target, status, layout, isHighlighted }: TargetFace
       style={[
         styles.content,
         layout.isImageBesideName && styles.row,
+        !isDark && styles.tintBase,
         { minHeight: layout.minHeight, width: layout.width },
       ]}
     >
@@ -85,6 +86,7 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     padding: TARGET_PADDING + SIZES.thickBorder,
   },
+  tintBase: { backgroundColor: colors.surface, borderRadius: RADIUS.sheet },
   row: { flexDirection: 'row', gap: SPACING.md },
   nameBelow: { alignSelf: 'stretch' },
   nameBeside: { flex: 1 },
