@@ -13,7 +13,7 @@ import type {
   ResultsContent,
 } from './packageContent';
 
-/** Sessions are loaded while the file is written. A summary's fields override the stored ones. */
+/** A session is loaded as it is written, and takes its `studentName` and `note` from its summary. */
 export type ExportContent = PackageContent<SessionSummary>;
 
 export function buildLibraryExport({ cards, categories, lessons }: Library): LessonsContent {

@@ -65,9 +65,9 @@ function createSessionSection(
 ): PackageSection {
   return createSection('sessions', '[]', summaries, SESSION_BATCH_SIZE, async (batch) => {
     const sessionsById = indexById(await sources.readSessions(batch.map(({ id }) => id)));
-    return batch.flatMap(({ answeredCount, ...overrides }) => {
-      const session = sessionsById.get(overrides.id);
-      return session ? [serializeRecord({ ...session, ...overrides })] : [];
+    return batch.flatMap(({ id, studentName, note }) => {
+      const session = sessionsById.get(id);
+      return session ? [serializeRecord({ ...session, studentName, note })] : [];
     });
   });
 }
