@@ -5,7 +5,7 @@ import { normalizeText } from '@/lib/text/normalizeText';
 const EXTENSION = /\.[a-z][a-z0-9]{1,4}$/i;
 const COPY_SUFFIX = /(\s*\(\d+\)|(\s+-)?\s+copy(\s+\d+)?)+$/i;
 const GENERATED_NAME_PATTERNS = [
-  /^(img|image|photo|picture|pic|scan|dsc[nf]?|dji|gopr|mvimg|pxl|win|signal|received|fb img) ?e?(\d|$)/i,
+  /^(img|image|photo|picture|pic|scan|dsc[nf]?|dji|gopr|mvimg|pxl|win|signal|received|fb img)([ -]?e?\d|$)/i,
   /^(screenshot|screen shot|whatsapp image|pasted image|captura de pantalla)\b/i,
   /^(untitled|unnamed|download|images|fullsizerender)( ?\d+)?$/i,
   // A camera counter, a timestamp or a media store id.
@@ -16,8 +16,9 @@ const GENERATED_NAME_PATTERNS = [
 
 /** Replaces the separators of a file or directory name with spaces and capitalizes it. */
 export function formatPathSegment(name: string): string {
-  // A hyphen after a single letter is part of the word, as in T-shirt.
-  const words = name.replace(/_/g, ' ').replace(/([^\s-]{2,})-+(?=\S)/g, '$1 ');
+  // Hyphens separate words only in a lowercase slug, so "Yo-yo" and "t-shirt" keep theirs.
+  const isSlug = name === name.toLowerCase() && !/[\s_]/.test(name);
+  const words = isSlug ? name.replace(/([^-]{2,})-+/g, '$1 ') : name.replace(/_/g, ' ');
   const text = normalizeText(words.replace(/\s+/g, ' '));
   // The case of a lone letter is its meaning in an alphabet lesson.
   return text.length === 1 ? text : upperFirst(text);

@@ -1,0 +1,25 @@
+import { createCard } from '@/test/records';
+
+import { searchCards, sortCardsByLabel } from './searchCards';
+
+const LABELS = ['Éclair', 'Straße', 'تُفَّاحة', 'תפוח 2', 'りんご', 'सेब', '🍌', 'apple'];
+const cards = LABELS.map((label) => createCard({ label }));
+
+it.each([
+  ['ECL', 'Éclair'],
+  ['strasse', 'Straße'],
+  ['تفاحة', 'تُفَّاحة'],
+  ['תפוח', 'תפוח 2'],
+  ['んご', 'りんご'],
+  ['सेब', 'सेब'],
+  ['🍌', '🍌'],
+  [' ápp ', 'apple'],
+])('finds a card with the query "%s"', (query, expectedLabel) => {
+  expect(searchCards(cards, query)).toMatchObject([{ label: expectedLabel }]);
+});
+
+it('sorts without regard to case and accents', () => {
+  const labels = sortCardsByLabel(cards).map((card) => card.label);
+
+  expect(labels.slice(0, 3)).toEqual(['apple', 'Éclair', 'Straße']);
+});
