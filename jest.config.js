@@ -30,8 +30,6 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
-      // expo-router's testing library installs an incomplete mock; the real module supports Jest.
-      '^react-native-reanimated/mock$': 'react-native-reanimated',
     },
     transform: {
       '\\.m?[jt]sx?$': [

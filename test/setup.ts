@@ -14,3 +14,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// expo-router's testing library installs this incomplete mock. The real module supports Jest.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));

@@ -6,6 +6,7 @@ import { EditorPage } from '@/components/forms/EditorPage';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useEditedRecord } from '@/components/forms/useEditedRecord';
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
+import { TeachingOptionsRow } from '@/components/player/TeachingOptionsRow';
 import { useOpenPreview } from '@/components/player/useOpenPreview';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -15,7 +16,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { MAX_LESSON_TITLE_LENGTH } from '@/constants/limits';
 import { BAR_MAX_TEXT_SCALE } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { resolveLesson } from '@/lib/library/resolveLesson';
+import { listUniqueCards, resolveLesson } from '@/lib/library/resolveLesson';
 import type { Lesson } from '@/lib/library/schemas';
 import { isDraftLesson } from '@/lib/library/validateLesson';
 import { selectLibraryIndex } from '@/store/librarySelectors';
@@ -91,6 +92,12 @@ export function LessonEditorScreen(): ReactNode {
           title={t('lessons.retryWrong')}
           value={editedLesson.retryWrong}
           onChange={(retryWrong) => setField('retryWrong', retryWrong)}
+        />
+        <TeachingOptionsRow
+          value={editedLesson.teachingOptions}
+          feedback={editedLesson.feedback}
+          cardCount={listUniqueCards(resolvedLesson).length}
+          onChange={(options) => setField('teachingOptions', options)}
         />
       </RowGroup>
       {lesson && (

@@ -1,6 +1,6 @@
 import { Button as BaseButton } from '@gluestack-ui/themed/build/components/Button';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   View,
   type PressableStateCallbackType,
@@ -33,6 +33,7 @@ export interface ButtonProps {
   icon?: LucideIcon;
   isDisabled?: boolean;
   maxTextScale?: number;
+  ref?: Ref<View>;
   /** Positions the button in its parent. */
   style?: StyleProp<ViewStyle>;
 }
