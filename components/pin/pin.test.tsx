@@ -77,7 +77,7 @@ describe('the PIN prompt', () => {
   it('announces the number of digits and the outcome, but no digit', async () => {
     const { services } = await openPinPrompt();
     await enterPin('9999');
-    expect(services.screenReader.transcript.slice(-4).map(({ text }) => text)).toEqual([
+    expect(services.screenReader.getAnnouncements()).toEqual([
       '1 of 4 digits entered',
       '2 of 4 digits entered',
       '3 of 4 digits entered',

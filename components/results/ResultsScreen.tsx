@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -38,9 +39,11 @@ export function ResultsScreen(): ReactNode {
   const [view, setView] = useState<ResultsView>('sessions');
   const [period, setPeriod] = useState<Period>('all');
   const items = useResultItems(view, results);
+  const listRef = useRef<FlashListRef<ResultItem>>(null);
   const todayMs = getDayStartMs(useCurrentTime(CLOCK_INTERVAL_MS));
 
   function openProgress({ type, key }: ProgressItem): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
     setFilter(
       type === 'student'
         ? { ...filter, studentKey: key }
@@ -110,6 +113,7 @@ export function ResultsScreen(): ReactNode {
       }
       list={{
         items,
+        listRef,
         gap: 0,
         getItemKey: (item) => `${item.type} ${item.key}`,
         getItemType: (item) => item.type,

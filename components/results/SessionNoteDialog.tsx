@@ -53,7 +53,6 @@ export function SessionNoteDialog({ summary, onClose }: SessionNoteDialogProps):
           isExitPending,
           confirmExit: onClose,
           cancelExit: () => setIsExitPending(false),
-          exitWithoutConfirmation: onClose,
         }}
       />
     </ConfirmDialog>

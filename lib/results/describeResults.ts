@@ -144,8 +144,8 @@ export function describeChart(
   return {
     description: t('progress.chart.description', {
       count: summaries.length,
-      first: percents.at(-1),
-      latest: percents[0],
+      first: percents.at(-1) ?? 0,
+      latest: percents[0] ?? 0,
       lowest: Math.min(...percents),
       highest: Math.max(...percents),
       goal: goal.accuracyPercent,

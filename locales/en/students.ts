@@ -11,7 +11,7 @@ export const students = {
   playing: '{{name}} is playing',
   switch: 'Switch student',
   accessSettings: 'Access settings',
-  accessDescription: 'Switches, touch, pace, display and voice',
+  accessDescription: 'Switches, pace, display and voice',
   askName: {
     title: 'What is your name?',
     message: 'It goes on your results, so your teacher knows whose they are.',

@@ -9,12 +9,14 @@ import { Surface } from '@/components/ui/Surface';
 import { Text } from '@/components/ui/Text';
 import { createStyles, useTheme } from '@/components/ui/theme';
 import { usePageColumn } from '@/components/ui/usePageColumn';
+import { MAX_LESSON_CATEGORY_COUNT } from '@/constants/limits';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import type { ConfusionCell, ConfusionMatrix } from '@/lib/results/confusionMatrix';
 import { describeCommonestError, formatCategoryName } from '@/lib/results/describeResults';
 
 /** At 100% text size. A matrix whose columns would be narrower is shown as text. */
 const MIN_COLUMN_WIDTH = 70;
+const ROW_HEADER_WIDTH = 88;
 
 const CELL_TEXT_COLORS = {
   correctCell: 'primary',
@@ -69,10 +71,13 @@ export function ConfusionPanel({ matrix }: MatrixProps): ReactNode {
 function MatrixGrid({ matrix }: MatrixProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const rowHeaderSize = { width: ROW_HEADER_WIDTH * useTheme().textScale };
+  // A narrow column would break its header inside a word. The row headers have the whole names.
+  const headerLineCount = matrix.rows.length < MAX_LESSON_CATEGORY_COUNT ? 2 : 1;
   return (
     <View style={styles.grid}>
       <View aria-hidden style={styles.row}>
-        <Text variant="micro" color="secondaryText" style={styles.column}>
+        <Text variant="micro" color="secondaryText" style={rowHeaderSize}>
           {t('progress.mixUps.chose')}
         </Text>
         {matrix.rows.map(({ category }) => (
@@ -81,7 +86,7 @@ function MatrixGrid({ matrix }: MatrixProps): ReactNode {
             variant="micro"
             color="secondaryText"
             isCentered
-            numberOfLines={3}
+            numberOfLines={headerLineCount}
             style={styles.column}
           >
             {formatCategoryName(category, t)}
@@ -96,7 +101,7 @@ function MatrixGrid({ matrix }: MatrixProps): ReactNode {
           aria-label={describeRow(row, t)}
           style={styles.row}
         >
-          <Text variant="captionStrong" numberOfLines={3} style={styles.column}>
+          <Text variant="captionStrong" style={rowHeaderSize}>
             {formatCategoryName(row.category, t)}
           </Text>
           {row.cells.map((cell) => {
@@ -120,7 +125,7 @@ function MatrixGrid({ matrix }: MatrixProps): ReactNode {
 const useStyles = createStyles((colors) => ({
   grid: { gap: SPACING.xs },
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },
-  column: { flex: 1 },
+  column: { flex: 1, minWidth: 0 },
   cell: { borderRadius: RADIUS.small, borderWidth: SIZES.border, paddingVertical: SPACING.sm },
   correctCell: { backgroundColor: colors.primaryContainer, borderColor: colors.primaryContainer },
   commonestErrorCell: { backgroundColor: colors.warningContainer, borderColor: colors.warning },
