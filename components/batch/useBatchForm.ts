@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useEditorInput, useEditorRegistration } from '@/components/forms/editorStack';
@@ -50,7 +51,8 @@ export function useBatchForm(): BatchForm {
   const notifyParentEditor = useEditorRegistration('/add-pictures', {
     getValues: () => ({ items, categoryName }),
   });
-  const isNested = notifyParentEditor !== undefined;
+  const [parentRoute] = useState(useNavigation().getState()?.routes.at(-2));
+  const isNested = parentRoute?.name.startsWith('category/') ?? false;
 
   const enqueueInitialFiles = useEffectEvent(() => queue.enqueueFiles(input.files ?? []));
   useEffect(() => enqueueInitialFiles(), []);
@@ -71,7 +73,7 @@ export function useBatchForm(): BatchForm {
     requestEdit(
       (library) => addCardBatch(library, entries, context),
       () => {
-        notifyParentEditor?.(cardIds);
+        notifyParentEditor(cardIds);
         exitGuard.exitWithoutConfirmation();
       },
     );

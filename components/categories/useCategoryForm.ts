@@ -64,7 +64,7 @@ export function useCategoryForm(
     requestEdit(
       (library) => saveCategory(library, savedCategory),
       () => {
-        if (!category) notifyParentEditor?.([savedCategory.id]);
+        if (!category) notifyParentEditor([savedCategory.id]);
         exitGuard.exitWithoutConfirmation();
       },
     );

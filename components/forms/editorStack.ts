@@ -62,13 +62,12 @@ export function useEditorInput<Values>(): EditorInput<Values> {
   return input as EditorInput<Values>;
 }
 
-/** Registers the editor at `pathname` as open, and returns the enclosing editor's `onNestedSave`. */
+/** Registers the editor as open. The returned function calls the enclosing one's `onNestedSave`. */
 export function useEditorRegistration(
   pathname: string,
   handlers: EditorHandlers,
-): EditorHandlers['onNestedSave'] {
+): (ids: string[]) => void {
   const handlersRef = useRef(handlers);
-  const [parentHandlers] = useState(() => openEditors.at(-1)?.handlersRef.current);
 
   useEffect(() => {
     handlersRef.current = handlers;
@@ -82,5 +81,8 @@ export function useEditorRegistration(
     };
   }, [pathname]);
 
-  return parentHandlers?.onNestedSave;
+  return (ids) => {
+    const index = openEditors.findIndex((editor) => editor.handlersRef === handlersRef);
+    openEditors[index - 1]?.handlersRef.current.onNestedSave?.(ids);
+  };
 }

@@ -3,7 +3,7 @@ import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { useWindowTitle } from '@/hooks/useWindowTitle';
 
@@ -110,5 +110,10 @@ const useStyles = createStyles((colors) => ({
   titleRow: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   title: { flexGrow: 1 },
   banner: { gap: SPACING.sm, paddingBottom: SPACING.md },
-  footer: { gap: SPACING.sm, paddingTop: SPACING.md },
+  footer: {
+    borderTopColor: colors.divider,
+    borderTopWidth: SIZES.border,
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+  },
 }));

@@ -15,12 +15,14 @@ const BaseTextInput = InputField as unknown as ComponentType<
   TextInputProps & { ref?: Ref<TextInput> }
 >;
 
+const COUNTER_THRESHOLD = 0.7;
+
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   label: string;
   value: string;
   isLabelHidden?: boolean;
   errorMessage?: string;
-  /** Shows a counter. Longer text is kept, so that validation can explain the limit. */
+  /** Shows a counter near the limit. Longer text is kept, so that validation can explain it. */
   characterLimit?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -70,7 +72,7 @@ export function TextField({
           style={[styles.input, { fontSize: TYPOGRAPHY.input.fontSize * textScale }]}
           {...inputProps}
         />
-        {characterLimit !== undefined && characterCount > 0 && (
+        {characterLimit !== undefined && characterCount > characterLimit * COUNTER_THRESHOLD && (
           <Text
             aria-hidden
             variant="caption"
