@@ -1,0 +1,349 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { createFakeServices } from '@/test/fakes/createFakeServices';
+import {
+  answerCard,
+  findTargetName,
+  getCardName,
+  playLesson,
+  waitForNextCard,
+} from '@/test/playLesson';
+import { createLibrary, createStudent } from '@/test/records';
+import { advanceTime, renderApp } from '@/test/renderApp';
+import { readActiveAttempts, renderPlayer, renderStudentHome } from '@/test/renderStudentApp';
+import { readStoredData, readStoredSessions } from '@/test/seedStorage';
+import { pressButton, pressControl, setSwitch } from '@/test/userActions';
+
+const SCAN_INTERVAL_MS = 2000;
+const MAX_SCAN_STEP_COUNT = 4;
+const ONE_SWITCH = { scanMode: 'oneSwitch' };
+const TWO_SWITCHES = { scanMode: 'twoSwitches' };
+
+const getButton = (name) => screen.getByRole('button', { name });
+
+/** The highlight is a descendant or a sibling of its button, so the nearest button is the one. */
+function isHighlighted(name) {
+  let view = screen.queryByTestId('scan-highlight');
+  while (view && within(view).queryAllByRole('button').length === 0) view = view.parent;
+  return view !== null && within(view).queryByRole('button', { name }) !== null;
+}
+
+async function pressKey({ keyboard }, key) {
+  act(() => keyboard.pressKey(key));
+  await advanceTime(0);
+}
+
+async function touchScreenSwitch(name) {
+  fireEvent(screen.getByTestId(`screen-switch-${name}`), 'responderGrant');
+  await advanceTime(0);
+}
+
+describe('from Student Home to Replay', () => {
+  const waitForScanStep = () => advanceTime(SCAN_INTERVAL_MS);
+
+  it.each([
+    {
+      input: 'one switch',
+      access: ONE_SWITCH,
+      moveHighlight: waitForScanStep,
+      selectItem: (services) => pressKey(services, 'Space'),
+    },
+    {
+      input: 'two switches',
+      access: TWO_SWITCHES,
+      moveHighlight: (services) => pressKey(services, '1'),
+      selectItem: (services) => pressKey(services, '3'),
+    },
+    {
+      input: 'the screen as a switch',
+      access: { ...ONE_SWITCH, isScreenSwitchEnabled: true },
+      moveHighlight: waitForScanStep,
+      selectItem: () => touchScreenSwitch('first'),
+    },
+    {
+      input: 'the screen as two switches',
+      access: { ...TWO_SWITCHES, isScreenSwitchEnabled: true },
+      moveHighlight: () => touchScreenSwitch('first'),
+      selectItem: () => touchScreenSwitch('second'),
+    },
+  ])('with $input', async ({ access, moveHighlight, selectItem }) => {
+    const services = await renderStudentHome({ access });
+    async function scanToButton(name) {
+      for (
+        let stepCount = 0;
+        stepCount < MAX_SCAN_STEP_COUNT && !isHighlighted(name);
+        stepCount += 1
+      ) {
+        await moveHighlight(services);
+      }
+      await selectItem(services);
+    }
+
+    await scanToButton('Play Fruit or vehicle?');
+    await advanceTime(300);
+    for (let cardIndex = 0; cardIndex < 6; cardIndex += 1) {
+      await scanToButton(findTargetName());
+      await waitForNextCard();
+    }
+    await scanToButton('Replay');
+
+    expect(await readStoredSessions(services)).toMatchObject([
+      { status: 'completed', correct: 6, inputMethod: 'switch' },
+    ]);
+    expect(screen.getByLabelText('Card 1 of 6')).toBeOnTheScreen();
+  });
+});
+
+describe('scanning', () => {
+  it('pauses after three loops with nothing scored, and a press only resumes it', async () => {
+    const services = await renderPlayer({ access: ONE_SWITCH });
+    for (let stepCount = 0; stepCount < 6; stepCount += 1) await advanceTime(SCAN_INTERVAL_MS);
+    expect(screen.getByText('Press your switch to carry on')).toBeOnTheScreen();
+
+    await pressKey(services, 'Space');
+
+    expect(isHighlighted('Fruit')).toBe(true);
+    expect(await readActiveAttempts(services)).toEqual([]);
+  });
+
+  it('stops, with its speech, during feedback', async () => {
+    const access = { ...ONE_SWITCH, isScanSpeechEnabled: true, advanceDelayMs: 10_000 };
+    const services = await renderPlayer({ access, lesson: { feedback: 'none' } });
+    await advanceTime(SCAN_INTERVAL_MS);
+
+    await pressKey(services, 'Space');
+    await advanceTime(SCAN_INTERVAL_MS);
+
+    expect(screen.queryByTestId('scan-highlight')).toBeNull();
+    expect(services.speech.getSpokenTexts().slice(-4)).toEqual([
+      getCardName(),
+      'Fruit',
+      'Vehicles',
+      'Placed in Vehicles',
+    ]);
+  });
+
+  it('does not speak over the card', async () => {
+    const services = createFakeServices();
+    services.speech.isAutoFinishing = false;
+
+    await renderPlayer({ access: { ...ONE_SWITCH, isScanSpeechEnabled: true }, services });
+
+    expect(services.speech.utterances.at(-1)).toMatchObject({
+      text: getCardName(),
+      status: 'speaking',
+    });
+  });
+
+  it('leaves the keys alone while a dialog is open', async () => {
+    const { keyboard } = await renderPlayer({ access: ONE_SWITCH });
+
+    await pressButton('Stop the lesson');
+
+    expect(keyboard.getListenerCount()).toBe(0);
+  });
+
+  it('reaches the Next button', async () => {
+    const services = await renderPlayer({ access: { ...ONE_SWITCH, advanceMode: 'manual' } });
+    await pressKey(services, 'Space');
+    await advanceTime(300);
+
+    await pressKey(services, 'Space');
+
+    expect(screen.getByLabelText('Card 2 of 6')).toBeOnTheScreen();
+  });
+
+  it('lets an adult uncover the screen by holding the lock', async () => {
+    await renderPlayer({ access: { ...ONE_SWITCH, isScreenSwitchEnabled: true } });
+
+    fireEvent(getButton('Hold to use the buttons'), 'pressIn');
+    await advanceTime(2000);
+
+    expect(screen.queryByTestId('screen-switch-first')).toBeNull();
+  });
+});
+
+describe('other access settings', () => {
+  it('chooses a target with its number key when scanning is off', async () => {
+    const services = await renderPlayer();
+
+    await pressKey(services, '2');
+
+    expect(await readActiveAttempts(services)).toMatchObject([{ chosenCategoryId: 'vehicles' }]);
+  });
+
+  it.each([
+    [499, 0],
+    [500, 1],
+  ])(
+    'with a hold time of 500 ms, records for a touch of %i ms %i attempts',
+    async (durationMs, expectedCount) => {
+      const services = await renderPlayer({ access: { holdDurationMs: 500 } });
+
+      fireEvent(getButton('Fruit'), 'pressIn');
+      await advanceTime(durationMs);
+      fireEvent(getButton('Fruit'), 'pressOut');
+      await pressButton('Fruit');
+
+      expect(await readActiveAttempts(services)).toHaveLength(expectedCount);
+    },
+  );
+
+  it('waits for the Next button', async () => {
+    await renderPlayer({ access: { advanceMode: 'manual' } });
+    await answerCard();
+    expect(screen.getByLabelText('Card 1 of 6')).toBeOnTheScreen();
+
+    await pressButton('Next');
+
+    expect(screen.getByLabelText('Card 2 of 6')).toBeOnTheScreen();
+  });
+
+  it('shows only the card, the targets and the exit on a plain background', async () => {
+    await renderPlayer({ access: { background: 'black' } });
+
+    expect(screen.getAllByText(/./).map(({ props }) => props.children)).toEqual([
+      getCardName(),
+      'Fruit',
+      'Vehicles',
+    ]);
+    expect(screen.getAllByRole('button')).toHaveLength(3);
+  });
+
+  it("reads the categories after the card, in the student's voice and speed", async () => {
+    const { speech } = await renderPlayer({
+      access: { isCategorySpeechEnabled: true, voiceId: 'voice-en-us', speechRate: 0.75 },
+    });
+
+    expect(speech.getSpokenTexts()).toEqual([getCardName(), 'Fruit', 'Vehicles']);
+    expect(speech.utterances[0].options).toEqual({
+      language: 'en-GB',
+      voiceId: 'voice-en-us',
+      rate: 0.75,
+    });
+  });
+
+  it('is silent for a student whose sound is off', async () => {
+    const { audioPlayer, speech } = await renderPlayer({ access: { soundOn: false } });
+
+    await answerCard();
+
+    expect([...speech.utterances, ...audioPlayer.playedEffects]).toEqual([]);
+  });
+});
+
+describe('the access settings screen', () => {
+  async function renderAccessScreen(library = createLibrary()) {
+    const { services } = await renderApp({
+      url: '/access/sam',
+      data: { ...library, students: [createStudent()] },
+    });
+    return services;
+  }
+  const readAccessSettings = async (services) =>
+    (await readStoredData(services)).students[0].accessSettings;
+
+  it('stores each change at once', async () => {
+    const services = await renderAccessScreen();
+
+    await setSwitch('Allow dragging', false);
+    await pressButton('Increase: Hold time');
+
+    expect(await readAccessSettings(services)).toMatchObject({
+      isDragEnabled: false,
+      holdDurationMs: 250,
+    });
+  });
+
+  it('reports a failed write and keeps the stored value', async () => {
+    const services = await renderAccessScreen();
+    services.disk.failWrites();
+
+    await pressControl('radio', /^One switch/);
+
+    expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: /^Off/ })).toBeChecked();
+  });
+
+  it("learns a switch's key", async () => {
+    const services = await renderAccessScreen();
+    await pressControl('radio', /^Two switches/);
+    await pressButton(/^Switch to choose/);
+    expect(screen.getByText('Press your switch now')).toBeOnTheScreen();
+
+    await pressKey(services, 'K');
+
+    expect(await readAccessSettings(services)).toMatchObject({ secondSwitchKeys: ['K'] });
+  });
+
+  it('offers the voices of the interface language', async () => {
+    await renderAccessScreen();
+
+    await pressButton(/^Voice/);
+
+    expect(screen.getByRole('radio', { name: /Daniel/ })).toBeOnTheScreen();
+    expect(screen.queryByText('Mónica')).toBeNull();
+  });
+
+  it("tries a lesson with the student's settings", async () => {
+    await renderAccessScreen();
+    await setSwitch('Wait for a Next button', true);
+
+    await pressButton('Try it');
+    await advanceTime(300);
+    await answerCard();
+
+    expect(getButton('Next')).toBeOnTheScreen();
+  });
+
+  it('says what to do when there is no lesson to try', async () => {
+    await renderAccessScreen({});
+
+    await pressButton('Try it');
+
+    expect(screen.getByText(/^Make a lesson first/)).toBeOnTheScreen();
+  });
+});
+
+describe("the Lesson editor's teaching options", () => {
+  async function openTeachingOptions(lessonFields) {
+    const { services } = await renderApp({
+      url: '/lesson/lesson',
+      data: createLibrary(lessonFields),
+    });
+    await pressButton(/^Teaching options/);
+    return services;
+  }
+
+  it('are saved with the lesson', async () => {
+    const services = await openTeachingOptions();
+
+    await pressControl('radio', /^Show me/);
+    await pressButton('Decrease: Wait before helping');
+    await pressButton('Done');
+    await pressButton('Save');
+
+    const { lessons } = await readStoredData(services);
+    expect(lessons[0].teachingOptions).toMatchObject({ method: 'showMe', promptDelayMs: 2000 });
+  });
+
+  it('offer no teaching method without immediate feedback', async () => {
+    await openTeachingOptions({ feedback: 'none' });
+
+    expect(screen.queryByRole('radio', { name: /^(Keep trying|Show me)/ })).toBeNull();
+    expect(screen.getByText(/need immediate feedback/)).toBeOnTheScreen();
+  });
+
+  it('apply unsaved to a preview, which records nothing', async () => {
+    const services = await openTeachingOptions({ title: '100%22 & "more"' });
+    await setSwitch('Shorter sessions', true);
+    await pressButton('Decrease: Cards per session');
+    await pressButton('Done');
+
+    await pressButton('Preview');
+    await playLesson();
+
+    expect(screen.getByText('5/5')).toBeOnTheScreen();
+    expect(await readStoredSessions(services)).toEqual([]);
+  });
+});
