@@ -6,10 +6,12 @@ import { waitForCard } from './playerActions';
 
 export const ROAD_OR_SKY_CARD_COUNT = 6;
 
-/** Returns the target on screen that holds the sample card `label`, or one that does not. */
-export function getSampleTarget(page: Page, label: string, isCorrect = true): Locator {
+/** Returns the target on screen that holds the card named `cardName`, or one that does not. */
+export function getSampleTarget(page: Page, cardName: string, isCorrect = true): Locator {
   const names = SAMPLE_CATALOG.categories
-    .filter((category) => Object.values(category.labelsByEmojiName).includes(label))
+    .filter((category) =>
+      Object.values(category.labelsByEmojiName).includes(cardName.split(',')[0] ?? ''),
+    )
     .map((category) => category.name);
   const namePattern = new RegExp(names.join('|'));
   return page

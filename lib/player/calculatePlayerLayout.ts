@@ -14,7 +14,7 @@ const MIN_IMAGE_SIZE = 36;
 const MAX_IMAGE_SIZE = 150;
 const IMAGE_WIDTH_FRACTION = 0.85;
 /** The mean width of a bold Montserrat letter, as a fraction of the font size. */
-const CHARACTER_WIDTH_FRACTION = 0.62;
+const CHARACTER_WIDTH_FRACTION = 0.66;
 const MAX_NAME_LINE_COUNT = 2;
 /** A name that is broken into shorter lines than this is hard to read. */
 const MIN_LINE_LENGTH = 10;

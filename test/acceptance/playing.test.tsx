@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeScreenReader } from '../fakes/createFakeScreenReader';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { playLesson } from '../playLesson';
+import { getCardName, playLesson } from '../playLesson';
 import { renderPlayer } from '../renderStudentApp';
 import { readStoredSessions } from '../seedStorage';
 import { pressButton } from '../userActions';
@@ -53,7 +53,7 @@ describe('with a screen reader', () => {
       'Stop the lesson, button',
       'Card 1 of 6, progressbar',
       'Say it again, button',
-      'Bus, heading',
+      `${getCardName()}, heading`,
       'Fruit, button',
       'Vehicles, button',
     ]);
@@ -65,7 +65,26 @@ describe('with a screen reader', () => {
     await playLesson({ wrongCount: 1 });
     await pressButton('Replay');
 
-    expect(screenReader.transcript.map(({ type, text }) => `${type}: ${text}`)).toEqual([]);
+    expect(screenReader.transcript.map(({ type, text }) => `${type}: ${text}`)).toEqual([
+      'focus: Hello, Sam',
+      'focus: Train',
+      'announcement: Choose where each card goes.',
+      'announcement: Not quite. Train goes in Vehicles',
+      'focus: Banana',
+      'announcement: Yes! Banana goes in Fruit',
+      'focus: Grapes',
+      'announcement: Yes! Grapes goes in Fruit',
+      'focus: Bus',
+      'announcement: Yes! Bus goes in Vehicles',
+      'focus: Boat',
+      'announcement: Yes! Boat goes in Vehicles',
+      'focus: Apple',
+      'announcement: Yes! Apple goes in Fruit',
+      'focus: Well done, Sam!',
+      'announcement: 5 out of 6 correct, 83%',
+      'focus: Grapes',
+      'announcement: Choose where each card goes.',
+    ]);
     expect(speech.utterances).toEqual([]);
   });
 });

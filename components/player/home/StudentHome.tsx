@@ -36,6 +36,7 @@ export function StudentHome({ studentName: name }: { studentName: string }): Rea
   const { t } = useTranslation();
   const lessons = useAppSelector(selectAssignedLessons);
   const column = usePageColumn(SIZES.gridMaxWidth);
+  const { paddingLeft, paddingRight } = usePageColumn(SIZES.dialogWidth);
   const headingRef = useViewFocus(useIsFocused());
   const { scanner, openLesson } = useLessonLauncher(lessons);
   const greeting = name ? t('player.home.greetingWithName', { name }) : t('player.home.greeting');
@@ -81,19 +82,16 @@ export function StudentHome({ studentName: name }: { studentName: string }): Rea
           </>
         }
         emptyState={
-          <EmptyState
-            illustration="sorting"
-            title={t('player.home.emptyTitle')}
-            message={t('player.home.emptyMessage')}
-          />
+          <View style={styles.emptyState}>
+            <EmptyState
+              illustration="sorting"
+              title={t('player.home.emptyTitle')}
+              message={t('player.home.emptyMessage')}
+            />
+          </View>
         }
       />
-      <View
-        style={[
-          styles.footer,
-          { paddingLeft: column.paddingLeft, paddingRight: column.paddingRight },
-        ]}
-      >
+      <View style={[styles.footer, { paddingLeft, paddingRight }]}>
         <ButtonRow>
           <AddLessonsButton {...FOOTER_BUTTON_PROPS} />
           <SendResultsButton {...FOOTER_BUTTON_PROPS} />
@@ -112,5 +110,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingTop: SPACING.sm,
   },
+  emptyState: { paddingTop: SPACING.xxl },
   footer: { paddingVertical: SPACING.md },
 });

@@ -10,6 +10,7 @@ import type { PlayerState } from '@/lib/player/playerState';
 import { useAccess } from '../useAccess';
 import { CardFace } from './CardFace';
 
+/** At 100% text size. It grows more slowly than the text, to leave room for the targets. */
 const MIN_HEIGHT = 120;
 
 interface CardSlotProps {
@@ -36,7 +37,7 @@ export function CardSlot({
     <View
       ref={ref}
       collapsable={false}
-      style={[styles.slot, { minHeight: MIN_HEIGHT * textScale }]}
+      style={[styles.slot, { minHeight: MIN_HEIGHT * Math.sqrt(textScale) }]}
     >
       {background === 'standard' && <View style={[StyleSheet.absoluteFill, styles.outline]} />}
       <GestureDetector gesture={gesture}>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -24,6 +24,7 @@ import { usePlayerLayout } from './usePlayerLayout';
 import { usePlayerNarration } from './usePlayerNarration';
 import { usePlayerTimers } from './usePlayerTimers';
 import { useStageGeometry } from './useStageGeometry';
+import { useStageScroll } from './useStageScroll';
 
 interface PlayerStageProps {
   title: string;
@@ -57,10 +58,7 @@ export function PlayerStage({ title, player, ...headerProps }: PlayerStageProps)
   });
   const cardStyle = useCardStyle(geometry, drag, placedIndex);
 
-  const scrollRef = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (state.trialIndex > 0) scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [state.trialIndex]);
+  const scrollRef = useStageScroll(state, scanner.highlightedId, geometry, layout.height);
 
   return (
     <StudentFrame title={title} scanner={scanner}>

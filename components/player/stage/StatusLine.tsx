@@ -9,7 +9,10 @@ import { getCurrentTrial, type PlayerPhase, type PlayerState } from '@/lib/playe
 
 import { formatMessage, getCurrentMessage } from './messages';
 
-const MAX_TEXT_SCALE = 1.5;
+const MAX_SHORT_MESSAGE_LENGTH = 60;
+const SHORT_MESSAGE_PROPS = { variant: 'heading', isCentered: true, maxScale: 1.5 } as const;
+/** Smaller, so that a long message does not push every target out of the window. */
+const LONG_MESSAGE_PROPS = { variant: 'bodyStrong', isCentered: true, maxScale: 1.2 } as const;
 const OUTCOMES = ['correct', 'incorrect', 'tryAgain', 'revealed', 'placed'] as const;
 
 function getMessageColor(phase: PlayerPhase): ColorRole {
@@ -25,9 +28,10 @@ export function StatusLine({ state }: { state: PlayerState }): ReactNode {
     const texts = targets.flatMap((target) =>
       OUTCOMES.map((outcome) => formatMessage(outcome, card, target, t)),
     );
-    return maxBy(texts, (text) => text.length);
+    return maxBy(texts, (text) => text.length) ?? '';
   }, [card, t, targets]);
-  const textProps = { variant: 'heading', isCentered: true, maxScale: MAX_TEXT_SCALE } as const;
+  const textProps =
+    longestText.length > MAX_SHORT_MESSAGE_LENGTH ? LONG_MESSAGE_PROPS : SHORT_MESSAGE_PROPS;
 
   return (
     <View style={styles.line}>

@@ -10,6 +10,8 @@ import { calculatePlayerLayout, type PlayerLayout } from '@/lib/player/calculate
 
 interface StageLayout extends PlayerLayout {
   padding: ViewStyle;
+  /** The height that is visible below the header without scrolling. */
+  height: number;
   /** Corrects the height when the stage shares the window with the screen switch's bar. */
   onLayout: (event: LayoutChangeEvent) => void;
 }
@@ -24,6 +26,7 @@ export function usePlayerLayout(targets: readonly Target[]): StageLayout {
 
   return {
     ...calculatePlayerLayout({ width, height, textScale, names: targets.map(({ name }) => name) }),
+    height,
     padding: { paddingLeft, paddingRight, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
     onLayout: (event) => setStageHeight(event.nativeEvent.layout.height),
   };

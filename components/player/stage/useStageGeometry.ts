@@ -5,7 +5,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { Rect } from '@/lib/player/hitTest';
 
 /** The origin is the top left of the card's slot, as it is for the drag gesture's coordinates. */
-export interface StageRects {
+interface StageRects {
   slot: Rect;
   targets: Rect[];
 }
@@ -13,7 +13,7 @@ export interface StageRects {
 export interface StageGeometry {
   rects: SharedValue<StageRects>;
   /** Refreshes `rects`. Scrolling and shuffling move views without a layout event on every platform. */
-  measureStage: () => Promise<void>;
+  measureStage: () => Promise<StageRects>;
 }
 
 interface StageViews {
@@ -47,7 +47,9 @@ export function useStageGeometry(): StageViews {
       x: rect.x - slot.x,
       y: rect.y - slot.y,
     });
-    rects.set({ slot: translateRect(slot), targets: targets.map(translateRect) });
+    const measuredRects = { slot: translateRect(slot), targets: targets.map(translateRect) };
+    rects.set(measuredRects);
+    return measuredRects;
   }, [rects]);
 
   function setTargetView(targetIndex: number, view: View | null): void {

@@ -110,7 +110,13 @@ export function SummaryView({
               onActivate={onSelect}
             />
           ))}
-          {isStudentMode && <SendResultsButton variant="plain" maxTextScale={BAR_MAX_TEXT_SCALE} />}
+          {isStudentMode && (
+            <SendResultsButton
+              variant="plain"
+              size={isSideBySide ? 'large' : 'compact'}
+              maxTextScale={BAR_MAX_TEXT_SCALE}
+            />
+          )}
         </ActionGroup>
       </View>
     </StudentFrame>
