@@ -3,6 +3,7 @@ import memoize from 'lodash/memoize';
 const DATE_FORMATS = {
   time: { timeStyle: 'short' },
   dayAndMonth: { day: 'numeric', month: 'short' },
+  monthAndYear: { month: 'short', year: 'numeric' },
   date: { day: 'numeric', month: 'short', year: 'numeric' },
   weekday: { weekday: 'long', day: 'numeric', month: 'long' },
   weekdayAndYear: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },

@@ -19,6 +19,7 @@ const LABEL_GAP = 6;
 const PERCENT_LABEL_WIDTH_EM = 2.8;
 const MIN_WIDTH_FOR_MIDDLE_DATE_EM = 18;
 const MIN_POINT_COUNT_FOR_MIDDLE_DATE = 5;
+const MAX_SPAN_WITHOUT_YEAR_MS = 300 * 24 * 60 * 60 * 1000;
 
 interface ChartSize {
   width: number;
@@ -109,6 +110,12 @@ function getDateAnchors(
   return anchors;
 }
 
+function getDateFormat(summaries: readonly SessionSummary[]): 'dayAndMonth' | 'monthAndYear' {
+  const timesMs = summaries.map(({ startedAt }) => Date.parse(startedAt));
+  const spanMs = Math.max(...timesMs) - Math.min(...timesMs);
+  return spanMs > MAX_SPAN_WITHOUT_YEAR_MS ? 'monthAndYear' : 'dayAndMonth';
+}
+
 /** Lays out the accuracy chart for the screen and the report. `summaries` are newest first. */
 export function layoutChart(
   summaries: readonly SessionSummary[],
@@ -119,13 +126,11 @@ export function layoutChart(
   const left = PERCENT_LABEL_WIDTH_EM * fontSize + LABEL_GAP;
   const getX = scaleLinear([0, summaries.length - 1], [left + PLOT_INSET, width - PLOT_INSET]);
   const getY = scaleLinear([0, 1], [height - fontSize - 2 * LABEL_GAP, PLOT_INSET]);
-  const points = [...summaries]
-    .reverse()
-    .map((summary, index) => ({
-      x: getX(index),
-      y: getY(summary.correct / summary.total),
-      summary,
-    }));
+  const points = [...summaries].reverse().map((summary, index) => ({
+    x: getX(index),
+    y: getY(summary.correct / summary.total),
+    summary,
+  }));
   const plot = { left, right: width, getY, points, pointSpacing: (width - left) / points.length };
 
   const percentLabels = GRID_PERCENTS.map((percent): ChartLabel => ({
@@ -135,6 +140,7 @@ export function layoutChart(
     text: t('results.percent', { percent }),
   }));
   const dateAnchors = getDateAnchors(plot, fontSize);
+  const dateFormat = getDateFormat(summaries);
   const dateLabels = points.flatMap(({ x, summary }, index) => {
     const anchor = dateAnchors.get(index);
     if (!anchor) return [];
@@ -142,7 +148,7 @@ export function layoutChart(
       x,
       y: height - fontSize / 3,
       anchor,
-      text: formatDate(summary.startedAt, 'dayAndMonth', language),
+      text: formatDate(summary.startedAt, dateFormat, language),
     };
   });
 

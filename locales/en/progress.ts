@@ -78,7 +78,7 @@ export const progress = {
     third: 'Favours the third position',
     fourth: 'Favours the fourth position',
     message:
-      "{{choiceCount}} of the {{opportunityCount}} cards that belonged somewhere else went there. Shuffling the targets, in the lesson's teaching options, shows whether the place or the category is the draw.",
+      "{{choiceCount}} of the {{opportunityCount}} cards that belonged somewhere else went there. Shuffling the targets, in the lesson's teaching options, shows whether the student prefers the position or the category.",
   },
   report: {
     title: 'Report',

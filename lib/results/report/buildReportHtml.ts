@@ -98,7 +98,7 @@ function buildCardsSection(
   if (hardestCards.length === 0) return '';
   const figures = hardestCards.map(({ label, imageHash = '', missCount, attemptCount }) => {
     const uri = imageUris.get(imageHash);
-    const image = uri ? `<img alt="" src="${uri}">` : '';
+    const image = uri ? `<img alt="" src="${uri}">` : '<div class="placeholder"></div>';
     const misses = t('progress.hardestCards.missed', { missCount, attemptCount });
     return `<figure>${image}${buildTextElement('b', label)}${buildTextElement('p', misses, 'muted')}</figure>`;
   });

@@ -22,7 +22,8 @@ footer { margin-top: 12px; }
 .legend span { margin-right: 10px; }
 .cards { display: flex; text-align: center; }
 .cards figure { padding: 0 4px; width: 16.6%; }
-.cards img { height: 64px; object-fit: contain; width: 64px; }
+.cards img, .placeholder { display: block; height: 64px; margin: 0 auto 4px; object-fit: contain; width: 64px; }
+.placeholder { border: 1px dashed ${divider}; border-radius: 12px; }
 .cards b { -webkit-box-orient: vertical; -webkit-line-clamp: 2; display: -webkit-box; overflow: hidden; }
 table { border-collapse: collapse; table-layout: fixed; width: 100%; }
 th, td {
