@@ -13,6 +13,7 @@ async function addCategory(page, name) {
   await pressButton(page, 'Add a new category');
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await pressButton(page, 'Save');
+  await expect(page).toHaveURL('/categories');
   await expect(getCategoryRow(page, name)).toBeVisible();
 }
 

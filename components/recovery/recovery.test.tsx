@@ -4,9 +4,9 @@ import { STORAGE_VERSION } from '@/lib/storage/storedValue';
 import { createFakeInputFile } from '@/test/fakes/createFakeInputFile';
 import { createFakeJpeg } from '@/test/fakes/createFakeJpeg';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
-import { createCard, createCategory, createLibrary } from '@/test/records';
+import { createCard, createCategory, createLibrary, createSession } from '@/test/records';
 import { advanceTime, renderApp, restartApp } from '@/test/renderApp';
-import { readStoredData, seedStorage } from '@/test/seedStorage';
+import { readStoredData, readStoredSessions, seedStorage } from '@/test/seedStorage';
 import { enterText, pressButton } from '@/test/userActions';
 
 const LESSON_TITLE = 'Fruit or vehicle?';
@@ -95,6 +95,15 @@ describe('start-up', () => {
     expect(screen.getByText('Some of your saved work was damaged')).toBeOnTheScreen();
   });
 
+  it('reports a session file that cannot be read', async () => {
+    const services = createFakeServices();
+    services.fileStore.files.set('sessions/damaged.json', '{');
+
+    await renderApp({ services });
+
+    expect(screen.getByText("1 session couldn't be read")).toBeOnTheScreen();
+  });
+
   it('asks for an update when the data has a newer version', async () => {
     const services = await createSeededServices();
     services.keyValueStore.values.set('cards', JSON.stringify({ version: STORAGE_VERSION + 1 }));
@@ -151,7 +160,7 @@ describe('Undo', () => {
   library.categories.push(createCategory({ id: 'unused', name: 'Unused' }));
 
   async function deleteRecord(url = '/card/banana', action = 'Delete card') {
-    const app = await renderApp({ data: library, url });
+    const app = await renderApp({ data: library, sessions: [createSession()], url });
     await pressButton(action);
     await pressButton('Delete');
     await screen.findByRole('button', { name: 'Undo' });
@@ -168,6 +177,14 @@ describe('Undo', () => {
     await pressButton('Undo');
 
     expect(await readStoredData(services)).toMatchObject(library);
+  });
+
+  it('brings a deleted session back', async () => {
+    const { services } = await deleteRecord('/session/session', 'Delete session');
+
+    await pressButton('Undo');
+
+    expect(await readStoredSessions(services)).toEqual([createSession()]);
   });
 
   it('is announced once when it is offered, and when it is done', async () => {
