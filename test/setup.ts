@@ -1,6 +1,8 @@
-import { setUpTests } from 'react-native-reanimated';
+import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+// Views have no native tag under Jest, so Reanimated would warn about every animated ref.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 // There is no layout engine under Jest, so FlashList gets the measurements of a phone.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

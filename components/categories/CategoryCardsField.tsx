@@ -25,6 +25,7 @@ import { selectLibraryIndex } from '@/store/librarySelectors';
 
 /** The sortable grid is not virtualized, so a large category is shown in batches. */
 const CARD_BATCH_SIZE = 12;
+const DRAGGED_CARD_SCALE = 1.12;
 
 interface CategoryCardsFieldProps {
   cardIds: readonly string[];
@@ -81,6 +82,7 @@ export function CategoryCardsField({
       <GestureHandlerRootView style={styles.gestureRoot}>
         <Sortable.Grid
           {...sortableProps}
+          activeItemScale={DRAGGED_CARD_SCALE}
           data={visibleCards}
           columns={columnCount}
           columnGap={SPACING.md}
