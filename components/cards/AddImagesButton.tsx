@@ -8,7 +8,7 @@ import { useImagePicker } from '@/components/images/useImagePicker';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 
 /** Picks any number of images and opens the screen that turns them into cards. */
-export function AddImagesButton({ size }: Pick<ButtonProps, 'size'>): ReactNode {
+export function AddImagesButton(sizeProps: Pick<ButtonProps, 'size' | 'maxTextScale'>): ReactNode {
   const { t } = useTranslation();
   const openEditor = useOpenEditor();
   const picker = useImagePicker({
@@ -21,7 +21,7 @@ export function AddImagesButton({ size }: Pick<ButtonProps, 'size'>): ReactNode 
       <Button
         label={t('batch.title')}
         variant="secondary"
-        size={size}
+        {...sizeProps}
         icon={ImagePlus}
         onPress={picker.openPicker}
       />

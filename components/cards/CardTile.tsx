@@ -10,6 +10,7 @@ import { useLayout } from '@/components/ui/useLayout';
 import { RADIUS, SHADOWS, SIZES, SPACING } from '@/constants/theme';
 import type { Card } from '@/lib/library/schemas';
 
+const LABEL_MAX_TEXT_SCALE = 1.5;
 const MIN_WIDTHS = { stacked: 68, narrow: 96, wide: 132 };
 
 /** Returns the narrowest tile at 100% text size. */
@@ -45,7 +46,13 @@ export const CardTile = memo(function CardTile({
       style={[styles.tile, isSelected && styles.selected]}
     >
       <StoredImage imageHash={card.imageHash} style={styles.image} />
-      <Text variant="captionStrong" isCentered numberOfLines={2} style={styles.label}>
+      <Text
+        variant="captionStrong"
+        isCentered
+        numberOfLines={3}
+        maxScale={LABEL_MAX_TEXT_SCALE}
+        style={styles.label}
+      >
         {card.label}
       </Text>
       {isSelected !== undefined && (

@@ -7,6 +7,7 @@ import { NewRecordButton } from '@/components/navigation/NewRecordButton';
 import { TabPage } from '@/components/navigation/TabPage';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { BAR_MAX_TEXT_SCALE } from '@/constants/theme';
 import type { Card } from '@/lib/library/schemas';
 
 import { AddImagesButton } from './AddImagesButton';
@@ -50,10 +51,11 @@ export function CardsScreen(): ReactNode {
               label={t(isSelecting ? 'common.done' : 'cards.selection.start')}
               variant="secondary"
               size="compact"
+              maxTextScale={BAR_MAX_TEXT_SCALE}
               onPress={isSelecting ? stopSelecting : () => setIsSelecting(true)}
             />
           )}
-          {!isSelecting && <AddImagesButton size="compact" />}
+          {!isSelecting && <AddImagesButton size="compact" maxTextScale={BAR_MAX_TEXT_SCALE} />}
           {!isSelecting && <NewRecordButton label={t('cards.new')} href="/card/new" />}
         </>
       }

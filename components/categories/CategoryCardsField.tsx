@@ -69,7 +69,7 @@ export function CategoryCardsField({
       footnote={cardIds.length === 0 ? t('categories.noCardsHint') : undefined}
     >
       <ButtonRow>
-        <AddImagesButton size="regular" />
+        <AddImagesButton />
         {cardsById.size > 0 && (
           <Button
             label={t('cards.choose')}

@@ -89,7 +89,9 @@ const useStyles = createStyles((colors) => ({
   button: { borderRadius: RADIUS.control, maxWidth: '100%' },
   content: {
     alignItems: 'center',
+    borderColor: 'transparent',
     borderRadius: RADIUS.control,
+    borderWidth: SIZES.border,
     flexDirection: 'row',
     flexGrow: 1,
     gap: SPACING.sm,
@@ -105,7 +107,6 @@ const useStyles = createStyles((colors) => ({
   secondary: {
     backgroundColor: colors.surface,
     borderColor: colors.divider,
-    borderWidth: SIZES.border,
     paddingHorizontal: SPACING.md,
   },
   plain: { paddingHorizontal: SPACING.sm },

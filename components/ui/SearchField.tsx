@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
+import { useLayout } from './useLayout';
 
 interface SearchFieldProps {
   label: string;
@@ -15,11 +16,12 @@ interface SearchFieldProps {
 
 export function SearchField({ label, query, onChange }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
+  const { isStacked } = useLayout();
   return (
     <TextField
       label={label}
       isLabelHidden
-      placeholder={label}
+      placeholder={isStacked ? t('common.search') : label}
       value={query}
       onChangeText={onChange}
       autoCapitalize="none"

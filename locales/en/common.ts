@@ -12,6 +12,7 @@ export const common = {
   stop: 'Stop',
   loading: 'Loading',
   openSystemSettings: 'Open Settings',
+  search: 'Search',
   clearSearch: 'Clear search',
   decrease: 'Decrease: {{label}}',
   increase: 'Increase: {{label}}',
