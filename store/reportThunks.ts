@@ -52,7 +52,7 @@ export function exportCsv(
       if (type === 'sessions') return formatSessionRows(batch, t);
       const { sessions, unreadableIds } = await dispatch(readSessions(batch.map(({ id }) => id)));
       unreadableCount += unreadableIds.length;
-      return sessions.map((session) => formatAttemptRows(session, categories, t)).join('');
+      return formatAttemptRows(sessions, categories, t);
     }
 
     async function writeContent(appendText: (text: string) => Promise<void>): Promise<void> {

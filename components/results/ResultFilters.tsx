@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatStudentName } from '@/components/students/formatStudentName';
 import { Chip } from '@/components/ui/Chip';
-import { OptionSheet } from '@/components/ui/OptionSheet';
 import type { RadioGroupProps } from '@/components/ui/RadioGroup';
 import { SPACING } from '@/constants/theme';
 
+import { FilterSheet } from './FilterSheet';
 import type { FilteredResults } from './useFilteredResults';
 
 export function ResultFilters({ results }: { results: FilteredResults }): ReactNode {
@@ -51,7 +51,7 @@ function FilterChip(props: RadioGroupProps<string | undefined>): ReactNode {
         trailingIcon={ChevronDown}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <OptionSheet {...props} onClose={() => setIsOpen(false)} />}
+      {isOpen && <FilterSheet {...props} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -58,7 +58,7 @@ it('writes an attempt under the right headings', () => {
     startedAt: createLocalTime(4),
     inputMethod: 'touch',
   });
-  expect(parseFirstRow('attempts', formatAttemptRows(session, new Map(), t))).toEqual({
+  expect(parseFirstRow('attempts', formatAttemptRows([session], new Map(), t))).toEqual({
     Student: 'Sam',
     Lesson: 'Fruit or vehicle?',
     Started: '2027-01-04 09:00',
@@ -84,7 +84,7 @@ it('gives an abandoned session no percentage', () => {
 });
 
 it('writes no blank line for a session without attempts', () => {
-  expect(formatAttemptRows(createSessionWithAttempts([]), new Map(), t)).toBe('');
+  expect(formatAttemptRows([createSessionWithAttempts([])], new Map(), t)).toBe('');
 });
 
 it.each(['تفاحة', 'תפוח 2', 'りんご', 'सेब', '🍌', 'a, "b"\nc'])('preserves the text %j', (note) => {

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import { unparse } from 'papaparse';
 
@@ -54,7 +55,12 @@ const COLUMNS = {
 } as const;
 
 function formatRows(rows: Cell[][]): string {
-  return rows.length === 0 ? '' : `${unparse(rows, { escapeFormulae: FORMULA_START })}\r\n`;
+  // Names repeat in thousands of rows, so each distinct text is escaped once.
+  const escapeText = memoize((text: string) =>
+    unparse([[text]], { escapeFormulae: FORMULA_START }),
+  );
+  const formatCell = (cell: Cell): Cell => (typeof cell === 'string' ? escapeText(cell) : cell);
+  return rows.map((cells) => `${cells.map(formatCell).join(',')}\r\n`).join('');
 }
 
 /** Returns local time as `YYYY-MM-DD HH:mm`, which a spreadsheet reads as a date in any locale. */
@@ -105,30 +111,36 @@ export function formatSessionRows(summaries: readonly SessionSummary[], t: TFunc
   );
 }
 
-export function formatAttemptRows(
+function getAttemptRows(
   session: Session,
   categoriesById: ReadonlyMap<string, Category>,
   t: TFunction,
-): string {
+): Cell[][] {
   const commonCells = getCommonCells(session);
   const inputMethod = session.inputMethod && t(`results.inputMethods.${session.inputMethod}`);
-  return formatRows(
-    sortBy(session.attempts, 'order').map((attempt, index) => [
-      ...commonCells,
-      index + 1,
-      attempt.cardLabel,
-      resolveSessionCategory(session, attempt.chosenCategoryId, categoriesById).name,
-      resolveSessionCategory(session, attempt.correctCategoryId, categoriesById).name,
-      formatFlag(attempt.isCorrect),
-      formatFlag(attempt.isPrompted),
-      formatFlag(attempt.isRetry),
-      attempt.responseMs,
-      formatPosition(attempt.chosenTargetIndex),
-      formatPosition(attempt.correctTargetIndex),
-      inputMethod,
-      formatFlag(session.status === 'completed'),
-      formatFlag(session.isExcludedFromProgress),
-      session.id,
-    ]),
-  );
+  return sortBy(session.attempts, 'order').map((attempt, index) => [
+    ...commonCells,
+    index + 1,
+    attempt.cardLabel,
+    resolveSessionCategory(session, attempt.chosenCategoryId, categoriesById).name,
+    resolveSessionCategory(session, attempt.correctCategoryId, categoriesById).name,
+    formatFlag(attempt.isCorrect),
+    formatFlag(attempt.isPrompted),
+    formatFlag(attempt.isRetry),
+    attempt.responseMs,
+    formatPosition(attempt.chosenTargetIndex),
+    formatPosition(attempt.correctTargetIndex),
+    inputMethod,
+    formatFlag(session.status === 'completed'),
+    formatFlag(session.isExcludedFromProgress),
+    session.id,
+  ]);
+}
+
+export function formatAttemptRows(
+  sessions: readonly Session[],
+  categoriesById: ReadonlyMap<string, Category>,
+  t: TFunction,
+): string {
+  return formatRows(sessions.flatMap((session) => getAttemptRows(session, categoriesById, t)));
 }

@@ -1,6 +1,3 @@
-import groupBy from 'lodash/groupBy';
-import uniqBy from 'lodash/uniqBy';
-
 import { indexById } from '@/lib/library/indexById';
 import type { Lesson } from '@/lib/library/schemas';
 import type { Student } from '@/lib/students/schemas';
@@ -29,16 +26,19 @@ function groupSessions(
   getKey: (summary: SessionSummary) => string,
   getName: (key: string, latest: SessionSummary) => string,
 ): SessionGroup[] {
-  const summariesByKey = groupBy(summaries, getKey);
-  return uniqBy(summaries, getKey).map((latest) => {
-    const key = getKey(latest);
-    return {
+  const groupsByKey = new Map<string, SessionGroup>();
+  for (const summary of summaries) {
+    const key = getKey(summary);
+    const group = groupsByKey.get(key) ?? {
       key,
-      name: getName(key, latest),
-      latestAt: latest.startedAt,
-      summaries: summariesByKey[key] ?? [],
+      name: getName(key, summary),
+      latestAt: summary.startedAt,
+      summaries: [],
     };
-  });
+    group.summaries.push(summary);
+    groupsByKey.set(key, group);
+  }
+  return [...groupsByKey.values()];
 }
 
 export function groupByStudent(
