@@ -1,4 +1,5 @@
-import type { View } from 'react-native';
+import { isValidElement } from 'react';
+import type { View, ViewProps } from 'react-native';
 
 import type { ScreenReaderService } from '@/services/accessibility';
 
@@ -17,8 +18,9 @@ export interface FakeScreenReader extends ScreenReaderService {
 }
 
 /** Under Jest a view's ref is a component instance, so its props are readable. */
-function getViewLabel({ props }: View): string {
+function getViewLabel({ props }: { props: ViewProps }): string {
   const label = props['aria-label'] ?? props.accessibilityLabel ?? props.children;
+  if (isValidElement<ViewProps>(label)) return getViewLabel(label);
   return typeof label === 'string' ? label : '';
 }
 
