@@ -7,7 +7,7 @@ import type { ExportContent } from '@/lib/packages/exportContent';
 import type { ImportPlan } from '@/lib/packages/importPlan';
 import type { MergeChoice } from '@/lib/packages/mergeLessons';
 import { classifySessions } from '@/lib/packages/mergeResults';
-import type { PackageContent } from '@/lib/packages/packageContent';
+import type { PackageContent, ProgressReporter } from '@/lib/packages/packageContent';
 import { MAX_BUFFERED_PACKAGE_BYTES } from '@/lib/packages/packageLimits';
 import type { StagedPackage } from '@/lib/packages/stagedPackage';
 import type { Session } from '@/lib/results/schemas';
@@ -123,13 +123,14 @@ export async function importFile(
   store: AppStore,
   file: InputFile,
   mergeChoice: MergeChoice = 'replace',
+  reportProgress: ProgressReporter = ignoreProgress,
 ): Promise<StagedPackage & { plan: ImportPlan }> {
   const transaction = store.dispatch(beginImport());
   try {
     const {
       packages: [staged],
       rejectedFiles,
-    } = await store.dispatch(stageImportFiles([file], transaction, ignoreProgress));
+    } = await store.dispatch(stageImportFiles([file], transaction, reportProgress));
     if (!staged) throw rejectedFiles[0]?.error;
     const options = { transaction, undoMessage: 'Imported' };
     return {
