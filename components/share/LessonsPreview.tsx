@@ -37,6 +37,10 @@ export function LessonsPreview({
       content={content}
       createThunk={(options) => importLessons(content, mergeChoice, options)}
     >
+      <WarningList
+        title={t('share.import.replaceWarning')}
+        warnings={listReplaceWarnings(preview, t)}
+      />
       <RadioGroup<MergeChoice>
         label={t('share.import.mergeChoice')}
         value={mergeChoice}
@@ -54,12 +58,6 @@ export function LessonsPreview({
           },
         ]}
       />
-      {mergeChoice === 'replace' && (
-        <WarningList
-          title={t('share.import.replaceWarning')}
-          warnings={listReplaceWarnings(preview, t)}
-        />
-      )}
     </PreviewSheet>
   );
 }

@@ -78,7 +78,7 @@ export const share = {
     lastBackup: 'Last backup {{date}}',
     noBackup: 'No backup yet',
     explanation:
-      'One file with your lessons, pictures, recordings, students, results and settings, but not your PIN. Keep it somewhere private, away from this device. To bring it back, use "Import a file".',
+      'Everything but your PIN, in one file. Keep it somewhere private, away from this device. "Import a file" brings it back.',
     fileSubject: 'Cubby Sort backup',
     reminderTitle: 'Time for a backup',
     reminderMessage: 'Some of your work has been only on this device for over 30 days.',
@@ -152,7 +152,7 @@ export const share = {
     },
   },
   omissions: {
-    title: 'Parts of this file are missing or damaged',
+    title: 'Part of this file is missing or damaged',
     images_one: 'The picture for {{names}} is missing.',
     images_other: 'The pictures for {{names}} are missing.',
     audioClips_one: 'The recording for {{names}} is missing.',

@@ -1,0 +1,78 @@
+import { expect, test } from './support/fixtures';
+import { createJsonFile, downloadExport, renderLessonsJson } from './support/packageFiles';
+import { chooseFiles, getButton, pressButton } from './support/pageActions';
+import { getCard, skipInputGuard, waitForCard } from './support/playerActions';
+
+const FRUIT_LABELS = ['Apple', 'Banana', 'Grapes'];
+const FEEDBACK_DURATION_MS = 1200;
+
+async function importFile(page, file, buttonName = /^Import a file/) {
+  await chooseFiles(getButton(page, buttonName), file);
+  await pressButton(page, 'Import');
+  await pressButton(page, 'Done');
+}
+
+async function answerAllCards(page) {
+  for (let position = 1; position <= 6; position += 1) {
+    const label = await waitForCard(page, position);
+    await expect(getCard(page).locator('img')).toHaveJSProperty('naturalWidth', 256);
+    await pressButton(page, FRUIT_LABELS.includes(label) ? 'Fruit' : 'Vehicles');
+    await page.clock.fastForward(FEEDBACK_DURATION_MS);
+  }
+  await expect(page.getByText('100%')).toBeVisible();
+  await skipInputGuard(page);
+}
+
+test('a lesson reaches a family and its results return to the teacher', async ({
+  page: teacher,
+  secondPage: family,
+}) => {
+  await teacher.goto('/share');
+  await importFile(teacher, createJsonFile(await renderLessonsJson()));
+  await pressButton(teacher, /^Export lessons/);
+  await teacher.getByRole('checkbox', { name: 'Fruit or vehicle?' }).click();
+  await pressButton(teacher, 'Continue');
+  const lessonFile = await downloadExport(teacher);
+
+  await family.goto('/');
+  await pressButton(family, 'Student mode');
+  await importFile(family, lessonFile, 'Add lessons');
+  await pressButton(family, 'Play Fruit or vehicle?');
+  await answerAllCards(family);
+  await pressButton(family, 'Send results');
+  await family.getByRole('textbox', { name: 'Name' }).fill('Noor');
+  await pressButton(family, 'Save');
+  const resultsFile = await downloadExport(family);
+
+  await teacher.goto('/share');
+  await importFile(teacher, resultsFile);
+  await teacher.goto('/results');
+
+  await expect(getButton(teacher, /Fruit or vehicle\?.*Noor.*100%/)).toBeVisible();
+  expect(resultsFile.name).toMatch(/^Noor results [\d-]+ [\d.]+\.cubbysort$/);
+});
+
+test('imports a package whatever its name and MIME type', async ({ page }) => {
+  const file = createJsonFile(await renderLessonsJson());
+  await page.goto('/');
+
+  await importFile(page, { ...file, name: 'attachment.txt', mimeType: 'text/plain' });
+
+  await expect(page.getByText('Fruit or vehicle?')).toBeVisible();
+});
+
+test('opens the import preview for a file dropped on the window', async ({ page }) => {
+  await page.goto('/');
+  const dataTransfer = await page.evaluateHandle(
+    (text) => {
+      const transfer = new DataTransfer();
+      transfer.items.add(new File([text], 'lesson.cubbysort'));
+      return transfer;
+    },
+    JSON.stringify(await renderLessonsJson()),
+  );
+
+  await getButton(page, 'Import a file').dispatchEvent('drop', { dataTransfer });
+
+  await expect(page.getByRole('heading', { name: 'Import lessons' })).toBeVisible();
+});
