@@ -37,7 +37,7 @@ export function AttemptRow({
   session: Session;
   attempt: Attempt;
 }): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { isStacked } = useLayout();
   const cards = useAppSelector(selectCardsByOrigin);
   const categories = useAppSelector(selectCategoriesByOrigin);
@@ -63,7 +63,7 @@ export function AttemptRow({
             <Text variant="caption" color="secondaryText">
               {joinDetails(
                 attempt.isRetry && t('results.attempt.retry'),
-                formatSeconds(attempt.responseMs, t),
+                formatSeconds(attempt.responseMs, i18n),
               )}
             </Text>
           </View>

@@ -51,7 +51,7 @@ export function SessionOverview({ summary, session }: SessionOverviewProps): Rea
         )}
       </Text>
       <FigureRow
-        figures={[...describeCounts(summary, t), ...describeResponseTimes(responseTimes, t)]}
+        figures={[...describeCounts(summary, t), ...describeResponseTimes(responseTimes, i18n)]}
       />
       {summary.isSinglePosition && isCountedInProgress(summary) && (
         <Text variant="captionStrong" color="warning">

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { VirtualRow } from '@/components/ui/VirtualRow';
 import { useLastDefined } from '@/hooks/useLastDefined';
 import { useSessionSummaries } from '@/hooks/useSessionSummaries';
+import { sortAttempts } from '@/lib/results/attempts';
 import type { SessionSummary } from '@/lib/results/summarizeSession';
 
 import { AttemptRow } from './AttemptRow';
@@ -40,7 +40,7 @@ function SessionDetail({ summary }: { summary: SessionSummary }): ReactNode {
   const { t } = useTranslation();
   const { sessions, retryLoad } = useSessionFiles([summary.id]);
   const session = sessions?.[0];
-  const attempts = sortBy(session?.attempts, 'order');
+  const attempts = sortAttempts(session?.attempts ?? []);
 
   function renderEmptyState(): ReactNode {
     if (!sessions) return <Spinner />;

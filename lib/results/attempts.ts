@@ -13,3 +13,8 @@ export function getUnpromptedAttempts(session: Pick<Session, 'attempts'>): Attem
 export function getCardKey(attempt: Attempt): string {
   return attempt.cardOriginId ?? attempt.cardId;
 }
+
+/** A results file need not list attempts in the order in which they were made. */
+export function sortAttempts(attempts: readonly Attempt[]): Attempt[] {
+  return [...attempts].sort((first, second) => first.order - second.order);
+}

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import memoize from 'lodash/memoize';
 
 import { calculatePercentage } from '@/lib/player/calculateScore';
 import { formatDate } from '@/locales/formatDate';
@@ -28,8 +29,13 @@ export interface Figure {
 
 const POSITION_NAMES = ['first', 'second', 'third', 'fourth'] as const;
 
-export function formatSeconds(durationMs: number, t: TFunction): string {
-  return t('results.seconds', { seconds: durationMs / 1000 });
+const getDecimalFormatter = memoize(
+  (language: string) =>
+    new Intl.NumberFormat(language, { minimumFractionDigits: 1, maximumFractionDigits: 1 }),
+);
+
+export function formatSeconds(durationMs: number, { t, language }: Translator): string {
+  return t('results.seconds', { seconds: getDecimalFormatter(language).format(durationMs / 1000) });
 }
 
 export function formatCategoryName(category: SessionCategory, t: TFunction): string {
@@ -65,14 +71,21 @@ export function describeScore(summary: SessionSummary, t: TFunction): Figure {
 
 export function describeResponseTimes(
   { directMs, switchMs }: ResponseTimes,
-  t: TFunction,
+  translator: Translator,
 ): Figure[] {
+  const { t } = translator;
   const figures: Figure[] = [];
   if (directMs !== undefined) {
-    figures.push({ value: formatSeconds(directMs, t), label: t('progress.figures.perCard') });
+    figures.push({
+      value: formatSeconds(directMs, translator),
+      label: t('progress.figures.perCard'),
+    });
   }
   if (switchMs !== undefined) {
-    figures.push({ value: formatSeconds(switchMs, t), label: t('progress.figures.perCardSwitch') });
+    figures.push({
+      value: formatSeconds(switchMs, translator),
+      label: t('progress.figures.perCardSwitch'),
+    });
   }
   return figures;
 }
@@ -81,14 +94,15 @@ export function describeResponseTimes(
 export function describeLessonFigures(
   summaries: readonly SessionSummary[],
   responseTimes: ResponseTimes,
-  t: TFunction,
+  translator: Translator,
 ): Figure[] {
+  const { t } = translator;
   const [latest] = summaries;
   if (!latest) return [];
   return [
     { value: describeScore(latest, t).value, label: t('progress.figures.latest') },
     { value: String(summaries.length), label: t('progress.figures.sessions') },
-    ...describeResponseTimes(responseTimes, t),
+    ...describeResponseTimes(responseTimes, translator),
   ];
 }
 

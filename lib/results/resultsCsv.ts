@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 import memoize from 'lodash/memoize';
-import sortBy from 'lodash/sortBy';
 import { unparse } from 'papaparse';
 
 import type { Category } from '@/lib/library/schemas';
 import { calculatePercentage } from '@/lib/player/calculateScore';
 
+import { sortAttempts } from './attempts';
 import { resolveSessionCategory } from './resolveSessionCategory';
 import type { Session } from './schemas';
 import type { SessionSummary } from './summarizeSession';
@@ -19,24 +19,18 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Papa Parse's own pattern misses multi-line text, leading spaces and full-width signs. */
 const FORMULA_START = /^\s*[=+\-@＝＋－＠]/;
 
-const COMMON_COLUMNS = ['student', 'lesson', 'started'] as const;
+const COMMON_COLUMNS = [
+  'student',
+  'lesson',
+  'started',
+  'completed',
+  'excluded',
+  'input',
+  'sessionId',
+] as const;
 const COLUMNS = {
-  sessions: [
-    ...COMMON_COLUMNS,
-    'completed',
-    'correct',
-    'prompted',
-    'answered',
-    'cards',
-    'percent',
-    'input',
-    'imported',
-    'excluded',
-    'note',
-    'sessionId',
-  ],
+  sessions: ['correct', 'prompted', 'answered', 'cards', 'percent', 'imported', 'note'],
   attempts: [
-    ...COMMON_COLUMNS,
     'order',
     'card',
     'chosenCategory',
@@ -47,20 +41,16 @@ const COLUMNS = {
     'responseMs',
     'chosenPosition',
     'correctPosition',
-    'input',
-    'completed',
-    'excluded',
-    'sessionId',
   ],
 } as const;
 
-function formatRows(rows: Cell[][]): string {
-  // Names repeat in thousands of rows, so each distinct text is escaped once.
+/** Names repeat in thousands of rows, so the returned function escapes each distinct text once. */
+function createCellJoiner(): (cells: Cell[]) => string {
   const escapeText = memoize((text: string) =>
     unparse([[text]], { escapeFormulae: FORMULA_START }),
   );
-  const formatCell = (cell: Cell): Cell => (typeof cell === 'string' ? escapeText(cell) : cell);
-  return rows.map((cells) => `${cells.map(formatCell).join(',')}\r\n`).join('');
+  return (cells) =>
+    cells.map((cell) => (typeof cell === 'string' ? escapeText(cell) : cell)).join(',');
 }
 
 /** Returns local time as `YYYY-MM-DD HH:mm`, which a spreadsheet reads as a date in any locale. */
@@ -79,47 +69,36 @@ function formatPosition(targetIndex: number | undefined): Cell {
   return targetIndex === undefined ? undefined : targetIndex + 1;
 }
 
-function getCommonCells(session: Session | SessionSummary): Cell[] {
-  return [session.studentName, session.lessonTitle, formatLocalTime(session.startedAt)];
+function getCommonCells(session: Session | SessionSummary, t: TFunction): Cell[] {
+  return [
+    session.studentName,
+    session.lessonTitle,
+    formatLocalTime(session.startedAt),
+    formatFlag(session.status === 'completed'),
+    formatFlag(session.isExcludedFromProgress),
+    session.inputMethod && t(`results.inputMethods.${session.inputMethod}`),
+    session.id,
+  ];
 }
 
-export function formatCsvHeader(type: CsvType, t: TFunction): string {
-  return (
-    BYTE_ORDER_MARK + formatRows([COLUMNS[type].map((column) => t(`progress.columns.${column}`))])
-  );
+function getScoreCells(summary: SessionSummary): Cell[] {
+  const { correct, total } = summary;
+  return [
+    correct,
+    summary.promptedCount,
+    summary.answeredCount,
+    total,
+    summary.status === 'completed' ? calculatePercentage(correct, total) : undefined,
+    formatFlag(summary.source === 'imported'),
+    summary.note,
+  ];
 }
 
-export function formatSessionRows(summaries: readonly SessionSummary[], t: TFunction): string {
-  return formatRows(
-    summaries.map((summary) => {
-      const isCompleted = summary.status === 'completed';
-      return [
-        ...getCommonCells(summary),
-        formatFlag(isCompleted),
-        summary.correct,
-        summary.promptedCount,
-        summary.answeredCount,
-        summary.total,
-        isCompleted ? calculatePercentage(summary.correct, summary.total) : undefined,
-        summary.inputMethod && t(`results.inputMethods.${summary.inputMethod}`),
-        formatFlag(summary.source === 'imported'),
-        formatFlag(summary.isExcludedFromProgress),
-        summary.note,
-        summary.id,
-      ];
-    }),
-  );
-}
-
-function getAttemptRows(
+function getAttemptCells(
   session: Session,
   categoriesById: ReadonlyMap<string, Category>,
-  t: TFunction,
 ): Cell[][] {
-  const commonCells = getCommonCells(session);
-  const inputMethod = session.inputMethod && t(`results.inputMethods.${session.inputMethod}`);
-  return sortBy(session.attempts, 'order').map((attempt, index) => [
-    ...commonCells,
+  return sortAttempts(session.attempts).map((attempt, index) => [
     index + 1,
     attempt.cardLabel,
     resolveSessionCategory(session, attempt.chosenCategoryId, categoriesById).name,
@@ -130,11 +109,33 @@ function getAttemptRows(
     attempt.responseMs,
     formatPosition(attempt.chosenTargetIndex),
     formatPosition(attempt.correctTargetIndex),
-    inputMethod,
-    formatFlag(session.status === 'completed'),
-    formatFlag(session.isExcludedFromProgress),
-    session.id,
   ]);
+}
+
+/** Writes each row of `getRows` after the COMMON_COLUMNS of its session. */
+function formatRows<T extends Session | SessionSummary>(
+  sessions: readonly T[],
+  getRows: (session: T) => Cell[][],
+  t: TFunction,
+): string {
+  const joinCells = createCellJoiner();
+  const lines: string[] = [];
+  for (const session of sessions) {
+    const commonText = joinCells(getCommonCells(session, t));
+    for (const cells of getRows(session)) lines.push(`${commonText},${joinCells(cells)}\r\n`);
+  }
+  return lines.join('');
+}
+
+export function formatCsvHeader(type: CsvType, t: TFunction): string {
+  const headings = [...COMMON_COLUMNS, ...COLUMNS[type]].map((column) =>
+    t(`progress.columns.${column}`),
+  );
+  return `${BYTE_ORDER_MARK}${unparse([headings])}\r\n`;
+}
+
+export function formatSessionRows(summaries: readonly SessionSummary[], t: TFunction): string {
+  return formatRows(summaries, (summary) => [getScoreCells(summary)], t);
 }
 
 export function formatAttemptRows(
@@ -142,5 +143,5 @@ export function formatAttemptRows(
   categoriesById: ReadonlyMap<string, Category>,
   t: TFunction,
 ): string {
-  return formatRows(sessions.flatMap((session) => getAttemptRows(session, categoriesById, t)));
+  return formatRows(sessions, (session) => getAttemptCells(session, categoriesById), t);
 }

@@ -12,7 +12,7 @@ export const results = {
   percent: '{{percent}}%',
   fraction: '{{correct}}/{{total}}',
   countOfTotal: '{{part}} of {{total}}',
-  seconds: '{{seconds, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} s',
+  seconds: '{{seconds}} s',
   stoppedEarly: 'Stopped early',
   imported: 'Imported',
   excluded: 'Left out',

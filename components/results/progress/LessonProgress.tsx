@@ -102,7 +102,9 @@ function ProgressPanels({ summaries, goal, goalProgress }: ProgressPanelsProps):
     <>
       <Surface isPadded>
         <StatusLabel {...getGoalLabel([goalProgress], goal, i18n)} isLarge />
-        <FigureRow figures={describeLessonFigures(summaries, analysis?.responseTimes ?? {}, t)} />
+        <FigureRow
+          figures={describeLessonFigures(summaries, analysis?.responseTimes ?? {}, i18n)}
+        />
         <AccuracyChart summaries={summaries} goal={goal} />
       </Surface>
       {!analysis && <Spinner />}

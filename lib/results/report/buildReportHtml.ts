@@ -76,7 +76,7 @@ function buildLessonSection(
     describeGoalProgress(goalProgress, goal, translator),
     goalProgress.status,
   );
-  const figures = describeLessonFigures(summaries, analysis.responseTimes, t).map(
+  const figures = describeLessonFigures(summaries, analysis.responseTimes, translator).map(
     ({ value, label }) =>
       `<div>${buildTextElement('strong', value)}${buildTextElement('p', label, 'muted')}</div>`,
   );
