@@ -82,19 +82,18 @@ export function readSessions(ids: readonly string[]): AppThunk<Promise<SessionRe
     partitionSessionFiles(await readSessionFiles(persistence.stores, ids));
 }
 
-/** Changes `AppData` and sessions together, all or nothing. */
-export function updateDataAndSessions(edit: Edit): AppThunk<Promise<void>> {
+function enqueueEdit(edit: Edit): AppThunk<Promise<void>> {
   return (dispatch) => dispatch(enqueueWrite((writer) => dispatch(commitEdit(writer, edit))));
 }
 
 /** Adds `sessions`, or replaces them by id, all or nothing. */
 export function saveSessions(sessions: readonly Session[]): AppThunk<Promise<void>> {
-  return updateDataAndSessions({ sessions });
+  return enqueueEdit({ sessions });
 }
 
 export function deleteSessions(
   ids: readonly string[],
   options: UndoOptions = {},
 ): AppThunk<Promise<void>> {
-  return updateDataAndSessions({ deletedSessionIds: ids, ...options });
+  return enqueueEdit({ deletedSessionIds: ids, ...options });
 }
