@@ -259,7 +259,7 @@ describe('the access settings screen', () => {
     const services = await renderAccessScreen();
     services.disk.failWrites();
 
-    await pressControl('radio', /^One switch/);
+    await pressControl('radio', /^One switch,/);
 
     expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: /^Off/ })).toBeChecked();

@@ -190,6 +190,17 @@ describe('dragging', () => {
     expect(await readActiveAttempts(services)).toMatchObject([{ chosenCategoryId: 'vehicles' }]);
   });
 
+  it('renders nothing while the card moves', async () => {
+    await renderPlayer();
+    const expectedProps = screen.getByTestId('target-1').props;
+
+    await dragCard(OVER_SECOND_TARGET);
+    await advanceTime(200);
+
+    // Each render of the stage or the target creates a new props object.
+    expect(screen.getByTestId('target-1').props === expectedProps).toBe(true);
+  });
+
   it('does not score a drop outside the targets', async () => {
     const services = await renderPlayer();
 
@@ -367,6 +378,8 @@ describe('teaching options', () => {
 });
 
 describe('the stored session', () => {
+  const isSessionWrite = (name) => /session/i.test(name);
+
   it('carries origin ids, category snapshots, target indices and the input method', async () => {
     const library = {
       ...createLibraryWithCardFields({ originId: 'card-origin' }),
@@ -446,7 +459,7 @@ describe('the stored session', () => {
 
   it('shows a failed write without interrupting the lesson', async () => {
     const { disk } = await renderPlayer();
-    disk.failWrites();
+    disk.failWrites(isSessionWrite);
 
     await answerCard();
 
@@ -456,7 +469,7 @@ describe('the stored session', () => {
 
   it('can be saved again from the Summary after failed writes', async () => {
     const services = await renderPlayer({ teaching: { cardLimit: 2 } });
-    services.disk.failWrites();
+    services.disk.failWrites(isSessionWrite);
     await playLesson();
     services.disk.clearFaults();
 

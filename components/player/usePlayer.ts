@@ -37,9 +37,8 @@ export function usePlayer(lesson: ResolvedLesson): Player {
   }, []);
 
   useEffect(() => {
-    if (!isScreenActive) return;
-    dispatchEvent({ type: 'resume' });
-    return () => dispatchEvent({ type: 'pause' });
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- the event needs the clock, which a render must not read
+    dispatchEvent({ type: isScreenActive ? 'resume' : 'pause' });
   }, [dispatchEvent, isScreenActive]);
 
   return { state, dispatchEvent };

@@ -16,6 +16,7 @@ import { findSwitchForKey } from '@/lib/scanning/switchKeys';
 
 import { useAccess } from '../useAccess';
 import { useIsScreenActive } from '../useIsScreenActive';
+import { createPress } from './createPress';
 import { useHold } from './useHold';
 import { useKeyListener } from './useKeyListener';
 
@@ -62,7 +63,7 @@ export function useScanner({ items, acceptsInputAtMs, isNarrating }: ScannerOpti
   }
 
   function pressSwitch(name: SwitchName): void {
-    const press: Press = { startedAtMs: Date.now(), inputMethod: 'switch' };
+    const press = createPress('switch');
     const event = { type: 'switch', name, press } as const;
     startHold(() => {
       dispatchEvent(event);

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import type { Press } from '@/lib/player/press';
 
 import { useAccess } from '../useAccess';
+import { createPress } from './createPress';
 import { useHold } from './useHold';
 
 interface PressHandlers {
@@ -16,13 +17,7 @@ export function useStudentPress(onActivate: (press: Press) => void): PressHandle
   const { holdDurationMs, isScreenReaderOn } = useAccess();
   const { startHold, cancelHold } = useHold(holdDurationMs);
   const pressRef = useRef<Press>(undefined);
-
-  function createPress(inputMethod: 'touch' | 'keyboard'): Press {
-    return {
-      startedAtMs: Date.now(),
-      inputMethod: isScreenReaderOn ? 'screenReader' : inputMethod,
-    };
-  }
+  const pointerMethod = isScreenReaderOn ? 'screenReader' : 'touch';
 
   function isHoldRequired(press: Press): boolean {
     return holdDurationMs > 0 && press.inputMethod === 'touch';
@@ -30,7 +25,8 @@ export function useStudentPress(onActivate: (press: Press) => void): PressHandle
 
   return {
     onPressIn(event) {
-      const press = createPress(event?.type === 'keydown' ? 'keyboard' : 'touch');
+      const isKeyboard = event?.type === 'keydown' && !isScreenReaderOn;
+      const press = createPress(isKeyboard ? 'keyboard' : pointerMethod);
       pressRef.current = press;
       if (isHoldRequired(press)) startHold(() => onActivate(press));
     },
@@ -39,7 +35,7 @@ export function useStudentPress(onActivate: (press: Press) => void): PressHandle
       const press = pressRef.current;
       pressRef.current = undefined;
       // Assistive technology activates a control without a press-in.
-      if (!press) onActivate(createPress('touch'));
+      if (!press) onActivate(createPress(pointerMethod));
       else if (!isHoldRequired(press)) onActivate(press);
     },
   };

@@ -12,7 +12,7 @@ import { DURATION_MS } from '@/constants/motion';
 import { getCenter } from '@/lib/player/hitTest';
 
 import { animateValue } from './animateValue';
-import type { CardDrag } from './useCardDrag';
+import type { DragValues } from './createDragGesture';
 import type { StageGeometry } from './useStageGeometry';
 
 /** The card's long edge while it is dragged, small enough to leave the targets in view. */
@@ -24,7 +24,7 @@ const FADE_START_PROGRESS = 0.85;
 /** Moves the card with the drag, and into the target at `placedIndex` while that is defined. */
 export function useCardStyle(
   { rects, measureStage }: StageGeometry,
-  { pointer, liftProgress }: CardDrag,
+  { pointer, liftProgress }: DragValues,
   placedIndex: number | undefined,
 ): AnimatedStyle<ViewStyle> {
   const { isMotionReduced } = useTheme();

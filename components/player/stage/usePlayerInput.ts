@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { getCurrentTrial, isTrialComplete } from '@/lib/player/playerState';
 import type { Press } from '@/lib/player/press';
 
+import { createPress } from '../input/createPress';
 import { useKeyListener } from '../input/useKeyListener';
 import { useScanner, type ScanItem, type Scanner } from '../input/useScanner';
 import { useAccess } from '../useAccess';
@@ -55,8 +56,7 @@ export function usePlayerInput(
     canListenToKeys && scanMode === 'off' && state.pausedAtMs === undefined,
     ({ key, type }) => {
       if (!/^[1-4]$/.test(key)) return false;
-      if (type === 'down')
-        chooseTarget(Number(key) - 1, { startedAtMs: Date.now(), inputMethod: 'keyboard' });
+      if (type === 'down') chooseTarget(Number(key) - 1, createPress('keyboard'));
       return true;
     },
   );
