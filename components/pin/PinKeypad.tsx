@@ -2,7 +2,7 @@ import range from 'lodash/range';
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -16,6 +16,7 @@ import { usePinInput } from './usePinInput';
 const DIGITS = [...'1234567890'];
 const KEY_SIZE = 76;
 const COLUMN_COUNT = 3;
+const MIN_WINDOW_HEIGHT_FOR_ROUND_KEYS = 700;
 
 interface PinKeypadProps {
   /** Shown under the dots. The caller announces it. */
@@ -32,6 +33,8 @@ export function PinKeypad({
   const { t } = useTranslation();
   const styles = useStyles();
   const { digitCount, appendDigit, deleteDigit } = usePinInput(onComplete, isDisabled);
+  const isShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_ROUND_KEYS;
+  const keyStyle = [styles.key, isShort && styles.shortKey];
   return (
     <>
       <View
@@ -47,14 +50,14 @@ export function PinKeypad({
       <Text variant="bodyStrong" color="error" isCentered style={styles.message}>
         {errorMessage}
       </Text>
-      <View style={styles.keys}>
+      <View style={[styles.keys, isShort && styles.shortKeys]}>
         {DIGITS.map((digit) => (
           <Touchable
             key={digit}
             label={digit}
             isDisabled={isDisabled}
             onPress={() => appendDigit(digit)}
-            style={[styles.key, styles.digitKey]}
+            style={[keyStyle, styles.digitKey]}
           >
             <Text variant="largeTitle" maxScale={BAR_MAX_TEXT_SCALE}>
               {digit}
@@ -66,7 +69,7 @@ export function PinKeypad({
           feedback="highlight"
           isDisabled={isDisabled}
           onPress={deleteDigit}
-          style={styles.key}
+          style={keyStyle}
         >
           <Icon icon={Delete} size={SIZES.iconLarge} />
         </Touchable>
@@ -101,6 +104,8 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     width: KEY_SIZE,
   },
+  shortKeys: { rowGap: SPACING.sm },
+  shortKey: { height: SIZES.control },
   digitKey: {
     backgroundColor: colors.surface,
     borderColor: colors.divider,

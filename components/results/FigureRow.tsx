@@ -2,13 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/components/ui/useLayout';
 import { SPACING } from '@/constants/theme';
 import type { Figure } from '@/lib/results/describeResults';
 
 /** Large numbers, each above its label. */
 export function FigureRow({ figures }: { figures: Figure[] }): ReactNode {
+  const { isStacked } = useLayout();
   return (
-    <View style={styles.row}>
+    <View style={[styles.figures, !isStacked && styles.row]}>
       {figures.map(({ value, label }) => (
         <View key={label} accessible style={styles.figure}>
           <Text variant="title">{value}</Text>
@@ -22,6 +24,7 @@ export function FigureRow({ figures }: { figures: Figure[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  figures: { gap: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   figure: { maxWidth: '100%', minWidth: '29%' },
 });

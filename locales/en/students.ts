@@ -27,7 +27,7 @@ export const students = {
     add: 'Add a photo',
     change: 'Change the photo',
     remove: 'Remove the photo',
-    description: 'Helps a student who cannot read to find their name',
+    description: 'Shown in "Who is playing?"',
   },
   lessons: {
     title: 'Assigned lessons',

@@ -129,5 +129,5 @@ const useStyles = createStyles((colors) => ({
   cell: { borderRadius: RADIUS.small, borderWidth: SIZES.border, paddingVertical: SPACING.sm },
   correctCell: { backgroundColor: colors.primaryContainer, borderColor: colors.primaryContainer },
   commonestErrorCell: { backgroundColor: colors.warningContainer, borderColor: colors.warning },
-  errorCell: { backgroundColor: colors.background, borderColor: colors.background },
+  errorCell: { backgroundColor: colors.fill, borderColor: colors.fill },
 }));
