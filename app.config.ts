@@ -114,7 +114,7 @@ const config: ExpoConfig = {
   android,
   web: { output: 'single', favicon: './assets/icons/favicon.png' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {

@@ -1,4 +1,5 @@
-const { getDefaultConfig } = require('expo/metro-config');
 const { dirname } = require('node:path');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [dirname(__dirname)] };
+const { createMetroConfig } = require('../scripts/createMetroConfig');
+
+module.exports = { ...createMetroConfig(__dirname), watchFolders: [dirname(__dirname)] };

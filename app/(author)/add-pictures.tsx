@@ -1,1 +1,3 @@
-export { AddImagesScreen as default } from '@/components/batch/AddImagesScreen';
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
+
+export default createDeferredScreen('AddImagesScreen');

@@ -1,1 +1,3 @@
-export { PreviewScreen as default } from '@/components/player/PreviewScreen';
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
+
+export default createDeferredScreen('PreviewScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/components/settings/SettingsScreen';
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
+
+export default createDeferredScreen('SettingsScreen');

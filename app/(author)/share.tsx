@@ -1,1 +1,3 @@
-export { ShareScreen as default } from '@/components/share/ShareScreen';
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
+
+export default createDeferredScreen('ShareScreen');

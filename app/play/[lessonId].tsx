@@ -1,1 +1,3 @@
-export { PlayScreen as default } from '@/components/player/PlayScreen';
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
+
+export default createDeferredScreen('PlayScreen');

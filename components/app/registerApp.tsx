@@ -9,13 +9,7 @@ import type { Services } from '@/services/services';
 
 import { AppProviders } from './AppProviders';
 
-// Babel inlines the import mode: lazy where routes are split into bundles, otherwise sync.
-const routes = require.context(
-  '../../app',
-  true,
-  /\.tsx?$/,
-  process.env.EXPO_ROUTER_IMPORT_MODE as 'lazy' | 'sync',
-);
+const routes = require.context('../../app', true, /\.tsx?$/);
 
 export function registerApp(services: Services): void {
   function App(): ReactNode {

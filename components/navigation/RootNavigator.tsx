@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import { ImportProvider } from '@/components/share/ImportProvider';
+import { useScreenPreload } from '@/components/deferred/useScreenPreload';
 import { useTheme } from '@/components/ui/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectSettings } from '@/store/selectors';
@@ -13,6 +14,7 @@ export function RootNavigator(): ReactNode {
   const mode = useAppSelector((state) => selectSettings(state).mode);
   const { isDark } = useTheme();
   const stackOptions = useStackOptions();
+  useScreenPreload();
   return (
     <ImportProvider>
       <StatusBar style={isDark ? 'light' : 'dark'} />

@@ -1,1 +1,3 @@
-export { ResultsScreen as default } from '@/components/results/ResultsScreen';
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
+
+export default createDeferredScreen('ResultsScreen');

@@ -1,1 +1,3 @@
-export { AccessSettingsScreen as default } from '@/components/access/AccessSettingsScreen';
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
+
+export default createDeferredScreen('AccessSettingsScreen');

@@ -1,1 +1,3 @@
-export { CardEditorScreen as default } from '@/components/cards/CardEditorScreen';
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
+
+export default createDeferredScreen('CardEditorScreen');

@@ -1,1 +1,3 @@
-export { CategoryEditorScreen as default } from '@/components/categories/CategoryEditorScreen';
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
+
+export default createDeferredScreen('CategoryEditorScreen');

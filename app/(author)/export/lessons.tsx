@@ -1,1 +1,3 @@
-export { ExportLessonsScreen as default } from '@/components/share/ExportLessonsScreen';
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
+
+export default createDeferredScreen('ExportLessonsScreen');

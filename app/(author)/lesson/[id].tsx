@@ -1,1 +1,3 @@
-export { LessonEditorScreen as default } from '@/components/lessons/LessonEditorScreen';
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
+
+export default createDeferredScreen('LessonEditorScreen');

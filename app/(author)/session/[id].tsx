@@ -1,1 +1,3 @@
-export { SessionScreen as default } from '@/components/results/SessionScreen';
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
+
+export default createDeferredScreen('SessionScreen');

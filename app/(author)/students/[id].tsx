@@ -1,1 +1,3 @@
-export { StudentScreen as default } from '@/components/students/StudentScreen';
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
+
+export default createDeferredScreen('StudentScreen');

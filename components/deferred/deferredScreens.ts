@@ -1,0 +1,15 @@
+// The screens that the desktop app loads after its first screen. They share one bundle, because
+// Expo moves any module that two split bundles use, such as Reanimated, into the initial download.
+export { AccessSettingsScreen } from '@/components/access/AccessSettingsScreen';
+export { AddImagesScreen } from '@/components/batch/AddImagesScreen';
+export { CardEditorScreen } from '@/components/cards/CardEditorScreen';
+export { CategoryEditorScreen } from '@/components/categories/CategoryEditorScreen';
+export { LessonEditorScreen } from '@/components/lessons/LessonEditorScreen';
+export { PlayScreen } from '@/components/player/PlayScreen';
+export { PreviewScreen } from '@/components/player/PreviewScreen';
+export { ResultsScreen } from '@/components/results/ResultsScreen';
+export { SessionScreen } from '@/components/results/SessionScreen';
+export { SettingsScreen } from '@/components/settings/SettingsScreen';
+export { ExportLessonsScreen } from '@/components/share/ExportLessonsScreen';
+export { ShareScreen } from '@/components/share/ShareScreen';
+export { StudentScreen } from '@/components/students/StudentScreen';
