@@ -1,11 +1,22 @@
-import { use, type ComponentType, type ReactNode } from 'react';
+import {
+  use,
+  type ComponentProps,
+  type ComponentType,
+  type ElementType,
+  type ReactNode,
+} from 'react';
 
 import { getLoadedScreens, loadDeferredScreens, type DeferredScreens } from './loadDeferredScreens';
 
-/** Unlike `React.lazy`, does not suspend once the bundle is loaded: a fallback lasts 300 ms. */
-export function createDeferredScreen(screenName: keyof DeferredScreens): ComponentType {
-  return function DeferredScreen(): ReactNode {
-    const Screen = (getLoadedScreens() ?? use(loadDeferredScreens()))[screenName];
-    return <Screen />;
+/**
+ * Returns a component that suspends only until the deferred bundle has loaded. `React.lazy` would
+ * suspend on every first render, and React keeps a fallback on screen for at least 300 ms.
+ */
+export function createDeferredScreen<Name extends keyof DeferredScreens>(
+  screenName: Name,
+): ComponentType<ComponentProps<DeferredScreens[Name]>> {
+  return function DeferredScreen(props): ReactNode {
+    const Screen = (getLoadedScreens() ?? use(loadDeferredScreens()))[screenName] as ElementType;
+    return <Screen {...props} />;
   };
 }
