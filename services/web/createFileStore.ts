@@ -1,12 +1,12 @@
-import { createStore, del, get, promisifyRequest } from 'idb-keyval';
+import { createStore, del, get, getMany, promisifyRequest, setMany } from 'idb-keyval';
 import once from 'lodash/once';
 
 import { detectAudioFormat } from '@/lib/audio/detectAudioFormat';
 
 import { createFailureLogger } from '../shared/createFailureLogger';
 import type { FileStore } from '../storage';
+import { batchCalls } from './batchCalls';
 import { createBlob, readBlobBase64, readBlobBytes } from './blobs';
-import { createBatchWriter } from './createBatchWriter';
 import { createObjectUrlCache } from './createObjectUrlCache';
 
 /** Several times the number of thumbnails that fit on a large display. */
@@ -25,31 +25,38 @@ function getMimeType(path: string, bytes: Uint8Array): string | undefined {
 
 export function createFileStore(): FileStore {
   const store = createStore('cubby-sort-files', 'files');
-  const writeInBatch = createBatchWriter(store);
+  // A transaction costs more than a small file, so concurrent calls share one.
+  const readInBatch = batchCalls((paths: string[]) => getMany<StoredFile>(paths, store));
+  const writeInBatch = batchCalls((entries: [string, StoredFile][]) => setMany(entries, store));
   const objectUrls = createObjectUrlCache(MAX_OBJECT_URL_COUNT);
   // Firefox prompts for this, so it waits until there is something to keep.
   const requestPersistence = once(() => {
     navigator.storage.persist().catch(createFailureLogger('navigator.storage.persist'));
   });
 
+  function readFile(path: string): Promise<StoredFile | undefined> {
+    // One unreadable file aborts its whole batch, so each file is then read on its own.
+    return readInBatch(path).catch(() => get<StoredFile>(path, store));
+  }
+
   async function readBlob<T>(
     path: string,
     readContent: (blob: Blob) => T | Promise<T>,
   ): Promise<T | null> {
-    const file = await get<StoredFile>(path, store);
+    const file = await readFile(path);
     if (file === undefined) return null;
     return readContent(typeof file === 'string' ? new Blob([file]) : file);
   }
 
   async function writeFile(path: string, file: StoredFile): Promise<void> {
-    await writeInBatch(path, file);
+    await writeInBatch([path, file]);
     objectUrls.revokeUrl(path);
     requestPersistence();
   }
 
   return {
     async readText(path) {
-      const file = await get<StoredFile>(path, store);
+      const file = await readFile(path);
       return file instanceof Blob ? file.text() : (file ?? null);
     },
     readBytes: (path) => readBlob(path, readBlobBytes),
