@@ -5,6 +5,8 @@ import { pickers } from '@/test/expo/pickers';
 
 import { createPlatformServices } from './createPlatformServices';
 
+jest.mock('./native/waitForDismissal');
+
 it('hashes bytes to lowercase hex with leading zeros', async () => {
   const hash = await createPlatformServices().crypto.hashBytes(Buffer.from('abc'));
 

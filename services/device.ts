@@ -12,6 +12,11 @@ export interface DeviceService {
   getLanguageTags(): string[];
   /** Reloads the page at Home. Absent on phones, where a remounted router starts there. */
   reloadAtRootUrl?: () => void;
+  /**
+   * Android only. Restarts the JavaScript with new native modules. Once their activity has been
+   * destroyed, expo-speech stays shut down and an interrupted image picker cancels every pick.
+   */
+  reloadNativeModules?: () => Promise<void>;
   /** Absent on desktop. */
   openSystemSettings?: () => Promise<void>;
 }

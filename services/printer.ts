@@ -1,7 +1,7 @@
 export type PaperSize = 'a4' | 'letter';
 
 export interface PrintDocument {
-  /** A complete HTML document without scripts. Images are inlined as base64 data URIs. */
+  /** A complete HTML document with an `@page` rule, no scripts, and images as base64 data URIs. */
   html: string;
   paperSize: PaperSize;
 }

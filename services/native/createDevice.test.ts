@@ -1,9 +1,14 @@
 import '@/test/expo/mockExpoModules';
 
+import { AppState, Platform } from 'react-native';
+
+import { addFile } from '@/test/expo/disk';
+import { pickers } from '@/test/expo/pickers';
 import { system } from '@/test/expo/system';
 import { flushPromises } from '@/test/flushPromises';
 
 import { createDevice } from './createDevice';
+import { createImagePicker } from './createImagePicker';
 
 it('keeps the splash screen until it is hidden', () => {
   const device = createDevice();
@@ -48,4 +53,37 @@ it('opens the system settings', async () => {
   await createDevice().openSystemSettings();
 
   expect(system.isSettingsOpen).toBe(true);
+});
+
+describe('reloadNativeModules', () => {
+  let platform;
+
+  beforeEach(() => {
+    platform = jest.replaceProperty(Platform, 'OS', 'android');
+  });
+
+  afterEach(() => platform.restore());
+
+  it('waits until the new activity has resumed', async () => {
+    AppState.currentState = 'background';
+    const reload = createDevice().reloadNativeModules();
+    await flushPromises();
+    expect(system.reloadCount).toBe(0);
+
+    const [, notifyAppState] = AppState.addEventListener.mock.lastCall;
+    notifyAppState('active');
+    await reload;
+
+    expect(system.reloadCount).toBe(1);
+  });
+
+  it('delivers a pending photo once after the reload', async () => {
+    AppState.currentState = 'active';
+    pickers.pendingResult = { assets: [{ uri: addFile('file:///app/Caches/a.jpg', 'photo') }] };
+
+    await createDevice().reloadNativeModules();
+
+    expect(await createImagePicker().getPendingImages()).toMatchObject([{ sizeBytes: 5 }]);
+    expect(await createImagePicker().getPendingImages()).toEqual([]);
+  });
 });

@@ -7,6 +7,8 @@ import { shareSheet } from '@/test/expo/sharing';
 
 import { createFileExporter } from './createFileExporter';
 
+jest.mock('./waitForDismissal');
+
 const HOUR_MS = 60 * 60 * 1000;
 const DIRECTORY_URI = Platform.select({ ios: 'file:///drive', android: 'content://drive/tree/1' });
 

@@ -5,6 +5,8 @@ import { pickers } from '@/test/expo/pickers';
 
 import { createImagePicker } from './createImagePicker';
 
+jest.mock('./waitForDismissal');
+
 const picker = createImagePicker();
 const SINGLE = { isMultiple: false };
 
@@ -56,6 +58,18 @@ it.each(['photoLibrary', 'camera'])('reports a denied %s permission', async (sou
   expect(await picker.pickImages(source, SINGLE)).toEqual({ status: 'denied' });
   expect(await picker.isPermissionDenied(source)).toBe(true);
 });
+
+it.each(['photoLibrary', 'files'])(
+  'keeps the rest when one of %s cannot be opened',
+  async (source) => {
+    pickers.selection[0] = { name: 'offline.jpg' };
+
+    const { files } = await picker.pickImages(source, { isMultiple: true });
+
+    await expect(files[0].readBytes(0, 1)).rejects.toThrow('does not exist');
+    expect(await files[1].readText()).toBe('pear');
+  },
+);
 
 it('picks from files while photo access is denied', async () => {
   pickers.permissions.mediaLibrary = 'denied';

@@ -3,17 +3,17 @@ import * as ExpoImagePicker from 'expo-image-picker';
 import type { InputFile } from '../fileTransfer';
 import type { ImagePicker, ImagePickResult } from '../images';
 import { hasErrorCode } from './hasErrorCode';
-import { openInputFile } from './openInputFile';
+import { openPickedFile } from './openInputFile';
+import { takePendingPick } from './pendingImagePick';
 import { pickDocuments } from './pickDocuments';
+import { waitForDismissal } from './waitForDismissal';
 
 /** At quality 1 the picker copies the file instead of decoding it at full size. */
 const PICKER_OPTIONS: ExpoImagePicker.ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
 
 function openAssets({ assets }: ExpoImagePicker.ImagePickerResult): Promise<InputFile[]> {
   return Promise.all(
-    (assets ?? []).map(({ uri, fileName }) =>
-      openInputFile({ uri, name: fileName ?? '', isTemporary: true }),
-    ),
+    (assets ?? []).map(({ uri, fileName }) => openPickedFile(uri, fileName ?? '')),
   );
 }
 
@@ -28,7 +28,7 @@ async function pickFromLibrary(isMultiple: boolean): Promise<ImagePickResult> {
     ...PICKER_OPTIONS,
     allowsMultipleSelection: isMultiple,
     orderedSelection: isMultiple,
-  });
+  }).finally(waitForDismissal);
   return createPickResult(await openAssets(result));
 }
 
@@ -36,7 +36,8 @@ async function takePhoto(): Promise<ImagePickResult> {
   const { granted } = await ExpoImagePicker.requestCameraPermissionsAsync();
   if (!granted) return { status: 'denied' };
   try {
-    const result = await ExpoImagePicker.launchCameraAsync(PICKER_OPTIONS);
+    const result =
+      await ExpoImagePicker.launchCameraAsync(PICKER_OPTIONS).finally(waitForDismissal);
     return createPickResult(await openAssets(result));
   } catch (error) {
     // On Android 7 to 9, launching the camera also prompts for the storage permission.
@@ -66,7 +67,7 @@ export function createImagePicker(): ImagePicker {
       }
     },
     async getPendingImages() {
-      const result = await ExpoImagePicker.getPendingResultAsync();
+      const result = await takePendingPick();
       if (!result) return [];
       if ('code' in result) {
         throw new Error(`Pending image pick failed with ${result.code}: ${result.message}`);

@@ -2,7 +2,7 @@ import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
 import { createFailureLogger } from '../shared/createFailureLogger';
-import { createSpeaker } from '../shared/createSpeaker';
+import { createUtteranceController } from '../shared/createUtteranceController';
 import type { SpeechOptions, SpeechService, Voice } from '../sound';
 import type { AudioSession } from './createAudioSession';
 
@@ -33,5 +33,5 @@ export function createSpeech(audioSession: AudioSession): SpeechService {
     };
   }
 
-  return { ...createSpeaker(resolveEngineOptions), listVoices };
+  return { ...createUtteranceController(resolveEngineOptions), listVoices };
 }

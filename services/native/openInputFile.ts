@@ -75,3 +75,14 @@ async function openContentUri({ uri, name }: InputFileSource): Promise<InputFile
 export async function openInputFile(source: InputFileSource): Promise<InputFile> {
   return source.uri.startsWith('content:') ? openContentUri(source) : openLocalFile(source);
 }
+
+/** A file that cannot be opened fails when it is read, so the rest of a selection stays usable. */
+export function openPickedFile(uri: string, name: string): Promise<InputFile> {
+  return openInputFile({ uri, name, isTemporary: true }).catch((error: unknown) => ({
+    name,
+    sizeBytes: 0,
+    readBytes: () => Promise.reject(error),
+    readText: () => Promise.reject(error),
+    releaseFile: async () => {},
+  }));
+}

@@ -1,7 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import type { InputFile } from '../fileTransfer';
-import { openInputFile } from './openInputFile';
+import { openPickedFile } from './openInputFile';
+import { waitForDismissal } from './waitForDismissal';
 
 /** Resolves to an empty array on cancel. */
 export async function pickDocuments({ isMultiple }: { isMultiple: boolean }): Promise<InputFile[]> {
@@ -12,8 +13,6 @@ export async function pickDocuments({ isMultiple }: { isMultiple: boolean }): Pr
     // iOS has already copied the file, and Android would copy it on the main thread.
     copyToCacheDirectory: false,
     base64: false,
-  });
-  return Promise.all(
-    (assets ?? []).map(({ uri, name }) => openInputFile({ uri, name, isTemporary: true })),
-  );
+  }).finally(waitForDismissal);
+  return Promise.all((assets ?? []).map(({ uri, name }) => openPickedFile(uri, name)));
 }

@@ -2,10 +2,11 @@ import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { hasErrorCode } from './hasErrorCode';
+import { waitForDismissal } from './waitForDismissal';
 
 async function pickDirectory(): Promise<Directory | undefined> {
   try {
-    return await Directory.pickDirectoryAsync();
+    return await Directory.pickDirectoryAsync().finally(waitForDismissal);
   } catch (error) {
     if (hasErrorCode(error, 'ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED')) return undefined;
     throw error;

@@ -24,14 +24,11 @@ async function loadHtml(frame: HTMLIFrameElement, html: string): Promise<Window>
 export function createPrinter(): Printer {
   let frame: HTMLIFrameElement | undefined;
   return {
-    async printDocument({ html, paperSize }) {
+    async printDocument({ html }) {
       // A frame stays until the next call, because `print` does not block in every browser.
       frame?.remove();
       frame = createHiddenFrame();
       const frameWindow = await loadHtml(frame, html);
-      const pageStyle = document.createElement('style');
-      pageStyle.textContent = `@page { size: ${paperSize} }`;
-      frameWindow.document.head.prepend(pageStyle);
       frameWindow.print();
     },
   };

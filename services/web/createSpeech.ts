@@ -3,7 +3,7 @@ import once from 'lodash/once';
 
 import { selectVoice } from '@/lib/audio/selectVoice';
 
-import { createSpeaker } from '../shared/createSpeaker';
+import { createUtteranceController } from '../shared/createUtteranceController';
 import type { SpeechOptions, SpeechService, Voice } from '../sound';
 
 /** A browser loads its voices asynchronously, and reports nothing when it has none. */
@@ -38,5 +38,5 @@ export function createSpeech(): SpeechService {
     return voice && { voice: voice.id, language: voice.language, rate: options.rate };
   }
 
-  return { ...createSpeaker(resolveEngineOptions), listVoices };
+  return { ...createUtteranceController(resolveEngineOptions), listVoices };
 }

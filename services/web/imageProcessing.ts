@@ -64,8 +64,8 @@ export async function convertToJpeg(file: InputFile): Promise<ImageConversionRes
 
 export async function editImage(uri: string, edit: ImageEdit): Promise<Uint8Array> {
   const image = await loadImage(uri);
-  const isSideways = edit.rotationDegrees % 180 !== 0;
-  const rotatedSize = isSideways ? { width: image.height, height: image.width } : image;
+  const hasSwappedDimensions = edit.rotationDegrees % 180 !== 0;
+  const rotatedSize = hasSwappedDimensions ? { width: image.height, height: image.width } : image;
   const crop = convertCropToPixels(edit.crop ?? FULL_CROP, rotatedSize);
 
   const context = createCanvasContext(crop);

@@ -15,11 +15,12 @@ import {
   keepAwakeModule,
   linkingModule,
   localizationModule,
+  reloadAppAsync,
   splashScreenModule,
 } from './system';
 
 jest.doMock('@react-native-async-storage/async-storage', () => asyncStorageModule);
-jest.doMock('expo', () => expoModule);
+jest.doMock('expo', () => ({ ...expoModule, reloadAppAsync }));
 jest.doMock('expo-audio', () => audioModule);
 jest.doMock('expo-crypto', () => cryptoModule);
 jest.doMock('expo-document-picker', () => documentPickerModule);

@@ -11,8 +11,11 @@ type PickerResult = { canceled: boolean; assets: object[] | null };
 
 interface SelectedFile {
   name: string | null;
-  text: string;
+  /** Undefined for a file that cannot be opened. */
+  text?: string;
 }
+
+const MISSING_FILE_URI = Platform.OS === 'ios' ? 'file:///missing' : 'content://documents/missing';
 
 export const pickers = createTestState(() => ({
   permissions: { camera: 'undetermined', mediaLibrary: 'undetermined' },
@@ -44,10 +47,12 @@ function pickAssets(
 }
 
 function createImageAsset({ name, text }: SelectedFile, index: number): object {
+  if (text === undefined) return { fileName: name, uri: MISSING_FILE_URI };
   return { fileName: name, uri: addFile(`${CACHE_URI}ImagePicker/${index}.jpg`, text) };
 }
 
 function createDocumentAsset({ name, text }: SelectedFile, index: number): object {
+  if (text === undefined) return { name, uri: MISSING_FILE_URI };
   if (Platform.OS === 'ios') return { name, uri: addFile(`file:///app/tmp/${index}`, text) };
   const uri = `content://documents/document/${index}`;
   const bytes = Buffer.from(text);

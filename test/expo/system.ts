@@ -1,4 +1,5 @@
 import { createTestState } from './createTestState';
+import { pickers } from './pickers';
 
 type UrlListener = (event: { url: string }) => void;
 
@@ -7,6 +8,7 @@ export const system = createTestState(() => ({
   wakeLockTags: new Set<string>(),
   splashScreen: 'autoHiding' as 'autoHiding' | 'visible' | 'hidden',
   isSettingsOpen: false,
+  reloadCount: 0,
   launchUrl: null as string | null,
   urlListeners: [] as UrlListener[],
 }));
@@ -47,3 +49,9 @@ export const splashScreenModule: object = {
     system.splashScreen = 'hidden';
   },
 };
+
+/** A reload replaces the native modules, so the picker's pending result is lost. */
+export async function reloadAppAsync(): Promise<void> {
+  system.reloadCount += 1;
+  pickers.pendingResult = null;
+}

@@ -7,7 +7,7 @@ import { createFailureLogger } from './createFailureLogger';
 type EngineOptionsResolver = (options: SpeechOptions) => Promise<Speech.SpeechOptions | undefined>;
 
 /** Speaks one utterance at a time through expo-speech, which would otherwise queue them. */
-export function createSpeaker(
+export function createUtteranceController(
   resolveEngineOptions: EngineOptionsResolver,
 ): Pick<SpeechService, 'speakText' | 'stopSpeech'> {
   let endCurrentUtterance: (() => void) | undefined;
