@@ -1,6 +1,7 @@
 import { MAX_SOURCE_IMAGE_BYTES } from '@/constants/limits';
 import { releaseFiles } from '@/lib/releaseFiles';
 import { getImagePath } from '@/lib/storage/filePaths';
+import { createWriteError } from '@/lib/storage/StorageError';
 import type { InputFile } from '@/services/fileTransfer';
 import type { ImageEdit } from '@/services/images';
 
@@ -11,14 +12,21 @@ export type ImageFailure = 'tooLarge' | 'tooManyPixels' | 'unsupportedFormat' | 
 
 export type ImageResult = { status: 'saved'; imageHash: string } | { status: ImageFailure };
 
+/** The processor writes temporary files, so its failure can be the disk's rather than the image's. */
+function handleProcessorError(error: unknown): null {
+  const storageError = createWriteError('temporary image', error);
+  if (storageError.reason === 'diskFull') throw storageError;
+  console.warn('Image processing failed', error);
+  return null;
+}
+
 /** Converts, stores and releases `file`. Rejects only when the write fails. */
 export function importImage(file: InputFile): AppThunk<Promise<ImageResult>> {
   return async (dispatch, _getState, { imageProcessor }) => {
     try {
       if (file.sizeBytes > MAX_SOURCE_IMAGE_BYTES) return { status: 'tooLarge' };
-      const result = await imageProcessor
-        .convertToJpeg(file)
-        .catch(() => ({ status: 'unreadable' }) as const);
+      const result = await imageProcessor.convertToJpeg(file).catch(handleProcessorError);
+      if (result === null) return { status: 'unreadable' };
       if (result.status !== 'converted') return result;
       return { status: 'saved', imageHash: await dispatch(saveImage(result.jpegBytes)) };
     } finally {
@@ -33,7 +41,7 @@ export function editImage(imageHash: string, edit: ImageEdit): AppThunk<Promise<
     if (edit.rotationDegrees === 0 && !edit.crop) return { status: 'saved', imageHash };
     const uri = await fileStore.loadUri(getImagePath(imageHash));
     const jpegBytes =
-      uri === null ? null : await imageProcessor.editImage(uri, edit).catch(() => null);
+      uri === null ? null : await imageProcessor.editImage(uri, edit).catch(handleProcessorError);
     if (jpegBytes === null) return { status: 'unreadable' };
     return { status: 'saved', imageHash: await dispatch(saveImage(jpegBytes)) };
   };

@@ -76,6 +76,8 @@ export function BatchRow({
             </>
           ) : (
             <TextField
+              // The list recycles rows. A focused field must not pass to another image.
+              key={cardId}
               ref={inputRef}
               label={t('batch.labelField', { position })}
               isLabelHidden

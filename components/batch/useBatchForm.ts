@@ -1,7 +1,7 @@
-import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useEditorInput, useEditorRegistration } from '@/components/forms/editorStack';
+import { useEditorInput } from '@/components/forms/editorInput';
+import { useEditorRegistration, useEnclosingEditor } from '@/components/forms/openEditors';
 import { useImageDrop } from '@/components/images/useImageDrop';
 import { useLibraryEdit, type DraftWarning } from '@/components/lessons/useLibraryEdit';
 import { useExitGuard, type ExitGuard } from '@/hooks/useExitGuard';
@@ -43,16 +43,20 @@ export function hasInvalidLabel({ existingCard, label }: BatchItem): boolean {
 export function useBatchForm(): BatchForm {
   const { crypto } = useServices();
   const input = useEditorInput<BatchValues>();
-  const { items, addItem, ...itemActions } = useBatchItems(input.values?.items ?? []);
-  const [categoryName, setCategoryName] = useState(input.values?.categoryName ?? '');
+  const { items, addItem, ...itemActions } = useBatchItems(input.restoredValues?.items ?? []);
+  const [categoryName, setCategoryName] = useState(input.restoredValues?.categoryName ?? '');
   const queue = useImageQueue(addItem);
   const { requestEdit, ...editState } = useLibraryEdit();
   const exitGuard = useExitGuard(items.length > 0);
-  const notifyParentEditor = useEditorRegistration('/add-pictures', {
-    getValues: () => ({ items, categoryName }),
+  const categoryEditorRef = useEnclosingEditor('onCardsSaved');
+  const isNested = categoryEditorRef !== undefined;
+  useEditorRegistration({
+    getCheckpoint: () => ({
+      pathname: '/add-pictures',
+      restoredValues: { items, categoryName },
+      source: input.source,
+    }),
   });
-  const [parentRoute] = useState(useNavigation().getState()?.routes.at(-2));
-  const isNested = parentRoute?.name.startsWith('category/') ?? false;
 
   const enqueueInitialFiles = useEffectEvent(() => queue.enqueueFiles(input.files ?? []));
   useEffect(() => enqueueInitialFiles(), []);
@@ -73,7 +77,7 @@ export function useBatchForm(): BatchForm {
     requestEdit(
       (library) => addCardBatch(library, entries, context),
       () => {
-        notifyParentEditor(cardIds);
+        categoryEditorRef?.current.onCardsSaved?.(cardIds);
         exitGuard.exitWithoutConfirmation();
       },
     );

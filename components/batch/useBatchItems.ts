@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { useCallback, useState } from 'react';
 
-import { MAX_CARD_LABEL_LENGTH, MAX_CATEGORY_NAME_LENGTH } from '@/constants/limits';
+import { MAX_CATEGORY_NAME_LENGTH } from '@/constants/limits';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import type { CardBatchEntry } from '@/lib/library/addCardBatch';
@@ -14,7 +14,7 @@ import type { QueuedImage } from './useImageQueue';
 
 /** One row of the review list. Its `cardId` is the id that a new card would get. */
 export interface BatchItem extends CardBatchEntry {
-  order: number;
+  queueIndex: number;
   /** A card that already has this image, used in place of a new one while it is set. */
   existingCard?: Card;
 }
@@ -30,21 +30,21 @@ export function useBatchItems(initialItems: readonly BatchItem[]): BatchItems {
   const { crypto } = useServices();
   const cards = useAppSelector(selectCards);
   const [items, setItems] = useState(initialItems);
-  const firstOrder = (initialItems.at(-1)?.order ?? -1) + 1;
+  const firstQueueIndex = (initialItems.at(-1)?.queueIndex ?? -1) + 1;
 
-  function addItem({ file, order }: QueuedImage, imageHash: string): void {
+  function addItem({ file, queueIndex }: QueuedImage, imageHash: string): void {
     const item: BatchItem = {
       cardId: crypto.createId(),
       imageHash,
-      label: truncateText(getLabelFromFileName(file.name), MAX_CARD_LABEL_LENGTH),
+      label: getLabelFromFileName(file.name),
       categoryName: truncateText(
         formatPathSegment(file.directoryName ?? ''),
         MAX_CATEGORY_NAME_LENGTH,
       ),
-      order: firstOrder + order,
+      queueIndex: firstQueueIndex + queueIndex,
       existingCard: cards.find((card) => card.imageHash === imageHash),
     };
-    setItems((current) => sortBy([...current, item], 'order'));
+    setItems((current) => sortBy([...current, item], 'queueIndex'));
   }
 
   const updateItem = useCallback((cardId: string, changes: Partial<BatchItem>) => {

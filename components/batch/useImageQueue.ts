@@ -1,8 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getImageFailureMessage } from '@/components/images/getImageFailureMessage';
-import { getStorageErrorMessage } from '@/components/recovery/getStorageErrorMessage';
+import { getImageOutcome } from '@/components/images/getImageOutcome';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { releaseFiles } from '@/lib/releaseFiles';
@@ -17,7 +16,7 @@ export interface FailedImage {
 export interface QueuedImage {
   file: InputFile;
   /** The file's position among all queued files. Conversions can finish out of order. */
-  order: number;
+  queueIndex: number;
 }
 
 export interface ImageQueue {
@@ -45,7 +44,11 @@ export function useImageQueue(
   const [finishedCount, setFinishedCount] = useState(0);
   const [totalCount, setTotalCount] = useState(0);
   const [failures, setFailures] = useState<FailedImage[]>([]);
-  const queueRef = useRef({ pendingImages: [] as QueuedImage[], workerCount: 0, nextOrder: 0 });
+  const queueRef = useRef({
+    pendingImages: [] as QueuedImage[],
+    workerCount: 0,
+    nextQueueIndex: 0,
+  });
 
   useEffect(() => {
     const { pendingImages } = queueRef.current;
@@ -53,14 +56,12 @@ export function useImageQueue(
   }, []);
 
   async function importQueuedImage(image: QueuedImage): Promise<void> {
-    const addFailure = (message: string): void =>
-      setFailures((current) => [...current, { fileName: image.file.name, message }]);
-    try {
-      const result = await dispatch(importImage(image.file));
-      if (result.status === 'saved') onImported(image, result.imageHash);
-      else addFailure(getImageFailureMessage(result.status, t));
-    } catch (error) {
-      addFailure(getStorageErrorMessage(error, t));
+    const outcome = await getImageOutcome(dispatch(importImage(image.file)), t);
+    if (outcome.status === 'saved') {
+      onImported(image, outcome.imageHash);
+    } else {
+      const failure = { fileName: image.file.name, message: outcome.message };
+      setFailures((current) => [...current, failure]);
     }
     setFinishedCount((count) => count + 1);
   }
@@ -77,9 +78,9 @@ export function useImageQueue(
   function enqueueFiles(files: readonly InputFile[]): void {
     const queue = queueRef.current;
     queue.pendingImages.push(
-      ...files.map((file, index) => ({ file, order: queue.nextOrder + index })),
+      ...files.map((file, index) => ({ file, queueIndex: queue.nextQueueIndex + index })),
     );
-    queue.nextOrder += files.length;
+    queue.nextQueueIndex += files.length;
     setTotalCount((count) => count + files.length);
     while (queue.workerCount < maxConcurrency && queue.pendingImages.length > 0) void runWorker();
   }

@@ -2,7 +2,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOpenEditor } from '@/components/forms/editorStack';
+import { useOpenEditor } from '@/components/forms/editorInput';
 import { ImageSourceSheet } from '@/components/images/ImageSourceSheet';
 import { useImagePicker } from '@/components/images/useImagePicker';
 import { Button, type ButtonProps } from '@/components/ui/Button';

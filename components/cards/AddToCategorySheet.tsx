@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CategoryListSheet } from '@/components/categories/CategoryListSheet';
 import { CategoryThumbnail } from '@/components/categories/CategoryThumbnail';
-import { useOpenEditor } from '@/components/forms/editorStack';
+import { useOpenEditor } from '@/components/forms/editorInput';
 import { DraftWarningDialog } from '@/components/lessons/DraftWarningDialog';
 import { useLibraryEdit } from '@/components/lessons/useLibraryEdit';
 import { Button } from '@/components/ui/Button';
@@ -35,7 +35,7 @@ export function AddToCategorySheet({
 
   function createCategory(): void {
     onAdded();
-    openEditor('/category/new', { values: { cardIds } });
+    openEditor('/category/new', { initialValues: { cardIds } });
   }
 
   if (draftWarning) return <DraftWarningDialog warning={draftWarning} />;

@@ -22,7 +22,7 @@ import { useCardForm } from './useCardForm';
 
 export function CardEditorScreen(): ReactNode {
   const { t } = useTranslation();
-  const { speakPhrases } = useSpeech();
+  const { speakPhrases, stopSpeech } = useSpeech();
   const { record: card, isMissing } = useEditedRecord(selectCards);
   const {
     form,
@@ -76,7 +76,11 @@ export function CardEditorScreen(): ReactNode {
         onSubmit={submitForm}
         trailing={<IconButton icon={Volume2} label={t('cards.listen')} onPress={speakCard} />}
       />
-      <VoiceClipField audioHash={audioHash} onChange={(hash) => setField('audioHash', hash)} />
+      <VoiceClipField
+        onRecordingStart={stopSpeech}
+        audioHash={audioHash}
+        onChange={(hash) => setField('audioHash', hash)}
+      />
       <CardCategoriesField
         categoryIds={categoryIds}
         onChange={(ids) => setField('categoryIds', ids)}

@@ -6,10 +6,11 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SheetGrid } from '@/components/ui/SheetGrid';
 
 import { CardSearchControls } from './CardSearchControls';
-import { CardTile, useMinCardTileWidth } from './CardTile';
+import { CardTile } from './CardTile';
 import { SelectionSummary } from './SelectionSummary';
 import { useCardSearch } from './useCardSearch';
 import { useCardSelection } from './useCardSelection';
+import { useMinCardTileWidth } from './useMinCardTileWidth';
 
 interface CardPickerSheetProps {
   initialIds: readonly string[];

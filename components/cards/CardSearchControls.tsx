@@ -16,8 +16,8 @@ import { getFilterKey, type CardSearch } from './useCardSearch';
 export function CardSearchControls({ search }: { search: CardSearch }): ReactNode {
   const { t } = useTranslation();
   const hasCategories = search.filters.some((filter) => filter.type === 'category');
-  const isNarrowed = search.cards.length < search.totalCount;
-  useAnnouncement(isNarrowed ? t('common.cardCount', { count: search.cards.length }) : undefined);
+  const isFiltered = search.cards.length < search.totalCount;
+  useAnnouncement(isFiltered ? t('common.cardCount', { count: search.cards.length }) : undefined);
 
   function renderFilter(filter: CardFilter): ReactNode {
     const isCategory = filter.type === 'category';

@@ -6,19 +6,10 @@ import { StoredImage } from '@/components/ui/StoredImage';
 import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import { useLayout } from '@/components/ui/useLayout';
 import { RADIUS, SHADOWS, SIZES, SPACING } from '@/constants/theme';
 import type { Card } from '@/lib/library/schemas';
 
 const LABEL_MAX_TEXT_SCALE = 1.5;
-const MIN_WIDTHS = { stacked: 68, narrow: 96, wide: 132 };
-
-/** Returns the narrowest tile at 100% text size. */
-export function useMinCardTileWidth(): number {
-  const { isStacked, isWide } = useLayout();
-  if (isStacked) return MIN_WIDTHS.stacked;
-  return isWide ? MIN_WIDTHS.wide : MIN_WIDTHS.narrow;
-}
 
 interface CardTileProps {
   card: Card;

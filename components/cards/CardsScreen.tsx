@@ -8,14 +8,16 @@ import { TabPage } from '@/components/navigation/TabPage';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { BAR_MAX_TEXT_SCALE } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import type { Card } from '@/lib/library/schemas';
 
 import { AddImagesButton } from './AddImagesButton';
 import { CardSearchControls } from './CardSearchControls';
-import { CardTile, useMinCardTileWidth } from './CardTile';
+import { CardTile } from './CardTile';
 import { SelectionActionBar } from './SelectionActionBar';
 import { useCardSearch } from './useCardSearch';
 import { useCardSelection } from './useCardSelection';
+import { useMinCardTileWidth } from './useMinCardTileWidth';
 
 export function CardsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -27,8 +29,8 @@ export function CardsScreen(): ReactNode {
   const { selectedIds, toggleCard } = selection;
   const hasCards = search.totalCount > 0;
 
-  const openCard = useCallback((card: Card) => router.push(`/card/${card.id}`), [router]);
-  const selectCard = useCallback(
+  const openCard = useCallback((card: Card) => router.navigate(`/card/${card.id}`), [router]);
+  const toggleCardSelection = useCallback(
     (card: Card) => {
       setIsSelecting(true);
       toggleCard(card);
@@ -40,6 +42,8 @@ export function CardsScreen(): ReactNode {
     setIsSelecting(false);
     selection.clearSelection();
   }
+
+  useAndroidBack(isSelecting, stopSelecting);
 
   return (
     <TabPage
@@ -75,8 +79,8 @@ export function CardsScreen(): ReactNode {
           <CardTile
             card={card}
             isSelected={isSelecting ? selectedIds.has(card.id) : undefined}
-            onPress={isSelecting ? selectCard : openCard}
-            onLongPress={selectCard}
+            onPress={isSelecting ? toggleCardSelection : openCard}
+            onLongPress={toggleCardSelection}
           />
         ),
         minItemWidth: minTileWidth,
@@ -90,7 +94,7 @@ export function CardsScreen(): ReactNode {
             <Button
               label={t('cards.empty.action')}
               icon={Plus}
-              onPress={() => router.push('/card/new')}
+              onPress={() => router.navigate('/card/new')}
             />
           </EmptyState>
         ),

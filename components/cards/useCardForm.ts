@@ -1,17 +1,16 @@
 import { array, string } from 'yup';
 
-import { useEditorRegistration, useOpenEditor } from '@/components/forms/editorStack';
+import { useOpenEditor } from '@/components/forms/editorInput';
+import { useEditorRegistration } from '@/components/forms/openEditors';
 import { useEditorForm, type EditorForm } from '@/components/forms/useEditorForm';
 import { useImageDrop } from '@/components/images/useImageDrop';
 import { useImageField, type ImageField } from '@/components/images/useImageField';
 import { useLibraryEdit, type DraftWarning } from '@/components/lessons/useLibraryEdit';
-import { MAX_CARD_LABEL_LENGTH } from '@/constants/limits';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { findCategoriesUsingCards, saveCard } from '@/lib/library/editLibrary';
 import { getLabelFromFileName } from '@/lib/library/getLabelFromFileName';
 import { cardSchema, type Card } from '@/lib/library/schemas';
-import { truncateText } from '@/lib/text/normalizeText';
 import type { InputFile } from '@/services/fileTransfer';
 import { selectCategories } from '@/store/selectors';
 
@@ -51,12 +50,17 @@ export function useCardForm(card: Card | undefined): CardForm {
     initialFile,
     onChange: (hash) => setField('imageHash', hash),
   });
-  useEditorRegistration(`/card/${card?.id ?? 'new'}`, { getValues: form.getValues });
+  useEditorRegistration({
+    getCheckpoint: () => ({
+      pathname: `/card/${card?.id ?? 'new'}`,
+      restoredValues: form.getValues(),
+    }),
+  });
 
   async function importFile(file: InputFile): Promise<void> {
     const imageHash = await imageField.importFile(file);
     if (imageHash && form.getValues('label') === '') {
-      setField('label', truncateText(getLabelFromFileName(file.name), MAX_CARD_LABEL_LENGTH));
+      setField('label', getLabelFromFileName(file.name));
     }
   }
 

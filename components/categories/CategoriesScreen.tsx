@@ -10,8 +10,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import type { Category } from '@/lib/library/schemas';
 
 import { CategoryMenu } from './CategoryMenu';
-import { CategorySearchField, useCategorySearch } from './CategorySearchField';
+import { CategorySearchField } from './CategorySearchField';
 import { CategoryTile } from './CategoryTile';
+import { useCategorySearch } from './useCategorySearch';
 
 const MIN_TILE_WIDTH = 300;
 
@@ -42,7 +43,7 @@ export function CategoriesScreen(): ReactNode {
               <Button
                 label={t('categories.empty.action')}
                 icon={Plus}
-                onPress={() => router.push('/category/new')}
+                onPress={() => router.navigate('/category/new')}
               />
             </EmptyState>
           ),

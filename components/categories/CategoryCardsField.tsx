@@ -1,14 +1,14 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ScrollView } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import { AddImagesButton } from '@/components/cards/AddImagesButton';
 import { CardPickerSheet } from '@/components/cards/CardPickerSheet';
-import { CardTile, useMinCardTileWidth } from '@/components/cards/CardTile';
+import { CardTile } from '@/components/cards/CardTile';
+import { useMinCardTileWidth } from '@/components/cards/useMinCardTileWidth';
 import { ReorderMenu } from '@/components/forms/ReorderMenu';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -24,7 +24,8 @@ import type { Card } from '@/lib/library/schemas';
 import { selectLibraryIndex } from '@/store/librarySelectors';
 
 /** The sortable grid is not virtualized, so a large category is shown in batches. */
-const CARD_BATCH_SIZE = 12;
+const INITIAL_CARD_COUNT = 12;
+const ADDITIONAL_CARD_COUNT = 48;
 const DRAGGED_CARD_SCALE = 1.12;
 
 interface CategoryCardsFieldProps {
@@ -43,7 +44,7 @@ export function CategoryCardsField({
   const { cardsById } = useAppSelector(selectLibraryIndex);
   const minTileWidth = useMinCardTileWidth() * useTheme().textScale;
   const columnCount = countGridColumns(usePageColumn().width, minTileWidth, SPACING.md);
-  const [visibleCount, setVisibleCount] = useState(CARD_BATCH_SIZE);
+  const [visibleCount, setVisibleCount] = useState(INITIAL_CARD_COUNT);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [menuCard, setMenuCard] = useState<Card>();
   const visibleCards = useMemo(
@@ -79,24 +80,24 @@ export function CategoryCardsField({
           />
         )}
       </ButtonRow>
-      <GestureHandlerRootView style={styles.gestureRoot}>
-        <Sortable.Grid
-          {...sortableProps}
-          activeItemScale={DRAGGED_CARD_SCALE}
-          data={visibleCards}
-          columns={columnCount}
-          columnGap={SPACING.md}
-          rowGap={SPACING.md}
-          scrollableRef={scrollRef}
-          renderItem={renderCard}
-          onDragEnd={({ data }) => onChange([...data.map((card) => card.id), ...hiddenIds])}
-        />
-      </GestureHandlerRootView>
+
+      <Sortable.Grid
+        {...sortableProps}
+        activeItemScale={DRAGGED_CARD_SCALE}
+        data={visibleCards}
+        columns={columnCount}
+        columnGap={SPACING.md}
+        rowGap={SPACING.md}
+        scrollableRef={scrollRef}
+        renderItem={renderCard}
+        onDragEnd={({ data }) => onChange([...data.map((card) => card.id), ...hiddenIds])}
+      />
+
       {hiddenIds.length > 0 && (
         <Button
           label={t('categories.showMore', { count: hiddenIds.length })}
           variant="plain"
-          onPress={() => setVisibleCount(3 * visibleCount)}
+          onPress={() => setVisibleCount(visibleCount + ADDITIONAL_CARD_COUNT)}
         />
       )}
       {isPickerOpen && <CardPickerSheet initialIds={cardIds} onClose={closePicker} />}
@@ -113,7 +114,3 @@ export function CategoryCardsField({
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  gestureRoot: { flexGrow: 0, marginTop: SPACING.xs },
-});

@@ -29,10 +29,10 @@ import { useCategoryForm } from './useCategoryForm';
 export function CategoryEditorScreen(): ReactNode {
   const { t } = useTranslation();
   const scrollRef = useAnimatedRef<ScrollView>();
-  const { record: category, source, isMissing } = useEditedRecord(selectCategories);
+  const { record: category, sourceRecord, isMissing } = useEditedRecord(selectCategories);
   const lessons = findLessonsUsingCategory(useAppSelector(selectLessons), category?.id ?? '');
   const { form, exitGuard, initialFile, errorMessage, draftWarning, setField, submitForm } =
-    useCategoryForm(category, source);
+    useCategoryForm(category, sourceRecord);
   const imageField = useImageField({
     initialFile,
     onChange: (hash) => setField('imageHash', hash),

@@ -78,7 +78,12 @@ export function CategoryImageField({
           onClose={closeSheet}
           actions={[
             { title: t('images.change'), icon: ImageIcon, onPress: picker.openPicker },
-            { title: t('images.crop'), icon: Crop, onPress: () => setSheet('crop') },
+            {
+              title: t('images.crop'),
+              icon: Crop,
+              isSubmenu: true,
+              onPress: () => setSheet('crop'),
+            },
             {
               title: t('images.rotate'),
               icon: RotateCw,

@@ -7,7 +7,8 @@ import { Surface } from '@/components/ui/Surface';
 import { SPACING } from '@/constants/theme';
 import type { Category } from '@/lib/library/schemas';
 
-import { CategorySearchField, useCategorySearch } from './CategorySearchField';
+import { CategorySearchField } from './CategorySearchField';
+import { useCategorySearch } from './useCategorySearch';
 
 interface CategoryListSheetProps {
   title: string;

@@ -31,12 +31,12 @@ export function CategoryMenu({
         {
           title: t('common.edit'),
           icon: Pencil,
-          onPress: () => router.push(`/category/${category.id}`),
+          onPress: () => router.navigate(`/category/${category.id}`),
         },
         {
           title: t('common.duplicate'),
           icon: Copy,
-          onPress: () => router.push(`/category/new?sourceId=${category.id}`),
+          onPress: () => router.navigate(`/category/new?sourceId=${category.id}`),
         },
         {
           title: t('categories.delete.action'),

@@ -1,34 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
-import { useAppSelector } from '@/hooks/useAppStore';
-import type { Category } from '@/lib/library/schemas';
-import { foldText } from '@/lib/text/foldText';
-import { selectSortedCategories } from '@/store/librarySelectors';
 
-const MIN_SEARCHABLE_CATEGORY_COUNT = 13;
-
-interface CategorySearch {
-  categories: readonly Category[];
-  /** False while the list is short enough to read without a search field. */
-  isSearchable: boolean;
-  query: string;
-  setQuery: (query: string) => void;
-}
-
-export function useCategorySearch(): CategorySearch {
-  const allCategories = useAppSelector(selectSortedCategories);
-  const [query, setQuery] = useState('');
-  const isSearchable = allCategories.length >= MIN_SEARCHABLE_CATEGORY_COUNT;
-  const foldedQuery = isSearchable ? foldText(query) : '';
-  const categories =
-    foldedQuery === ''
-      ? allCategories
-      : allCategories.filter(({ name }) => foldText(name).includes(foldedQuery));
-  return { categories, isSearchable, query, setQuery };
-}
+import type { CategorySearch } from './useCategorySearch';
 
 export function CategorySearchField({ search }: { search: CategorySearch }): ReactNode {
   const { t } = useTranslation();

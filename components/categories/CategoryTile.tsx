@@ -29,13 +29,13 @@ export const CategoryTile = memo(function CategoryTile({
   const router = useRouter();
   const { isDark } = useTheme();
   const { isStacked } = useLayout();
-  const cardCount = t('common.cardCount', { count: category.cardIds.length });
+  const cardCountText = t('common.cardCount', { count: category.cardIds.length });
   return (
     <Surface style={styles.fill}>
       <Touchable
-        label={joinLabelParts(category.name, cardCount)}
+        label={joinLabelParts(category.name, cardCountText)}
         feedback="highlight"
-        onPress={() => router.push(`/category/${category.id}`)}
+        onPress={() => router.navigate(`/category/${category.id}`)}
         style={[styles.fill, !isStacked && styles.row]}
       >
         <View
@@ -47,7 +47,7 @@ export const CategoryTile = memo(function CategoryTile({
           <CategoryThumbnail category={category} />
         </View>
         <View style={!isStacked && styles.texts}>
-          <RowContent title={category.name} description={cardCount} />
+          <RowContent title={category.name} description={cardCountText} />
         </View>
       </Touchable>
       <View style={styles.menuButton}>

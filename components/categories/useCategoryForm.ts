@@ -2,7 +2,8 @@ import pick from 'lodash/pick';
 import union from 'lodash/union';
 import { useTranslation } from 'react-i18next';
 
-import { useEditorRegistration, useOpenEditor } from '@/components/forms/editorStack';
+import { useOpenEditor } from '@/components/forms/editorInput';
+import { useEditorRegistration, useEnclosingEditor } from '@/components/forms/openEditors';
 import { useEditorForm, type EditorForm } from '@/components/forms/useEditorForm';
 import { useImageDrop } from '@/components/images/useImageDrop';
 import { useLibraryEdit, type DraftWarning } from '@/components/lessons/useLibraryEdit';
@@ -28,17 +29,17 @@ interface CategoryForm extends EditorForm<CategoryValues> {
 
 export function useCategoryForm(
   category: Category | undefined,
-  source: Category | undefined,
+  sourceRecord: Category | undefined,
 ): CategoryForm {
   const { t } = useTranslation();
   const { crypto } = useServices();
   const categories = useAppSelector(selectCategories);
   const { requestEdit, ...editState } = useLibraryEdit();
   const editorForm = useEditorForm<CategoryValues>(formSchema, () => {
-    if (source)
+    if (sourceRecord)
       return {
-        ...pick(source, FIELD_NAMES),
-        name: formatCopyName(source.name, MAX_CATEGORY_NAME_LENGTH, t),
+        ...pick(sourceRecord, FIELD_NAMES),
+        name: formatCopyName(sourceRecord.name, MAX_CATEGORY_NAME_LENGTH, t),
       };
     return category
       ? pick(category, FIELD_NAMES)
@@ -46,9 +47,13 @@ export function useCategoryForm(
   });
   const { form, exitGuard, setField } = editorForm;
 
-  const notifyParentEditor = useEditorRegistration(`/category/${category?.id ?? 'new'}`, {
-    getValues: form.getValues,
-    onNestedSave: (cardIds) => setField('cardIds', union(form.getValues('cardIds'), cardIds)),
+  const lessonEditorRef = useEnclosingEditor('onCategoryCreated');
+  useEditorRegistration({
+    getCheckpoint: () => ({
+      pathname: `/category/${category?.id ?? 'new'}`,
+      restoredValues: form.getValues(),
+    }),
+    onCardsSaved: (cardIds) => setField('cardIds', union(form.getValues('cardIds'), cardIds)),
   });
 
   const openEditor = useOpenEditor();
@@ -64,7 +69,7 @@ export function useCategoryForm(
     requestEdit(
       (library) => saveCategory(library, savedCategory),
       () => {
-        if (!category) notifyParentEditor([savedCategory.id]);
+        if (!category) lessonEditorRef?.current.onCategoryCreated?.(savedCategory.id);
         exitGuard.exitWithoutConfirmation();
       },
     );

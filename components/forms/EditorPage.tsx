@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -34,25 +35,28 @@ export function EditorPage({
 }: EditorPageProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Page
-      {...pageProps}
-      variant="form"
-      actions={
-        <>
-          {secondaryAction}
-          <Button
-            label={t('common.save')}
-            size="compact"
-            maxTextScale={BAR_MAX_TEXT_SCALE}
-            isDisabled={isBusy}
-            onPress={onSave}
-          />
-        </>
-      }
-      banner={errorMessage && <Notice tone="error" title={errorMessage} />}
-    >
-      {children}
-      <DiscardDialog exitGuard={exitGuard} />
-    </Page>
+    // On Android a drag can only suspend a scroll view that is inside the gesture root.
+    <GestureHandlerRootView>
+      <Page
+        {...pageProps}
+        variant="form"
+        actions={
+          <>
+            {secondaryAction}
+            <Button
+              label={t('common.save')}
+              size="compact"
+              maxTextScale={BAR_MAX_TEXT_SCALE}
+              isDisabled={isBusy}
+              onPress={onSave}
+            />
+          </>
+        }
+        banner={errorMessage && <Notice tone="error" title={errorMessage} />}
+      >
+        {children}
+        <DiscardDialog exitGuard={exitGuard} />
+      </Page>
+    </GestureHandlerRootView>
   );
 }

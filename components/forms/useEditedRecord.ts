@@ -8,7 +8,7 @@ interface EditedRecord<T> {
   /** The record named by the route's `id`. Absent for a new record. */
   record: T | undefined;
   /** The record named by `sourceId`, which a new record duplicates. */
-  source: T | undefined;
+  sourceRecord: T | undefined;
   isMissing: boolean;
 }
 
@@ -22,7 +22,7 @@ export function useEditedRecord<T extends { id: string }>(
   const record = records.find((candidate) => candidate.id === id);
   return {
     record,
-    source: records.find((candidate) => candidate.id === sourceId),
+    sourceRecord: records.find((candidate) => candidate.id === sourceId),
     isMissing: id !== undefined && record === undefined,
   };
 }

@@ -15,7 +15,7 @@ import type { AnyObjectSchema } from 'yup';
 import { useExitGuard, type ExitGuard } from '@/hooks/useExitGuard';
 import type { InputFile } from '@/services/fileTransfer';
 
-import { useEditorInput } from './editorStack';
+import { useEditorInput } from './editorInput';
 
 export interface EditorForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
@@ -38,7 +38,10 @@ export function useEditorForm<Values extends FieldValues>(
   const [savedValues] = useState(getSavedValues);
   const form = useForm<Values>({
     resolver: yupResolver(schema),
-    defaultValues: { ...savedValues, ...input.values } as DefaultValues<Values>,
+    defaultValues: (input.restoredValues ?? {
+      ...savedValues,
+      ...input.initialValues,
+    }) as DefaultValues<Values>,
   });
   const hasChanges = useWatch({
     control: form.control,

@@ -1,15 +1,18 @@
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import { takeEditorDrafts } from '@/store/editorDraftThunks';
+import { createFailureLogger } from '@/services/shared/createFailureLogger';
+import { saveCheckpoints, takeCheckpoints } from '@/store/checkpointThunks';
 
-import { useOpenEditor } from './editorStack';
+import { useOpenEditor } from './editorInput';
+import { listCheckpoints } from './openEditors';
 
 /**
- * Android may destroy the app's activity while the camera is open. This reopens the editors that
- * were open then, with their input, and hands the photo to the innermost one.
+ * A phone may end the app in the background: Android behind the camera, iOS when a permission
+ * changes. This stores the open editors on the way there, and reopens them at the next launch,
+ * handing a pending photo to the innermost one.
  */
 export function useEditorRecovery(): void {
   const dispatch = useAppDispatch();
@@ -17,17 +20,25 @@ export function useEditorRecovery(): void {
   const openEditor = useOpenEditor();
 
   useEffect(() => {
+    if (Platform.OS === 'web') return;
+
     async function reopenEditors(): Promise<void> {
-      const drafts = await dispatch(takeEditorDrafts());
-      if (drafts.length === 0) return;
-      const files = await imagePicker.getPendingImages();
-      for (const draft of drafts) {
-        openEditor(draft.pathname, {
-          values: draft.values,
-          files: draft === drafts.at(-1) ? files : [],
+      const checkpoints = await dispatch(takeCheckpoints());
+      if (checkpoints.length === 0) return;
+      const pendingFiles = await imagePicker.getPendingImages();
+      checkpoints.forEach(({ pathname, ...input }, index) => {
+        openEditor(pathname, {
+          ...input,
+          files: index === checkpoints.length - 1 ? pendingFiles : [],
         });
-      }
+      });
     }
-    if (Platform.OS === 'android') reopenEditors().catch(console.warn);
+    reopenEditors().catch(createFailureLogger('reopenEditors'));
+
+    const subscription = AppState.addEventListener('change', (state) => {
+      const checkpoints = state === 'active' ? [] : listCheckpoints();
+      dispatch(saveCheckpoints(checkpoints)).catch(createFailureLogger('saveCheckpoints'));
+    });
+    return () => subscription.remove();
   }, [dispatch, imagePicker, openEditor]);
 }

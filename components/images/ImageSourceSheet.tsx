@@ -4,6 +4,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,6 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
+import { Spinner } from '@/components/ui/Spinner';
 import { useServices } from '@/hooks/useServices';
 
 import type { ImagePickerControls } from './useImagePicker';
@@ -25,8 +27,8 @@ interface ImageSourceSheetProps {
 export function ImageSourceSheet({ title, picker }: ImageSourceSheetProps): ReactNode {
   const { t } = useTranslation();
   const { sources } = useServices().imagePicker;
-  const { sheetState, pickFromSource, closeSheet } = picker;
-  if (sheetState.status === 'closed') return null;
+  const { isSheetOpen, pickState, pickFromSource, closeSheet } = picker;
+  if (!isSheetOpen) return null;
 
   return (
     <Sheet
@@ -34,23 +36,29 @@ export function ImageSourceSheet({ title, picker }: ImageSourceSheetProps): Reac
       onClose={closeSheet}
       footer={<Button label={t('common.cancel')} variant="plain" onPress={closeSheet} />}
     >
-      {sheetState.status === 'denied' && (
+      {pickState.status === 'denied' && (
         <PermissionNotice
           icon={ImageOff}
-          title={t(sheetState.source === 'camera' ? 'images.cameraDenied' : 'images.photosDenied')}
+          title={t(pickState.source === 'camera' ? 'images.cameraDenied' : 'images.photosDenied')}
         />
       )}
-      {sheetState.status === 'failed' && <Notice tone="error" title={t('images.pickerFailed')} />}
+      {pickState.status === 'failed' && <Notice tone="error" title={t('images.pickerFailed')} />}
       <RowGroup>
         {sources.map((source) => (
           <ListRow
             key={source}
             icon={SOURCE_ICONS[source]}
             title={t(`images.sources.${source}`)}
+            isDisabled={pickState.status === 'picking'}
             onPress={() => pickFromSource(source)}
           />
         ))}
       </RowGroup>
+      {pickState.status === 'picking' && (
+        <View style={StyleSheet.absoluteFill}>
+          <Spinner />
+        </View>
+      )}
     </Sheet>
   );
 }

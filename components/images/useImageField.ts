@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getStorageErrorMessage } from '@/components/recovery/getStorageErrorMessage';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { getCropRectangle, type CropInsets } from '@/lib/crop/cropInsets';
@@ -10,7 +9,7 @@ import type { ImageEdit } from '@/services/images';
 import { editImage, importImage, type ImageResult } from '@/store/imageThunks';
 import type { AppThunk } from '@/store/types';
 
-import { getImageFailureMessage } from './getImageFailureMessage';
+import { getImageOutcome, type ImageOutcome } from './getImageOutcome';
 
 const NEXT_ROTATION = { 0: 90, 90: 180, 180: 270, 270: 0 } as const;
 
@@ -43,26 +42,21 @@ export function useImageField({ initialFile, onChange }: ImageFieldOptions): Ima
   // Each rotation starts from the unrotated source, so that JPEG losses do not accumulate.
   const rotationsByHashRef = useRef(new Map<string, Rotation>());
 
-  function applyResult(result: ImageResult): string | undefined {
-    if (result.status !== 'saved') {
-      setErrorMessage(getImageFailureMessage(result.status, t));
+  function applyOutcome(outcome: ImageOutcome): string | undefined {
+    setIsBusy(false);
+    if (outcome.status === 'failed') {
+      setErrorMessage(outcome.message);
       return undefined;
     }
-    onChange(result.imageHash);
+    onChange(outcome.imageHash);
     void screenReader.announceText(t('images.ready'));
-    return result.imageHash;
+    return outcome.imageHash;
   }
 
-  function storeImage(thunk: AppThunk<Promise<ImageResult>>): Promise<string | undefined> {
-    return dispatch(thunk)
-      .then(applyResult, (error: unknown) => void setErrorMessage(getStorageErrorMessage(error, t)))
-      .finally(() => setIsBusy(false));
-  }
-
-  function replaceImage(thunk: AppThunk<Promise<ImageResult>>): Promise<string | undefined> {
+  async function replaceImage(thunk: AppThunk<Promise<ImageResult>>): Promise<string | undefined> {
     setIsBusy(true);
     setErrorMessage(undefined);
-    return storeImage(thunk);
+    return applyOutcome(await getImageOutcome(dispatch(thunk), t));
   }
 
   async function rotateImage(imageHash: string): Promise<void> {
@@ -73,10 +67,10 @@ export function useImageField({ initialFile, onChange }: ImageFieldOptions): Ima
     if (rotatedHash) rotationsByHashRef.current.set(rotatedHash, { sourceHash, rotationDegrees });
   }
 
-  const importInitialFile = useEffectEvent(
-    () => initialFile && storeImage(importImage(initialFile)),
-  );
-  useEffect(() => void importInitialFile(), []);
+  const importInitialFile = useEffectEvent(() => {
+    if (initialFile) void getImageOutcome(dispatch(importImage(initialFile)), t).then(applyOutcome);
+  });
+  useEffect(() => importInitialFile(), []);
 
   return {
     isBusy,

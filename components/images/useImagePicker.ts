@@ -1,12 +1,14 @@
 import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { listEditorDrafts } from '@/components/forms/editorStack';
+import { listCheckpoints, registerEditor } from '@/components/forms/openEditors';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
+import { releaseFiles } from '@/lib/releaseFiles';
 import type { InputFile } from '@/services/fileTransfer';
 import type { ImagePickResult, ImageSource } from '@/services/images';
-import { deleteEditorDrafts, saveEditorDrafts } from '@/store/editorDraftThunks';
+import { createFailureLogger } from '@/services/shared/createFailureLogger';
+import { saveCheckpoints } from '@/store/checkpointThunks';
 
 interface ImagePickerOptions {
   isMultiple?: boolean;
@@ -15,14 +17,16 @@ interface ImagePickerOptions {
   onPick: (files: InputFile[], source: ImageSource) => void;
 }
 
-type SheetState =
-  { status: 'closed' | 'open' | 'failed' } | { status: 'denied'; source: ImageSource };
+type PickState =
+  { status: 'idle' | 'picking' | 'failed' } | { status: 'denied'; source: ImageSource };
 
 export interface ImagePickerControls {
-  sheetState: SheetState;
+  isSheetOpen: boolean;
+  pickState: PickState;
   /** Opens the source sheet, or the only source directly. */
   openPicker: () => void;
   pickFromSource: (source: ImageSource) => void;
+  /** Also discards the result of a pick that is still copying its files. */
   closeSheet: () => void;
 }
 
@@ -34,47 +38,65 @@ export function useImagePicker({
 }: ImagePickerOptions): ImagePickerControls {
   const dispatch = useAppDispatch();
   const { imagePicker } = useServices();
-  const [sheetState, setSheetState] = useState<SheetState>({ status: 'closed' });
-  const isPickingRef = useRef(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [pickState, setPickState] = useState<PickState>({ status: 'idle' });
+  const activePickRef = useRef<symbol>(undefined);
 
-  /** On Android, keeps drafts for `useEditorRecovery`. A full disk must not block the picker. */
+  /** Android may end the app before a background checkpoint is written, so one is written first. */
   async function launchPicker(source: ImageSource): Promise<ImagePickResult> {
     if (Platform.OS !== 'android') return imagePicker.pickImages(source, { isMultiple });
-    const drafts = listEditorDrafts();
-    if (destinationPathname) drafts.push({ pathname: destinationPathname });
-    await dispatch(saveEditorDrafts(drafts)).catch(console.warn);
+    const logFailure = createFailureLogger('saveCheckpoints');
+    const unregisterDestination = destinationPathname
+      ? registerEditor({
+          current: { getCheckpoint: () => ({ pathname: destinationPathname, source }) },
+        })
+      : undefined;
+    await dispatch(saveCheckpoints(listCheckpoints())).catch(logFailure);
     try {
       return await imagePicker.pickImages(source, { isMultiple });
     } finally {
-      await dispatch(deleteEditorDrafts()).catch(console.warn);
+      unregisterDestination?.();
+      await dispatch(saveCheckpoints([])).catch(logFailure);
     }
   }
 
   // The sheet stays open meanwhile: iOS cannot present a picker from a modal that is closing.
   async function pickFromSource(source: ImageSource): Promise<void> {
-    if (isPickingRef.current) return;
-    isPickingRef.current = true;
-    const result = await launchPicker(source).catch(() => ({ status: 'failed' }) as const);
-    isPickingRef.current = false;
-    if (result.status === 'failed') setSheetState(result);
-    if (result.status === 'denied') setSheetState({ status: 'denied', source });
-    if (result.status === 'picked') {
-      setSheetState({ status: 'closed' });
-      onPick(result.files, source);
-    }
+    const pick = Symbol('image pick');
+    activePickRef.current = pick;
+    setPickState({ status: 'picking' });
+    const result = await launchPicker(source);
+    setPickState(result.status === 'denied' ? { status: 'denied', source } : { status: 'idle' });
+    if (result.status !== 'picked') return;
+    if (activePickRef.current !== pick) return releaseFiles(result.files);
+    setIsSheetOpen(false);
+    onPick(result.files, source);
   }
 
   async function openPicker(): Promise<void> {
     const [firstSource, ...otherSources] = imagePicker.sources;
     if (firstSource && otherSources.length === 0) return pickFromSource(firstSource);
     const isDenied = await imagePicker.isPermissionDenied('photoLibrary');
-    setSheetState(isDenied ? { status: 'denied', source: 'photoLibrary' } : { status: 'open' });
+    setPickState(isDenied ? { status: 'denied', source: 'photoLibrary' } : { status: 'idle' });
+    setIsSheetOpen(true);
+  }
+
+  function showFailure(error: unknown): void {
+    console.warn('pickImages failed', error);
+    setPickState({ status: 'failed' });
+    setIsSheetOpen(true);
   }
 
   return {
-    sheetState,
-    openPicker: () => void openPicker(),
-    pickFromSource: (source) => void pickFromSource(source),
-    closeSheet: () => setSheetState({ status: 'closed' }),
+    isSheetOpen,
+    pickState,
+    openPicker: () => void openPicker().catch(showFailure),
+    pickFromSource: (source) => {
+      if (pickState.status !== 'picking') pickFromSource(source).catch(showFailure);
+    },
+    closeSheet: () => {
+      activePickRef.current = undefined;
+      setIsSheetOpen(false);
+    },
   };
 }

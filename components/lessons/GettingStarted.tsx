@@ -67,7 +67,7 @@ export function GettingStarted(): ReactNode {
       <Button
         label={t(`lessons.empty.actions.${actionName}`)}
         icon={action.icon}
-        onPress={() => router.push(action.href)}
+        onPress={() => router.navigate(action.href)}
       />
       <ImportFileButton />
     </EmptyState>

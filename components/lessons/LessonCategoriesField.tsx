@@ -6,7 +6,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Sortable from 'react-native-sortables';
 
 import { CategoryPickerSheet } from '@/components/categories/CategoryPickerSheet';
@@ -56,18 +55,17 @@ export function LessonCategoriesField({
   return (
     <Section title={t('lessons.categories', { count: listUniqueCards(lesson).length })}>
       <Surface>
-        <GestureHandlerRootView style={styles.gestureRoot}>
-          <Sortable.Grid
-            {...sortableProps}
-            customHandle
-            overDrag="none"
-            data={lesson.categories}
-            renderItem={({ item }) => (
-              <CategoryRow category={item} onOpenMenu={() => setMenuCategory(item)} />
-            )}
-            onDragEnd={({ data }) => onChange(data.map((category) => category.id))}
-          />
-        </GestureHandlerRootView>
+        <Sortable.Grid
+          {...sortableProps}
+          customHandle
+          overDrag="none"
+          data={lesson.categories}
+          renderItem={({ item }) => (
+            <CategoryRow category={item} onOpenMenu={() => setMenuCategory(item)} />
+          )}
+          onDragEnd={({ data }) => onChange(data.map((category) => category.id))}
+        />
+
         {hasCategories && (
           <ListRow
             title={t('categories.choose')}
@@ -82,7 +80,7 @@ export function LessonCategoriesField({
             title={t('categories.new')}
             titleColor="primary"
             icon={Plus}
-            onPress={() => router.push('/category/new')}
+            onPress={() => router.navigate('/category/new')}
           />
         )}
       </Surface>
@@ -144,7 +142,6 @@ function CategoryRow({
 }
 
 const useStyles = createStyles((colors) => ({
-  gestureRoot: { flexGrow: 0 },
   row: {
     alignItems: 'center',
     backgroundColor: colors.surface,

@@ -33,9 +33,9 @@ export function LessonEditorScreen(): ReactNode {
   const { t } = useTranslation();
   const openPreview = useOpenPreview();
   const libraryIndex = useAppSelector(selectLibraryIndex);
-  const { record: lesson, source, isMissing } = useEditedRecord(selectLessons);
+  const { record: lesson, sourceRecord, isMissing } = useEditedRecord(selectLessons);
   const { form, exitGuard, editedLesson, errorMessage, setField, setCategoryIds, submitForm } =
-    useLessonForm(lesson, source);
+    useLessonForm(lesson, sourceRecord);
   if (isMissing) return <NotFoundScreen />;
   const resolvedLesson = resolveLesson(editedLesson, libraryIndex);
 

@@ -45,17 +45,17 @@ export function LessonMenu({ lesson, onClose }: LessonMenuProps): ReactNode {
         {
           title: t('common.edit'),
           icon: Pencil,
-          onPress: () => router.push(`/lesson/${lesson.id}`),
+          onPress: () => router.navigate(`/lesson/${lesson.id}`),
         },
         {
           title: t('common.duplicate'),
           icon: Copy,
-          onPress: () => router.push(`/lesson/new?sourceId=${lesson.id}`),
+          onPress: () => router.navigate(`/lesson/new?sourceId=${lesson.id}`),
         },
         {
           title: t('navigation.share'),
           icon: Share,
-          onPress: () => router.push(`/export/lessons?lessonId=${lesson.id}`),
+          onPress: () => router.navigate(`/export/lessons?lessonId=${lesson.id}`),
         },
         {
           title: t('lessons.print.action'),

@@ -41,7 +41,7 @@ export const LessonTile = memo(function LessonTile({
       <Touchable
         label={joinLabelParts(lesson.title, caption)}
         feedback="highlight"
-        onPress={() => router.push(`/lesson/${lesson.id}`)}
+        onPress={() => router.navigate(`/lesson/${lesson.id}`)}
         style={styles.fill}
       >
         <LessonCover categories={lesson.categories} height={COVER_HEIGHT} />

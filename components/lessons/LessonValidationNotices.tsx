@@ -60,7 +60,7 @@ export function LessonValidationNotices({
             label={t('lessons.emptyCategory.action', { name: error.category.name })}
             variant="secondary"
             size="compact"
-            onPress={() => router.push(`/category/${error.category.id}`)}
+            onPress={() => router.navigate(`/category/${error.category.id}`)}
           />
         </Notice>
       ))}

@@ -41,6 +41,11 @@ export function PrintLessonSheet({ lesson, onClose }: PrintLessonSheetProps): Re
     onClose();
   }
 
+  function showFailure(error: unknown): void {
+    console.warn('printLesson failed', error);
+    setStatus('failed');
+  }
+
   return (
     <Sheet
       title={t('lessons.print.title')}
@@ -51,7 +56,7 @@ export function PrintLessonSheet({ lesson, onClose }: PrintLessonSheetProps): Re
             label={t('lessons.print.action')}
             icon={Printer}
             isDisabled={status === 'printing'}
-            onPress={() => void printLesson().catch(() => setStatus('failed'))}
+            onPress={() => void printLesson().catch(showFailure)}
           />
           <Button label={t('common.cancel')} variant="plain" onPress={onClose} />
         </>
@@ -64,7 +69,7 @@ export function PrintLessonSheet({ lesson, onClose }: PrintLessonSheetProps): Re
           description={t('lessons.print.contents', { count: cards.length })}
         />
       </Surface>
-      <Section title={t('lessons.print.paperSize')}>
+      <Section title={t('lessons.print.paperSize')} footnote={t('lessons.print.singleSided')}>
         <SegmentedControl
           label={t('lessons.print.paperSize')}
           options={PAPER_SIZES.map((value) => ({ value, label: t(`lessons.print.${value}`) }))}

@@ -14,14 +14,14 @@ export function formatLessonTitles(lessons: readonly Lesson[], t: TFunction): st
 
 /** Returns "2 categories · 18 cards". */
 export function formatLessonSize(lesson: ResolvedLesson, t: TFunction): string {
-  const categoryCount = t('common.categoryCount', { count: lesson.categories.length });
-  const cardCount = t('common.cardCount', { count: listUniqueCards(lesson).length });
-  return `${categoryCount} · ${cardCount}`;
+  const categoryCountText = t('common.categoryCount', { count: lesson.categories.length });
+  const cardCountText = t('common.cardCount', { count: listUniqueCards(lesson).length });
+  return `${categoryCountText} · ${cardCountText}`;
 }
 
 export function formatValidationError(error: LessonValidationError, t: TFunction): string {
   switch (error.type) {
-    case 'categoryCount':
+    case 'categoryCountText':
       return t('lessons.categoryCountError');
     case 'emptyCategory':
       return t('lessons.emptyCategory.title', { name: error.category.name });

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
-import { useEditorRegistration } from '@/components/forms/editorStack';
+import { useEditorRegistration } from '@/components/forms/openEditors';
 import { useEditorForm, type EditorForm } from '@/components/forms/useEditorForm';
 import { useWriteAction } from '@/components/forms/useWriteAction';
 import { MAX_LESSON_TITLE_LENGTH } from '@/constants/limits';
@@ -46,7 +46,10 @@ interface LessonForm extends EditorForm<LessonValues> {
   submitForm: () => void;
 }
 
-export function useLessonForm(lesson: Lesson | undefined, source: Lesson | undefined): LessonForm {
+export function useLessonForm(
+  lesson: Lesson | undefined,
+  sourceRecord: Lesson | undefined,
+): LessonForm {
   const { t } = useTranslation();
   const { crypto } = useServices();
   const store = useStore<RootState>();
@@ -57,10 +60,10 @@ export function useLessonForm(lesson: Lesson | undefined, source: Lesson | undef
     updatedAt: new Date().toISOString(),
   }));
   const editorForm = useEditorForm<LessonValues>(formSchema, () => {
-    if (source)
+    if (sourceRecord)
       return {
-        ...pick(source, FIELD_NAMES),
-        title: formatCopyName(source.title, MAX_LESSON_TITLE_LENGTH, t),
+        ...pick(sourceRecord, FIELD_NAMES),
+        title: formatCopyName(sourceRecord.title, MAX_LESSON_TITLE_LENGTH, t),
       };
     return lesson ? pick(lesson, FIELD_NAMES) : NEW_LESSON_VALUES;
   });
@@ -81,9 +84,12 @@ export function useLessonForm(lesson: Lesson | undefined, source: Lesson | undef
     setField('categoryIds', categoryIds);
   }
 
-  useEditorRegistration(`/lesson/${lesson?.id ?? 'new'}`, {
-    getValues: form.getValues,
-    onNestedSave: (ids) => setCategoryIds([...form.getValues('categoryIds'), ...ids]),
+  useEditorRegistration({
+    getCheckpoint: () => ({
+      pathname: `/lesson/${lesson?.id ?? 'new'}`,
+      restoredValues: form.getValues(),
+    }),
+    onCategoryCreated: (id) => setCategoryIds([...form.getValues('categoryIds'), id]),
   });
 
   function saveValues(validValues: LessonValues): void {

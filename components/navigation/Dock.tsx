@@ -42,7 +42,7 @@ export function Dock({ activeTab, onSelectTab }: TabBarProps): ReactNode {
         <View style={styles.tabGroup}>{TABS.slice(0, LEADING_TAB_COUNT).map(renderTab)}</View>
         <Touchable
           label={t(activeTab.addAction.labelKey)}
-          onPress={() => router.push(activeTab.addAction.href)}
+          onPress={() => router.navigate(activeTab.addAction.href)}
           style={styles.addItem}
         >
           <View style={styles.addButton}>

@@ -11,7 +11,7 @@ export function NewRecordButton({ label, href }: { label: string; href: string }
   const { hasSidebar } = useLayout();
   return (
     hasSidebar && (
-      <Button label={label} icon={Plus} size="compact" onPress={() => router.push(href)} />
+      <Button label={label} icon={Plus} size="compact" onPress={() => router.navigate(href)} />
     )
   );
 }

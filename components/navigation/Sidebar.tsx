@@ -56,7 +56,7 @@ export function Sidebar({ activeTab, onSelectTab }: TabBarProps): ReactNode {
             key={href}
             icon={icon}
             label={t(labelKey)}
-            onPress={() => router.push(href)}
+            onPress={() => router.navigate(href)}
           />
         ))}
         <View style={styles.footer}>

@@ -11,8 +11,8 @@ import { Dock } from './Dock';
 import { Sidebar } from './Sidebar';
 import { TABS, type Tab } from './tabs';
 
-const SIDEBAR_SIZE = { sidebarWidth: SIZES.sidebarWidth, dockHeight: 0 };
-const DOCK_SIZE = { sidebarWidth: 0, dockHeight: SIZES.dockHeight + SIZES.dockInset + SPACING.lg };
+const SIDEBAR_SIZE = { sidebarWidth: SIZES.sidebarWidth, bottomInset: 0 };
+const DOCK_SIZE = { sidebarWidth: 0, bottomInset: SIZES.dockHeight + SIZES.dockInset + SPACING.lg };
 
 export function TabNavigator(): ReactNode {
   const { colors } = useTheme();
@@ -21,7 +21,7 @@ export function TabNavigator(): ReactNode {
   const barSize = hasSidebar ? SIDEBAR_SIZE : DOCK_SIZE;
   const [undoBarHeight, setUndoBarHeight] = useState(0);
   const coveredSize = useMemo(
-    () => ({ ...barSize, dockHeight: barSize.dockHeight + undoBarHeight }),
+    () => ({ ...barSize, bottomInset: barSize.bottomInset + undoBarHeight }),
     [barSize, undoBarHeight],
   );
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { useOpenEditor } from '@/components/forms/editorStack';
+import { useOpenEditor } from '@/components/forms/editorInput';
 import { useImageDrop } from '@/components/images/useImageDrop';
 import { ListPage, type ListPageProps } from '@/components/ui/ListPage';
 import { useLayout } from '@/components/ui/useLayout';

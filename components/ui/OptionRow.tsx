@@ -20,30 +20,22 @@ export function OptionRow<T>({
   ...rowProps
 }: OptionRowProps<T>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const selectedIndex = Math.max(
-    0,
-    options.findIndex((option) => option.value === value),
-  );
-
-  function selectOption(index: string): void {
-    const option = options[Number(index)];
-    if (option) onChange(option.value);
-  }
+  const selectedOption = options.find((option) => option.value === value) ?? options[0];
 
   return (
     <>
       <ListRow
         {...rowProps}
-        value={options[selectedIndex]?.label}
+        value={selectedOption?.label}
         hasChevron
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
+      {isOpen && selectedOption && (
         <OptionSheet
           label={rowProps.title}
-          options={options.map((option, index) => ({ ...option, value: String(index) }))}
-          value={String(selectedIndex)}
-          onChange={selectOption}
+          options={options}
+          value={selectedOption.value}
+          onChange={onChange}
           onClose={() => setIsOpen(false)}
         />
       )}

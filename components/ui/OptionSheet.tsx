@@ -10,7 +10,7 @@ interface OptionSheetProps<T> extends RadioGroupProps<T> {
 }
 
 /** A single choice in a sheet, which closes once an option is chosen. */
-export function OptionSheet<T extends string | undefined>({
+export function OptionSheet<T>({
   onChange,
   onClose,
   ...groupProps

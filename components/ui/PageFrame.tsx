@@ -72,8 +72,11 @@ export function PageFrame({
       {titleActions}
     </View>
   );
+  // iOS can inset the scroll view itself, but that would leave a footer under the keyboard.
+  const hasNativeKeyboardInset = Platform.OS === 'ios' && !footer;
   const scrollProps: ScrollViewProps = {
-    automaticallyAdjustKeyboardInsets: true,
+    automaticallyAdjustKeyboardInsets: hasNativeKeyboardInset,
+    keyboardDismissMode: 'interactive',
     keyboardShouldPersistTaps: 'handled',
     scrollEventThrottle: 16,
     onScroll: (event) =>
@@ -82,11 +85,10 @@ export function PageFrame({
   const { paddingLeft, paddingRight, paddingBottom } = column;
 
   return (
-    // iOS insets the scroll view itself. An edge-to-edge Android window does not resize.
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
-      enabled={Platform.OS === 'android'}
+      enabled={!hasNativeKeyboardInset}
       style={styles.page}
     >
       <View style={{ paddingTop: insets.top, paddingLeft, paddingRight }}>

@@ -11,17 +11,12 @@ export interface RadioGroupProps<T> {
   onChange: (value: T) => void;
 }
 
-export function RadioGroup<T extends string | undefined>({
-  label,
-  options,
-  value,
-  onChange,
-}: RadioGroupProps<T>): ReactNode {
+export function RadioGroup<T>({ label, options, value, onChange }: RadioGroupProps<T>): ReactNode {
   return (
     <RowGroup role="radiogroup" aria-label={label}>
-      {options.map((option) => (
+      {options.map((option, index) => (
         <ChoiceRow
-          key={option.value ?? ''}
+          key={index}
           role="radio"
           title={option.label}
           description={option.description}

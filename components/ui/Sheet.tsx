@@ -6,6 +6,7 @@ import { SPACING } from '@/constants/theme';
 import { Heading } from './Heading';
 import { ModalWindow } from './ModalWindow';
 import { SheetPanel } from './SheetPanel';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useLayout } from './useLayout';
 
 const TITLE_MAX_TEXT_SCALE = 1.4;
@@ -35,7 +36,9 @@ export function Sheet({
   const { isStacked } = useLayout();
   const titleRef = useRef<View>(null);
 
-  const footerView = footer ? <View style={styles.footer}>{footer}</View> : null;
+  // Above the keyboard there is no room for both a searchable list and its footer.
+  const isFooterHidden = useIsKeyboardVisible() && isFullHeight;
+  const footerView = footer && !isFooterHidden ? <View style={styles.footer}>{footer}</View> : null;
   // With very large text a fixed footer would leave no room for the content.
   const isFooterScrolled = isStacked && !isFullHeight;
 

@@ -14,7 +14,11 @@ interface SwitchRowProps {
 
 export function SwitchRow({ title, description, value, onChange }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
-  const webProps = { activeThumbColor: colors.imageBackground, style: styles.webSwitch };
+  const platformProps = Platform.select<object>({
+    web: { 'aria-label': title, activeThumbColor: colors.imageBackground, style: styles.webSwitch },
+    // React Native's Switch does not translate aria-label for the native view.
+    default: { accessibilityLabel: title },
+  });
   return (
     // The row enlarges the touch target. Assistive technology sees only the switch.
     <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
@@ -23,13 +27,12 @@ export function SwitchRow({ title, description, value, onChange }: SwitchRowProp
         description={description}
         trailing={
           <Switch
-            aria-label={title}
             value={value}
             onValueChange={onChange}
             trackColor={{ false: colors.inputBorder, true: colors.primary }}
             thumbColor={colors.imageBackground}
             ios_backgroundColor={colors.inputBorder}
-            {...(Platform.OS === 'web' && webProps)}
+            {...platformProps}
           />
         }
       />

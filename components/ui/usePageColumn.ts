@@ -6,7 +6,7 @@ import { SIZES, SPACING } from '@/constants/theme';
 import { useLayout } from './useLayout';
 
 /** The space that the sidebar takes beside a page, or the dock over the bottom of it. */
-export const NavigationBarSizeContext = createContext({ sidebarWidth: 0, dockHeight: 0 });
+export const NavigationBarSizeContext = createContext({ sidebarWidth: 0, bottomInset: 0 });
 
 export interface PageColumn {
   width: number;
@@ -19,7 +19,7 @@ export interface PageColumn {
 export function usePageColumn(maxWidth: number = SIZES.formMaxWidth): PageColumn {
   const insets = useSafeAreaInsets();
   const { windowWidth, gutter } = useLayout();
-  const { sidebarWidth, dockHeight } = useContext(NavigationBarSizeContext);
+  const { sidebarWidth, bottomInset } = useContext(NavigationBarSizeContext);
   const safeWidth = windowWidth - insets.left - insets.right - sidebarWidth;
   const width = Math.min(safeWidth - 2 * gutter, maxWidth);
   const margin = (safeWidth - width) / 2;
@@ -27,6 +27,6 @@ export function usePageColumn(maxWidth: number = SIZES.formMaxWidth): PageColumn
     width,
     paddingLeft: margin + (sidebarWidth > 0 ? 0 : insets.left),
     paddingRight: margin + insets.right,
-    paddingBottom: insets.bottom + dockHeight + SPACING.lg,
+    paddingBottom: insets.bottom + bottomInset + SPACING.lg,
   };
 }

@@ -1,6 +1,6 @@
 import Mic from 'lucide-react-native/icons/mic';
 import Square from 'lucide-react-native/icons/square';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,35 +12,21 @@ import { Text } from '@/components/ui/Text';
 import { MAX_AUDIO_CLIP_MS } from '@/constants/limits';
 import { SIZES, SPACING } from '@/constants/theme';
 
-const UPDATE_INTERVAL_MS = 250;
+import { useVoiceRecorder, type RecordingResult } from './useVoiceRecorder';
 
 interface RecordingSheetProps {
-  /** Called by the Stop button, or after MAX_AUDIO_CLIP_MS. */
-  onFinish: () => void;
+  onResult: (result: RecordingResult) => void;
   onCancel: () => void;
 }
 
-export function RecordingSheet({ onFinish, onCancel }: RecordingSheetProps): ReactNode {
+export function RecordingSheet({ onResult, onCancel }: RecordingSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [elapsedMs, setElapsedMs] = useState(0);
-  const finishRecording = useEffectEvent(onFinish);
-
-  useEffect(() => {
-    const startedAtMs = Date.now();
-    const intervalId = setInterval(
-      () => setElapsedMs(Date.now() - startedAtMs),
-      UPDATE_INTERVAL_MS,
-    );
-    const timeoutId = setTimeout(() => finishRecording(), MAX_AUDIO_CLIP_MS);
-    return () => {
-      clearInterval(intervalId);
-      clearTimeout(timeoutId);
-    };
-  }, []);
-
-  const remainingText = t('voice.secondsLeft', {
-    count: Math.ceil((MAX_AUDIO_CLIP_MS - elapsedMs) / 1000),
-  });
+  const { state, finishRecording } = useVoiceRecorder(onResult);
+  const isRecording = state.status === 'recording';
+  const elapsedMs = isRecording ? state.elapsedMs : 0;
+  const statusText = isRecording
+    ? t('voice.secondsLeft', { count: Math.ceil((MAX_AUDIO_CLIP_MS - elapsedMs) / 1000) })
+    : t('voice.wait');
 
   return (
     <Sheet
@@ -48,16 +34,23 @@ export function RecordingSheet({ onFinish, onCancel }: RecordingSheetProps): Rea
       onClose={onCancel}
       footer={
         <>
-          <Button label={t('voice.stop')} icon={Square} onPress={onFinish} />
+          <Button
+            label={t('voice.stop')}
+            icon={Square}
+            isDisabled={!isRecording}
+            onPress={finishRecording}
+          />
           <Button label={t('common.cancel')} variant="plain" onPress={onCancel} />
         </>
       }
     >
       <View aria-hidden style={styles.status}>
-        <Icon icon={Mic} color="error" size={SIZES.iconHero} />
-        <Text color="secondaryText">{remainingText}</Text>
+        <Icon icon={Mic} color={isRecording ? 'error' : 'secondaryText'} size={SIZES.iconHero} />
+        <Text color="secondaryText">{statusText}</Text>
       </View>
-      <ProgressBar label={remainingText} fraction={elapsedMs / MAX_AUDIO_CLIP_MS} />
+      <View aria-hidden>
+        <ProgressBar label={statusText} fraction={elapsedMs / MAX_AUDIO_CLIP_MS} />
+      </View>
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -15,23 +15,39 @@ import { useServices } from '@/hooks/useServices';
 import { getAudioPath } from '@/lib/storage/filePaths';
 
 import { RecordingSheet } from './RecordingSheet';
-import { useVoiceRecorder } from './useVoiceRecorder';
+import type { RecordingResult } from './useVoiceRecorder';
 
 interface VoiceClipFieldProps {
   audioHash: string | undefined;
   onChange: (audioHash: string | undefined) => void;
+  /** Called before the microphone opens, to silence the editor's own speech. */
+  onRecordingStart?: () => void;
 }
 
-export function VoiceClipField({ audioHash, onChange }: VoiceClipFieldProps): ReactNode {
+type FieldState = RecordingResult | { status: 'idle' | 'recording' };
+
+export function VoiceClipField({
+  audioHash,
+  onChange,
+  onRecordingStart,
+}: VoiceClipFieldProps): ReactNode {
   const { t } = useTranslation();
   const { audioPlayer, fileStore } = useServices();
-  const recorder = useVoiceRecorder(onChange);
+  const [state, setState] = useState<FieldState>({ status: 'idle' });
   const [missingHash, setMissingHash] = useState<string>();
-  const recordProps = {
-    icon: Mic,
-    isDisabled: recorder.status === 'starting',
-    onPress: recorder.startRecording,
-  };
+
+  useEffect(() => () => audioPlayer.stopClip(), [audioPlayer]);
+
+  function startRecording(): void {
+    onRecordingStart?.();
+    audioPlayer.stopClip();
+    setState({ status: 'recording' });
+  }
+
+  function applyResult(result: RecordingResult): void {
+    setState(result);
+    if (result.status === 'saved') onChange(result.audioHash);
+  }
 
   async function playClip(hash: string): Promise<void> {
     const uri = await fileStore.loadUri(getAudioPath(hash)).catch(() => null);
@@ -42,7 +58,7 @@ export function VoiceClipField({ audioHash, onChange }: VoiceClipFieldProps): Re
   return (
     <>
       {audioHash === undefined ? (
-        <Button label={t('voice.record')} variant="secondary" {...recordProps} />
+        <Button label={t('voice.record')} variant="secondary" icon={Mic} onPress={startRecording} />
       ) : (
         <Section title={t('voice.title')} footnote={t('voice.explanation')}>
           <Surface>
@@ -53,7 +69,7 @@ export function VoiceClipField({ audioHash, onChange }: VoiceClipFieldProps): Re
                 icon={Play}
                 onPress={() => void playClip(audioHash)}
               />
-              <Button label={t('voice.redo')} variant="plain" {...recordProps} />
+              <Button label={t('voice.redo')} variant="plain" icon={Mic} onPress={startRecording} />
               <Button
                 label={t('voice.remove')}
                 variant="plainDestructive"
@@ -65,10 +81,10 @@ export function VoiceClipField({ audioHash, onChange }: VoiceClipFieldProps): Re
           {audioHash === missingHash && <FieldError message={t('voice.missing')} />}
         </Section>
       )}
-      <FieldError message={recorder.errorMessage} />
-      {recorder.status === 'denied' && <PermissionNotice icon={MicOff} title={t('voice.denied')} />}
-      {recorder.status === 'recording' && (
-        <RecordingSheet onFinish={recorder.finishRecording} onCancel={recorder.cancelRecording} />
+      {state.status === 'failed' && <FieldError message={state.message} />}
+      {state.status === 'denied' && <PermissionNotice icon={MicOff} title={t('voice.denied')} />}
+      {state.status === 'recording' && (
+        <RecordingSheet onResult={applyResult} onCancel={() => setState({ status: 'idle' })} />
       )}
     </>
   );

@@ -1,69 +1,96 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWriteAction } from '@/components/forms/useWriteAction';
+import { getStorageErrorMessage } from '@/components/recovery/getStorageErrorMessage';
+import { MAX_AUDIO_CLIP_MS } from '@/constants/limits';
+import { useAppDispatch } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
+import { StorageError } from '@/lib/storage/StorageError';
+import { createFailureLogger } from '@/services/shared/createFailureLogger';
 import type { Recording } from '@/services/sound';
 import { saveAudioClip } from '@/store/mediaThunks';
 
-type RecorderStatus = 'idle' | 'starting' | 'recording' | 'denied' | 'failed';
+const UPDATE_INTERVAL_MS = 250;
+
+export type RecordingResult =
+  | { status: 'saved'; audioHash: string }
+  | { status: 'denied' }
+  | { status: 'failed'; message: string };
+
+type RecorderState = { status: 'starting' | 'saving' } | { status: 'recording'; elapsedMs: number };
 
 interface VoiceRecorder {
-  status: RecorderStatus;
-  errorMessage: string | undefined;
-  startRecording: () => void;
+  state: RecorderState;
   finishRecording: () => void;
-  cancelRecording: () => void;
 }
 
-export function useVoiceRecorder(onSaved: (audioHash: string) => void): VoiceRecorder {
+/** Records from mount until `finishRecording` or MAX_AUDIO_CLIP_MS. Unmounting discards the clip. */
+export function useVoiceRecorder(onResult: (result: RecordingResult) => void): VoiceRecorder {
   const { t } = useTranslation();
-  const { audioPlayer, audioRecorder, speech } = useServices();
-  const { runWrite, errorMessage } = useWriteAction();
-  const [status, setStatus] = useState<RecorderStatus>('idle');
+  const dispatch = useAppDispatch();
+  const { audioRecorder, screenReader } = useServices();
+  const [state, setState] = useState<RecorderState>({ status: 'starting' });
   const recordingRef = useRef<Recording>(undefined);
-  const isMountedRef = useRef(true);
+  const isRecording = state.status === 'recording';
 
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-      audioPlayer.stopClip();
-      void recordingRef.current?.cancelRecording();
-    };
-  }, [audioPlayer]);
-
-  async function startRecording(): Promise<void> {
-    audioPlayer.stopClip();
-    speech.stopSpeech();
-    setStatus('starting');
-    const result = await audioRecorder.startRecording();
-    setStatus(result.status);
-    if (result.status === 'denied') return;
-    // The editor can close while the permission prompt is open. The microphone must not stay on.
-    if (isMountedRef.current) recordingRef.current = result.recording;
-    else await result.recording.cancelRecording();
+  function reportFailure(error: unknown): void {
+    console.warn('Voice recording failed', error);
+    const message =
+      error instanceof StorageError ? getStorageErrorMessage(error, t) : t('voice.failed');
+    onResult({ status: 'failed', message });
   }
 
-  function takeRecording(): Recording | undefined {
+  function finishRecording(): void {
     const recording = recordingRef.current;
     recordingRef.current = undefined;
-    setStatus('idle');
-    return recording;
+    setState({ status: 'saving' });
+    recording
+      ?.finishRecording()
+      .then((bytes) => dispatch(saveAudioClip(bytes)))
+      .then((audioHash) => onResult({ status: 'saved', audioHash }), reportFailure);
   }
 
-  async function finishRecording(): Promise<void> {
-    const bytes = await takeRecording()?.finishRecording();
-    if (bytes) runWrite(saveAudioClip(bytes), onSaved);
-  }
+  const startRecording = useEffectEvent(async (signal: AbortSignal) => {
+    try {
+      // The screen reader must finish first, or its speech would be in the clip.
+      await screenReader.announceText(t('voice.speakNow'));
+      if (signal.aborted) return;
+      const result = await audioRecorder.startRecording();
+      if (result.status === 'denied') return onResult(result);
+      if (signal.aborted) return await result.recording.cancelRecording();
+      recordingRef.current = result.recording;
+      setState({ status: 'recording', elapsedMs: 0 });
+    } catch (error) {
+      reportFailure(error);
+    }
+  });
 
-  const reportFailure = (): void => setStatus('failed');
+  useEffect(() => {
+    const controller = new AbortController();
+    void startRecording(controller.signal);
+    return () => {
+      controller.abort();
+      recordingRef.current?.cancelRecording().catch(createFailureLogger('cancelRecording'));
+    };
+  }, []);
 
-  return {
-    status,
-    errorMessage: status === 'failed' ? t('voice.failed') : errorMessage,
-    startRecording: () => void startRecording().catch(reportFailure),
-    finishRecording: () => void finishRecording().catch(reportFailure),
-    cancelRecording: () => void takeRecording()?.cancelRecording().catch(reportFailure),
-  };
+  const finishAtLimit = useEffectEvent(finishRecording);
+  useEffect(() => {
+    if (!isRecording) return;
+    const startedAtMs = Date.now();
+    const updateElapsedTime = (): void =>
+      setState((current) =>
+        current.status === 'recording'
+          ? { ...current, elapsedMs: Date.now() - startedAtMs }
+          : current,
+      );
+    const intervalId = setInterval(updateElapsedTime, UPDATE_INTERVAL_MS);
+    const timeoutId = setTimeout(() => finishAtLimit(), MAX_AUDIO_CLIP_MS);
+    return () => {
+      clearInterval(intervalId);
+      clearTimeout(timeoutId);
+    };
+  }, [isRecording]);
+
+  return { state, finishRecording };
 }

@@ -7,6 +7,7 @@ it.each([
   ['Yo-yo.png', 'Yo-yo'],
   ['Teddy bear (2).webp', 'Teddy bear'],
   ['cat - Copy.jpeg', 'Cat'],
+  ['cat_001.png', 'Cat 001'],
   ['picnic.jpg', 'Picnic'],
   ['window.jpg', 'Window'],
   ['wine.jpg', 'Wine'],

@@ -1,6 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 
-import { normalizeText } from '@/lib/text/normalizeText';
+import { MAX_CARD_LABEL_LENGTH } from '@/constants/limits';
+import { normalizeText, truncateText } from '@/lib/text/normalizeText';
 
 const EXTENSION = /\.[a-z][a-z0-9]{1,4}$/i;
 const COPY_SUFFIX = /(\s*\(\d+\)|(\s+-)?\s+copy(\s+\d+)?)+$/i;
@@ -9,7 +10,7 @@ const GENERATED_NAME_PATTERNS = [
   /^(screenshot|screen shot|whatsapp image|pasted image|captura de pantalla)\b/i,
   /^(untitled|unnamed|download|images|fullsizerender)( ?\d+)?$/i,
   // A camera counter, a timestamp or a media store id.
-  /^[a-z]{0,3}[\d .-]{4,}$/i,
+  /^[a-z]{0,2}\d[\d .-]{3,}$/i,
   // A UUID or a hash.
   /^[0-9a-f-]{16,}( |$)/i,
 ];
@@ -31,5 +32,5 @@ export function getLabelFromFileName(fileName: string): string {
   const isGenerated = GENERATED_NAME_PATTERNS.some(
     (pattern) => pattern.test(label) || pattern.test(baseName),
   );
-  return isGenerated ? '' : label;
+  return isGenerated ? '' : truncateText(label, MAX_CARD_LABEL_LENGTH);
 }

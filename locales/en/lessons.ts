@@ -48,6 +48,7 @@ export const lessons = {
     contents_one: '{{count}} card to cut out, and a sorting mat for each category',
     contents_other: '{{count}} cards to cut out, and a sorting mat for each category',
     paperSize: 'Paper size',
+    singleSided: 'Print on one side of the paper only, so that the cards can be cut out.',
     a4: 'A4',
     letter: 'Letter',
     failed: "Couldn't open the print dialog. Try again.",

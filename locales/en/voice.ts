@@ -3,6 +3,8 @@ export const voice = {
   explanation: 'Lessons play this instead of the built-in voice.',
   record: 'Record your own voice',
   recording: 'Recording',
+  wait: 'One moment',
+  speakNow: 'Speak now',
   secondsLeft_one: '{{count}} second left',
   secondsLeft_other: '{{count}} seconds left',
   stop: 'Stop recording',
