@@ -9,7 +9,10 @@ interface WriteAction {
   /** Why the last write failed, in the user's words. */
   errorMessage: string | undefined;
   clearError: () => void;
-  /** Dispatches `thunk` and calls `onSuccess` once it is stored. Ignored during another write. */
+  /**
+   * Dispatches `thunk` and calls `onSuccess` once it is stored. A call with `onSuccess` is ignored
+   * during another write, so that a double tap cannot save or navigate twice.
+   */
   runWrite: <T>(thunk: AppThunk<Promise<T>>, onSuccess?: (result: T) => void) => void;
 }
 
@@ -23,7 +26,7 @@ export function useWriteAction(): WriteAction {
     errorMessage,
     clearError: () => setErrorMessage(undefined),
     runWrite: (thunk, onSuccess) => {
-      if (isWritingRef.current) return;
+      if (onSuccess && isWritingRef.current) return;
       isWritingRef.current = true;
       setErrorMessage(undefined);
       void dispatch(thunk)

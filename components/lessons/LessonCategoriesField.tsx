@@ -45,7 +45,6 @@ export function LessonCategoriesField({
 }: LessonCategoriesFieldProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const styles = useStyles();
   const sortableProps = useSortableProps();
   const hasCategories = useAppSelector((state) => selectCategories(state).length > 0);
   const [isPickerOpen, setIsPickerOpen] = useState(false);

@@ -21,7 +21,7 @@ export function formatLessonSize(lesson: ResolvedLesson, t: TFunction): string {
 
 export function formatValidationError(error: LessonValidationError, t: TFunction): string {
   switch (error.type) {
-    case 'categoryCountText':
+    case 'categoryCount':
       return t('lessons.categoryCountError');
     case 'emptyCategory':
       return t('lessons.emptyCategory.title', { name: error.category.name });

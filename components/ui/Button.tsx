@@ -1,12 +1,7 @@
-import { Button as BaseButton } from '@gluestack-ui/themed/build/components/Button';
+import { Button as GluestackButton } from '@gluestack-ui/themed/build/components/Button';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode, Ref } from 'react';
-import {
-  View,
-  type PressableStateCallbackType,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type { ComponentType, ReactNode, Ref } from 'react';
+import { View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADIUS, SIZES, SPACING, type ColorRole } from '@/constants/theme';
 
@@ -14,6 +9,11 @@ import { Icon } from './Icon';
 import { getInteractionStyle } from './interactionStyle';
 import { Text } from './Text';
 import { createStyles, useTheme } from './theme';
+
+// gluestack forwards the ref to a Pressable, but declares it as a ref to the props.
+const BaseButton = GluestackButton as unknown as ComponentType<
+  PressableProps & { isDisabled: boolean; ref?: Ref<View> }
+>;
 
 const CONTENT_COLORS = {
   primary: 'onPrimary',
@@ -60,7 +60,7 @@ export function Button({
       style={[styles.button, style]}
       {...pressProps}
     >
-      {(state: PressableStateCallbackType) => (
+      {(state) => (
         <View
           style={[
             styles.content,

@@ -50,29 +50,28 @@ export function useVoiceRecorder(onResult: (result: RecordingResult) => void): V
       .then((audioHash) => onResult({ status: 'saved', audioHash }), reportFailure);
   }
 
-  const startRecording = useEffectEvent(async (signal: AbortSignal) => {
-    try {
-      // The screen reader must finish first, or its speech would be in the clip.
-      await screenReader.announceText(t('voice.speakNow'));
-      if (signal.aborted) return;
-      const result = await audioRecorder.startRecording();
-      if (result.status === 'denied') return onResult(result);
-      if (signal.aborted) return await result.recording.cancelRecording();
-      recordingRef.current = result.recording;
-      setState({ status: 'recording', elapsedMs: 0 });
-    } catch (error) {
-      reportFailure(error);
-    }
-  });
+  const reportStartFailure = useEffectEvent(reportFailure);
+  const reportDenial = useEffectEvent(() => onResult({ status: 'denied' }));
+  const announceStart = useEffectEvent(() => screenReader.announceText(t('voice.speakNow')));
 
   useEffect(() => {
-    const controller = new AbortController();
-    void startRecording(controller.signal);
+    let isCanceled = false;
+    async function startRecording(): Promise<void> {
+      // The screen reader must finish first, or its speech would be in the clip.
+      await announceStart();
+      if (isCanceled) return;
+      const result = await audioRecorder.startRecording();
+      if (result.status === 'denied') return reportDenial();
+      if (isCanceled) return result.recording.cancelRecording();
+      recordingRef.current = result.recording;
+      setState({ status: 'recording', elapsedMs: 0 });
+    }
+    startRecording().catch((error: unknown) => reportStartFailure(error));
     return () => {
-      controller.abort();
+      isCanceled = true;
       recordingRef.current?.cancelRecording().catch(createFailureLogger('cancelRecording'));
     };
-  }, []);
+  }, [audioRecorder]);
 
   const finishAtLimit = useEffectEvent(finishRecording);
   useEffect(() => {
