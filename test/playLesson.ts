@@ -35,6 +35,7 @@ export function findTargetName({
 
 /** Presses a lesson's tile on Student Home and waits until its first card accepts input. */
 export async function openLesson(title = 'Fruit or vehicle?'): Promise<void> {
+  await advanceTime(INPUT_GUARD_MS);
   await pressButton(`Play ${title}`);
   await advanceTime(INPUT_GUARD_MS);
 }

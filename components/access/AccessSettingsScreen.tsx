@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWriteAction } from '@/components/forms/useWriteAction';
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
+import { getStorageErrorMessage } from '@/components/recovery/getStorageErrorMessage';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
-import { useAppSelector } from '@/hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { DEFAULT_ACCESS_SETTINGS } from '@/lib/students/accessDefaults';
+import { updateAccessSettings } from '@/store/playerThunks';
 import { selectStudents } from '@/store/selectors';
-import { updateStudent } from '@/store/studentThunks';
 
 import { DisplaySection } from './DisplaySection';
 import { PaceSection } from './PaceSection';
@@ -25,14 +25,18 @@ export function AccessSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { studentId } = useLocalSearchParams<{ studentId: string }>();
   const student = useAppSelector(selectStudents).find(({ id }) => id === studentId);
-  const { runWrite, errorMessage } = useWriteAction();
+  const dispatch = useAppDispatch();
+  const [errorMessage, setErrorMessage] = useState<string>();
   if (!student) return <NotFoundScreen />;
 
   const { name, accessSettings: settings = DEFAULT_ACCESS_SETTINGS } = student;
   const sectionProps: AccessSectionProps = {
     settings,
     onChange: (changes) =>
-      runWrite(updateStudent(studentId, { accessSettings: { ...settings, ...changes } })),
+      dispatch(updateAccessSettings(studentId, changes)).then(
+        () => setErrorMessage(undefined),
+        (error: unknown) => setErrorMessage(getStorageErrorMessage(error, t)),
+      ),
   };
 
   return (

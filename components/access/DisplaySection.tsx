@@ -1,4 +1,3 @@
-import range from 'lodash/range';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,14 +5,12 @@ import { AccessProvider } from '@/components/player/AccessProvider';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { ACCESS_RANGES, BACKGROUNDS, HIGHLIGHT_COLOR_NAMES } from '@/lib/students/accessSettings';
+import { TEXT_SCALES } from '@/constants/textScales';
+import { BACKGROUNDS, HIGHLIGHT_COLOR_NAMES } from '@/lib/students/accessSettings';
 
 import { DisplayPreview } from './DisplayPreview';
 import { OverrideRow } from './OverrideRow';
 import type { AccessSectionProps } from './sectionProps';
-
-const { min, max, step } = ACCESS_RANGES.textScale;
-const TEXT_SCALES = range(min, max + step, step);
 
 export function DisplaySection({ settings, onChange }: AccessSectionProps): ReactNode {
   const { t } = useTranslation();

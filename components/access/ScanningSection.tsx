@@ -6,17 +6,15 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SWITCH_NAMES, type SwitchName } from '@/lib/scanning/scanner';
-import { ACCESS_RANGES } from '@/lib/students/accessSettings';
+import { ACCESS_RANGES, SCAN_MODES } from '@/lib/students/accessSettings';
 
 import { DurationRow } from './DurationRow';
 import type { AccessSectionProps } from './sectionProps';
 import { SwitchKeyRow } from './SwitchKeyRow';
 
-const SCAN_MODES = ['off', 'oneSwitch', 'twoSwitches'] as const;
-
 export function ScanningSection({ settings, onChange }: AccessSectionProps): ReactNode {
   const { t } = useTranslation();
-  const [learningName, setLearningName] = useState<SwitchName>();
+  const [learningSwitchName, setLearningSwitchName] = useState<SwitchName>();
   const { scanMode } = settings;
   return (
     <Section title={t('access.scanning.title')}>
@@ -46,9 +44,11 @@ export function ScanningSection({ settings, onChange }: AccessSectionProps): Rea
               key={name}
               name={name}
               settings={settings}
-              isLearning={name === learningName}
+              isLearning={name === learningSwitchName}
               onChange={onChange}
-              onLearningChange={(isLearning) => setLearningName(isLearning ? name : undefined)}
+              onLearningChange={(isLearning) =>
+                setLearningSwitchName(isLearning ? name : undefined)
+              }
             />
           ))}
           <SwitchRow

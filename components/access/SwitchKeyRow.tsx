@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useKeyListener } from '@/components/player/input/useKeyListener';
 import { useIsScreenActive } from '@/components/player/useIsScreenActive';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -10,12 +9,15 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { joinLabelParts } from '@/components/ui/RowContent';
 import { SPACING } from '@/constants/theme';
+import { useKeyListener } from '@/hooks/useKeyListener';
 import { useServices } from '@/hooks/useServices';
 import type { SwitchName } from '@/lib/scanning/scanner';
 import { assignSwitchKey } from '@/lib/scanning/switchKeys';
 import { DEFAULT_ACCESS_SETTINGS } from '@/lib/students/accessDefaults';
 
 import type { AccessSectionProps } from './sectionProps';
+
+const MODIFIER_KEY_PATTERN = /^(Shift|Control|Alt|Meta|CapsLock)/;
 
 interface SwitchKeyRowProps extends AccessSectionProps {
   name: SwitchName;
@@ -41,7 +43,7 @@ export function SwitchKeyRow({
   }
 
   useKeyListener(isLearning && isScreenActive, ({ key, type }) => {
-    if (type === 'up') return false;
+    if (type === 'up' || MODIFIER_KEY_PATTERN.test(key)) return false;
     onLearningChange(false);
     if (key === 'Escape') return true;
     onChange(assignSwitchKey(settings, name, key));

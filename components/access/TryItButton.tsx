@@ -17,7 +17,7 @@ export function TryItButton({ student }: { student: Student }): ReactNode {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const lesson = lessons.find(({ id }) => student.assignedLessonIds?.includes(id)) ?? lessons[0];
 
-  function tryLesson(): void {
+  function previewLesson(): void {
     if (!lesson) return setIsDialogOpen(true);
     const { categories, ...storedLesson } = lesson;
     openPreview(storedLesson, { studentId: student.id });
@@ -29,7 +29,7 @@ export function TryItButton({ student }: { student: Student }): ReactNode {
         label={t('access.tryIt')}
         size="compact"
         maxTextScale={BAR_MAX_TEXT_SCALE}
-        onPress={tryLesson}
+        onPress={previewLesson}
       />
       {isDialogOpen && (
         <MessageDialog

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
-import type { Phrase } from '@/lib/player/phrase';
+import { estimateSpeechMs, type Phrase } from '@/lib/player/phrase';
 
 import { useAccess } from './useAccess';
 
@@ -17,20 +17,31 @@ export function useNarration(narration: Narration | undefined): boolean {
   const { screenReader } = useServices();
   const { speaker, soundOn, isScreenReaderOn } = useAccess();
   const [endedNarration, setEndedNarration] = useState<Narration>();
-  const isSpeechOn = soundOn && !isScreenReaderOn;
 
   useEffect(() => {
     if (!narration) return;
     let isCurrent = true;
+
+    async function announceText(text: string): Promise<void> {
+      // Follows the focus change of `useViewFocus`, which would interrupt an earlier announcement.
+      await new Promise((resolve) => requestAnimationFrame(resolve));
+      if (!isCurrent) return;
+      await screenReader.announceText(text);
+      // A browser does not report when an announcement ends.
+      if (isScreenReaderOn && !screenReader.canDetectScreenReader) {
+        await new Promise((resolve) => setTimeout(resolve, estimateSpeechMs(text)));
+      }
+    }
+
     void Promise.all([
-      isSpeechOn && speaker.speakPhrases(narration.phrases),
-      narration.text && screenReader.announceText(narration.text),
+      soundOn && !isScreenReaderOn && speaker.speakPhrases(narration.phrases),
+      narration.text && announceText(narration.text),
     ]).finally(() => isCurrent && setEndedNarration(narration));
     return () => {
       isCurrent = false;
       speaker.stopSpeech();
     };
-  }, [isSpeechOn, narration, screenReader, speaker]);
+  }, [isScreenReaderOn, narration, screenReader, soundOn, speaker]);
 
   return narration !== undefined && narration !== endedNarration;
 }

@@ -56,4 +56,16 @@ describe('buildDeck', () => {
 
     expect(listTargetOrders(deck).size).toBe(2);
   });
+
+  it('never shuffles every correct target into the same position', () => {
+    const decks = times(50, (seed) =>
+      buildTestDeck({ cardCounts: [1, 1], isTargetOrderShuffled: true }, seed),
+    );
+
+    for (const deck of decks) {
+      expect(
+        deck.map(({ targets, correctTarget }) => targets.indexOf(correctTarget)).sort(),
+      ).toEqual([0, 1]);
+    }
+  });
 });

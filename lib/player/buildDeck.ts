@@ -19,6 +19,16 @@ export interface Trial {
   correctTarget: Target;
 }
 
+/** Shuffles each trial's targets, such that always choosing one position cannot score 100%. */
+function shuffleTargets(deck: readonly Trial[], getRandomNumber: RandomSource): Trial[] {
+  const trials = deck.map((trial) => ({
+    ...trial,
+    targets: shuffleItems(trial.targets, getRandomNumber),
+  }));
+  const correctIndices = new Set(trials.map((trial) => trial.targets.indexOf(trial.correctTarget)));
+  return correctIndices.size > 1 ? trials : shuffleTargets(deck, getRandomNumber);
+}
+
 /** Returns the trials of one session in random order. `lesson` must not be a draft. */
 export function buildDeck(lesson: ResolvedLesson, getRandomNumber: RandomSource): Trial[] {
   const { cardLimit, isTargetOrderShuffled } = lesson.teachingOptions ?? {};
@@ -35,10 +45,8 @@ export function buildDeck(lesson: ResolvedLesson, getRandomNumber: RandomSource)
     .filter((entry) => entry !== undefined)
     .slice(0, cardLimit);
 
-  return shuffleItems(entries, getRandomNumber).map((entry) => ({
-    ...entry,
-    targets: isTargetOrderShuffled ? shuffleItems(targets, getRandomNumber) : targets,
-  }));
+  const deck = shuffleItems(entries, getRandomNumber).map((entry) => ({ ...entry, targets }));
+  return isTargetOrderShuffled ? shuffleTargets(deck, getRandomNumber) : deck;
 }
 
 /** Returns the missed trials in deck order, such that no card is shown twice in a row. */

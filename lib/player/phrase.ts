@@ -1,5 +1,7 @@
-const SPEECH_START_TIMEOUT_MS = 1500;
-const SPEECH_TIMEOUT_PER_CHARACTER_MS = 100;
+const SPEECH_LATENCY_MS = 400;
+const SPEECH_MS_PER_CHARACTER = 65;
+const TIMEOUT_FACTOR = 1.5;
+const TIMEOUT_MARGIN_MS = 1000;
 
 /** A unit of speech. The clip named by `audioHash` replaces the synthetic voice. */
 export interface Phrase {
@@ -7,7 +9,11 @@ export interface Phrase {
   audioHash?: string;
 }
 
+export function estimateSpeechMs(text: string): number {
+  return SPEECH_LATENCY_MS + text.length * SPEECH_MS_PER_CHARACTER;
+}
+
 /** Returns how long to wait for `text` at speed `rate`, since an engine may never report its end. */
 export function getSpeechTimeoutMs(text: string, rate = 1): number {
-  return SPEECH_START_TIMEOUT_MS + (text.length * SPEECH_TIMEOUT_PER_CHARACTER_MS) / rate;
+  return TIMEOUT_MARGIN_MS + (TIMEOUT_FACTOR * estimateSpeechMs(text)) / rate;
 }

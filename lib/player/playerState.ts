@@ -49,6 +49,11 @@ export interface PlayerState {
   pausedAtMs?: number;
 }
 
+/** Returns how long a screen ignores presses after the press that revealed it. */
+export function getScreenGuardMs({ repeatIgnoreMs }: Pick<PlayerRules, 'repeatIgnoreMs'>): number {
+  return Math.max(INPUT_GUARD_MS, repeatIgnoreMs);
+}
+
 export function createPlayerState(deck: Trial[], rules: PlayerRules, nowMs: number): PlayerState {
   return {
     rules,
@@ -59,7 +64,7 @@ export function createPlayerState(deck: Trial[], rules: PlayerRules, nowMs: numb
     answers: [],
     phase: { type: 'question', isPrompted: false },
     phaseStartedAtMs: nowMs,
-    acceptsInputAtMs: nowMs + Math.max(INPUT_GUARD_MS, rules.repeatIgnoreMs),
+    acceptsInputAtMs: nowMs + getScreenGuardMs(rules),
   };
 }
 

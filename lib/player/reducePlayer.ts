@@ -1,6 +1,7 @@
 import { buildRetryDeck, type Target } from './buildDeck';
 import {
   getCurrentTrial,
+  getScreenGuardMs,
   INPUT_GUARD_MS,
   isSessionComplete,
   isTrialComplete,
@@ -60,7 +61,8 @@ function chooseTarget(
     isCorrect: chosenTarget === trial.correctTarget,
     isPrompted: phase.isPrompted,
     isRetry: state.trialIndex >= state.deckSize || eliminatedTargets.length > 0,
-    responseMs: nowMs - state.phaseStartedAtMs,
+    // The device's clock can be corrected backwards.
+    responseMs: Math.max(0, nowMs - state.phaseStartedAtMs),
     inputMethod: press.inputMethod,
   };
   const outcome = getOutcome(state.rules, answer.isCorrect);
@@ -100,7 +102,7 @@ function resumeSession(state: PlayerState, pausedAtMs: number, nowMs: number): P
     ...state,
     pausedAtMs: undefined,
     phaseStartedAtMs: state.phaseStartedAtMs + (nowMs - pausedAtMs),
-    acceptsInputAtMs: nowMs + INPUT_GUARD_MS,
+    acceptsInputAtMs: nowMs + getScreenGuardMs(state.rules),
   };
 }
 

@@ -4,6 +4,7 @@ import { MAX_TEXT_SCALE, MIN_TEXT_SCALE } from '@/constants/limits';
 
 import { DEFAULT_ACCESS_SETTINGS as DEFAULTS } from './accessDefaults';
 
+export const SCAN_MODES = ['off', 'oneSwitch', 'twoSwitches'] as const;
 export const BACKGROUNDS = ['standard', 'black', 'white'] as const;
 export const HIGHLIGHT_COLOR_NAMES = ['teal', 'yellow', 'red', 'blue', 'pink'] as const;
 
@@ -33,7 +34,7 @@ export const accessSettingsSchema = object({
   /** How long input is ignored after an accepted press. */
   repeatIgnoreMs: createRangeSchema(ACCESS_RANGES.repeatIgnoreMs).default(DEFAULTS.repeatIgnoreMs),
 
-  scanMode: string().oneOf(['off', 'oneSwitch', 'twoSwitches']).default(DEFAULTS.scanMode),
+  scanMode: string().oneOf(SCAN_MODES).default(DEFAULTS.scanMode),
   scanIntervalMs: createRangeSchema(ACCESS_RANGES.scanIntervalMs).default(DEFAULTS.scanIntervalMs),
   /** `KeyEvent.key` values. Selects with one switch; moves the highlight with two. */
   firstSwitchKeys: array(string().required()).default(DEFAULTS.firstSwitchKeys),

@@ -33,7 +33,8 @@ export const access = {
     keys: { Space: 'Space', Enter: 'Enter' },
     keyPair: '{{first}} or {{second}}',
     learnTitle: 'Press your switch now',
-    learnMessage: 'Connect the switch to this device as a keyboard, then press it once.',
+    learnMessage:
+      'Connect the switch to this device as a keyboard, then press it once. Escape cancels.',
     resetKeys: 'Use the standard keys',
     screenSwitch: 'The screen is the switch',
     screenSwitchDescriptions: {

@@ -20,6 +20,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import type { ResolvedLesson } from '@/lib/library/resolveLesson';
 import { selectAssignedLessons } from '@/store/playerSelectors';
 
+import { GuardedView } from '../input/GuardedView';
 import { StudentFrame } from '../StudentFrame';
 import { useViewFocus } from '../useViewFocus';
 import { LessonTile } from './LessonTile';
@@ -38,7 +39,7 @@ export function StudentHome({ studentName: name }: { studentName: string }): Rea
   const column = usePageColumn(SIZES.gridMaxWidth);
   const { paddingLeft, paddingRight } = usePageColumn(SIZES.dialogWidth);
   const headingRef = useViewFocus(useIsFocused());
-  const { scanner, openLesson } = useLessonLauncher(lessons);
+  const { scanner, acceptsInputAtMs, openLesson } = useLessonLauncher(lessons);
   const greeting = name ? t('player.home.greetingWithName', { name }) : t('player.home.greeting');
 
   const listRef = useRef<FlashListRef<ResolvedLesson>>(null);
@@ -91,12 +92,15 @@ export function StudentHome({ studentName: name }: { studentName: string }): Rea
           </View>
         }
       />
-      <View style={[styles.footer, { paddingLeft, paddingRight }]}>
+      <GuardedView
+        acceptsInputAtMs={acceptsInputAtMs}
+        style={[styles.footer, { paddingLeft, paddingRight }]}
+      >
         <ButtonRow>
           <AddLessonsButton {...FOOTER_BUTTON_PROPS} />
           <SendResultsButton {...FOOTER_BUTTON_PROPS} />
         </ButtonRow>
-      </View>
+      </GuardedView>
     </StudentFrame>
   );
 }

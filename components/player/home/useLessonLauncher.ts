@@ -2,6 +2,7 @@ import { useFocusEffect, useRouter } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
 import type { Lesson } from '@/lib/library/schemas';
+import { getScreenGuardMs } from '@/lib/player/playerState';
 import { isPressAccepted, type Press } from '@/lib/player/press';
 
 import { useScanner, type Scanner } from '../input/useScanner';
@@ -9,27 +10,29 @@ import { useAccess } from '../useAccess';
 
 interface LessonLauncher {
   scanner: Scanner;
+  acceptsInputAtMs: number;
   openLesson: (lessonId: string, press: Press) => void;
 }
 
 /** Opens one of `lessons` by press or by scanning, at most once each time the screen is focused. */
 export function useLessonLauncher(lessons: readonly Lesson[]): LessonLauncher {
   const router = useRouter();
-  const access = useAccess();
+  const { repeatIgnoreMs } = useAccess();
   const [acceptsInputAtMs, setAcceptsInputAtMs] = useState(0);
-  const isOpeningRef = useRef(false);
+  const isLessonOpenRef = useRef(false);
 
-  // A change of `access` is a change of student, which also restarts the scan.
+  // On return from a lesson, ignores a repeat of the press that left it.
   useFocusEffect(
     useCallback(() => {
-      isOpeningRef.current = false;
-      setAcceptsInputAtMs(Date.now() + access.repeatIgnoreMs);
-    }, [access]),
+      if (!isLessonOpenRef.current) return;
+      isLessonOpenRef.current = false;
+      setAcceptsInputAtMs(Date.now() + getScreenGuardMs({ repeatIgnoreMs }));
+    }, [repeatIgnoreMs]),
   );
 
   function openLesson(lessonId: string, press: Press): void {
-    if (isOpeningRef.current || !isPressAccepted(press, acceptsInputAtMs)) return;
-    isOpeningRef.current = true;
+    if (isLessonOpenRef.current || !isPressAccepted(press, acceptsInputAtMs)) return;
+    isLessonOpenRef.current = true;
     router.push(`/play/${lessonId}`);
   }
 
@@ -38,5 +41,5 @@ export function useLessonLauncher(lessons: readonly Lesson[]): LessonLauncher {
     text: title,
     onSelect: (press: Press) => openLesson(id, press),
   }));
-  return { scanner: useScanner({ items, acceptsInputAtMs }), openLesson };
+  return { scanner: useScanner({ items, acceptsInputAtMs }), acceptsInputAtMs, openLesson };
 }

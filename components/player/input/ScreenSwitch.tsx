@@ -3,7 +3,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import noop from 'lodash/noop';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -17,6 +17,13 @@ import { useHold } from './useHold';
 import type { Scanner } from './useScanner';
 
 const UNLOCK_HOLD_MS = 2000;
+
+/** Reports every new contact. The responder system would ignore it beside a resting hand. */
+function createContactHandlers(onStart: () => void, onEnd: () => void): ViewProps {
+  return Platform.OS === 'web'
+    ? { onPointerDown: onStart, onPointerUp: onEnd, onPointerCancel: onEnd }
+    : { onTouchStart: onStart, onTouchEnd: onEnd, onTouchCancel: onEnd };
+}
 
 /**
  * Covers its parent with the switch: with two switches, the left half moves and the right half
@@ -37,10 +44,7 @@ export function ScreenSwitch({ scanner }: { scanner: Scanner }): ReactNode {
             <View
               key={name}
               testID={`screen-switch-${name}`}
-              onStartShouldSetResponder={() => true}
-              onResponderGrant={() => scanner.pressSwitch(name)}
-              onResponderRelease={scanner.releaseSwitch}
-              onResponderTerminate={scanner.releaseSwitch}
+              {...createContactHandlers(() => scanner.pressSwitch(name), scanner.releaseSwitch)}
               style={styles.switch}
             />
           ))}
@@ -68,7 +72,8 @@ export function ScreenSwitch({ scanner }: { scanner: Scanner }): ReactNode {
 
 const styles = StyleSheet.create({
   switches: { flexDirection: 'row' },
-  switch: { flex: 1 },
+  // A browser would otherwise cancel a contact that moves, in order to scroll.
+  switch: { flex: 1, touchAction: 'none' },
   bar: {
     alignItems: 'center',
     flexDirection: 'row',

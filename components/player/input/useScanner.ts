@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useDeadline } from '@/hooks/useDeadline';
+import { useKeyListener } from '@/hooks/useKeyListener';
 import type { Phrase } from '@/lib/player/phrase';
 import type { Press } from '@/lib/player/press';
 import {
@@ -18,7 +19,6 @@ import { useAccess } from '../useAccess';
 import { useIsScreenActive } from '../useIsScreenActive';
 import { createPress } from './createPress';
 import { useHold } from './useHold';
-import { useKeyListener } from './useKeyListener';
 
 export interface ScanItem extends Phrase {
   id: string;
@@ -48,9 +48,11 @@ export function useScanner({ items, acceptsInputAtMs, isNarrating }: ScannerOpti
   const { isHolding, startHold, cancelHold } = useHold(access.holdDurationMs);
 
   const initialState = createScannerState(access, isEnabled ? items.length : 0, acceptsInputAtMs);
-  const scanKey = isEnabled ? `${items.length}:${acceptsInputAtMs}` : 'disabled';
+  const scanKey = `${initialState.itemCount}:${acceptsInputAtMs}`;
   const [scan, setScan] = useState({ key: scanKey, state: initialState });
-  if (scan.key !== scanKey) setScan({ key: scanKey, state: initialState });
+  const isIdle = initialState.itemCount === 0 && scan.state.itemCount === 0;
+  const isOutdated = scan.key !== scanKey || scan.state.rules !== access;
+  if (isOutdated && !isIdle) setScan({ key: scanKey, state: initialState });
   const { state } = scan;
 
   function dispatchEvent(event: ScannerEvent): void {

@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { Platform } from 'react-native';
 
 import type { Press } from '@/lib/player/press';
 
@@ -7,6 +8,9 @@ import { createPress } from './createPress';
 import { useHold } from './useHold';
 
 interface PressHandlers {
+  onTouchStart: () => void;
+  onTouchEnd: () => void;
+  onTouchCancel: () => void;
   onPressIn: (event?: { type: string }) => void;
   onPressOut: () => void;
   onPress: () => void;
@@ -17,16 +21,29 @@ export function useStudentPress(onActivate: (press: Press) => void): PressHandle
   const { holdDurationMs, isScreenReaderOn } = useAccess();
   const { startHold, cancelHold } = useHold(holdDurationMs);
   const pressRef = useRef<Press>(undefined);
+  /** Lasts while the finger is down. A finger that leaves and re-enters causes a new press-in. */
+  const touchRef = useRef<Press>(undefined);
   const pointerMethod = isScreenReaderOn ? 'screenReader' : 'touch';
 
   function isHoldRequired(press: Press): boolean {
     return holdDurationMs > 0 && press.inputMethod === 'touch';
   }
 
+  function endTouch(): void {
+    touchRef.current = undefined;
+    // A phone has already called onPress, unless the press was cancelled. A browser calls it later.
+    if (Platform.OS !== 'web') pressRef.current = undefined;
+  }
+
   return {
+    onTouchStart() {
+      touchRef.current = createPress(pointerMethod);
+    },
+    onTouchEnd: endTouch,
+    onTouchCancel: endTouch,
     onPressIn(event) {
       const isKeyboard = event?.type === 'keydown' && !isScreenReaderOn;
-      const press = createPress(isKeyboard ? 'keyboard' : pointerMethod);
+      const press = touchRef.current ?? createPress(isKeyboard ? 'keyboard' : pointerMethod);
       pressRef.current = press;
       if (isHoldRequired(press)) startHold(() => onActivate(press));
     },

@@ -52,6 +52,7 @@ export function PlayerStage({ title, player, ...headerProps }: PlayerStageProps)
   const { geometry, slotRef, setTargetView } = useStageGeometry();
   const drag = useCardDrag({
     geometry,
+    disabledIndices: state.eliminatedTargets.map((target) => targets.indexOf(target)),
     isEnabled: isAnswerable,
     isPlaced: placedIndex !== undefined,
     onDrop: chooseTarget,

@@ -22,6 +22,8 @@ export interface DragValues {
 
 interface DragGestureOptions {
   geometry: StageGeometry;
+  /** The card cannot be dropped on these targets. */
+  disabledIndices: number[];
   holdDurationMs: number;
   isMotionReduced: boolean;
   onHover: () => void;
@@ -31,9 +33,23 @@ interface DragGestureOptions {
 /** The handlers run on the UI thread. They call `onHover` and `onDrop` on the JavaScript thread. */
 export function createDragGesture(
   { pointer, liftProgress, hoveredIndex, activePress }: DragValues,
-  { geometry, holdDurationMs, isMotionReduced, onHover, onDrop }: DragGestureOptions,
+  {
+    geometry,
+    disabledIndices,
+    holdDurationMs,
+    isMotionReduced,
+    onHover,
+    onDrop,
+  }: DragGestureOptions,
 ): PanGesture {
   const { rects, measureStage } = geometry;
+
+  function findTargetIndex(point: Point): number {
+    'worklet';
+    const targetIndex = findRectIndex(rects.get().targets, point);
+    return disabledIndices.includes(targetIndex) ? -1 : targetIndex;
+  }
+
   return Gesture.Pan()
     .withTestId('card-drag')
     .onBegin(() => {
@@ -47,13 +63,13 @@ export function createDragGesture(
     .onUpdate(({ x, y }) => {
       if (!activePress.get()) return;
       pointer.set({ x, y });
-      const targetIndex = findRectIndex(rects.get().targets, { x, y });
+      const targetIndex = findTargetIndex({ x, y });
       if (targetIndex >= 0 && targetIndex !== hoveredIndex.get()) scheduleOnRN(onHover);
       hoveredIndex.set(targetIndex);
     })
     .onEnd(({ x, y }, isReleased) => {
       const press = activePress.get();
-      const targetIndex = findRectIndex(rects.get().targets, { x, y });
+      const targetIndex = findTargetIndex({ x, y });
       hoveredIndex.set(-1);
       const isDeliberate = isReleased && press && Date.now() - press.startedAtMs >= holdDurationMs;
       if (isDeliberate && targetIndex >= 0) scheduleOnRN(onDrop, targetIndex, press);

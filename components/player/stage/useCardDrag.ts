@@ -15,6 +15,7 @@ import type { StageGeometry } from './useStageGeometry';
 
 interface CardDragOptions {
   geometry: StageGeometry;
+  disabledIndices: number[];
   isEnabled: boolean;
   /** True while the card is in a target. It then does not return to its slot. */
   isPlaced: boolean;
@@ -26,7 +27,13 @@ interface CardDrag extends DragValues {
 }
 
 /** Tracks a drag in shared values. React renders only when the card is dropped on a target. */
-export function useCardDrag({ geometry, isEnabled, isPlaced, onDrop }: CardDragOptions): CardDrag {
+export function useCardDrag({
+  geometry,
+  disabledIndices,
+  isEnabled,
+  isPlaced,
+  onDrop,
+}: CardDragOptions): CardDrag {
   const { device } = useServices();
   const { isMotionReduced } = useTheme();
   const { isDragEnabled, holdDurationMs } = useAccess();
@@ -35,6 +42,7 @@ export function useCardDrag({ geometry, isEnabled, isPlaced, onDrop }: CardDragO
   const liftProgress = useSharedValue(0);
   const hoveredIndex = useSharedValue(-1);
   const activePress = useSharedValue<Press | null>(null);
+  /** Re-runs the effect below after a drop that the session ignores. */
   const [dropCount, setDropCount] = useState(0);
 
   // A drop, a pause, an answer by other input or a rotation each end the drag.
@@ -48,6 +56,7 @@ export function useCardDrag({ geometry, isEnabled, isPlaced, onDrop }: CardDragO
   const values = { pointer, liftProgress, hoveredIndex, activePress };
   const gesture = createDragGesture(values, {
     geometry,
+    disabledIndices,
     holdDurationMs,
     isMotionReduced,
     onHover: () => device.playHaptic('selection'),

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { useKeyListener } from '@/hooks/useKeyListener';
 import { getCurrentTrial, isTrialComplete } from '@/lib/player/playerState';
 import type { Press } from '@/lib/player/press';
 
 import { createPress } from '../input/createPress';
-import { useKeyListener } from '../input/useKeyListener';
 import { useScanner, type ScanItem, type Scanner } from '../input/useScanner';
 import { useAccess } from '../useAccess';
 import type { Player } from '../usePlayer';

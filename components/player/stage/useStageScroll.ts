@@ -15,25 +15,26 @@ export function useStageScroll(
   const scrollRef = useRef<ScrollView>(null);
   const { phase, trialIndex } = state;
   const { targets, correctTarget } = getCurrentTrial(state);
-  const promptedId = phase.type === 'question' && phase.isPrompted ? correctTarget.id : undefined;
-  const visibleId = highlightedId ?? promptedId;
+  const promptedTargetId =
+    phase.type === 'question' && phase.isPrompted ? correctTarget.id : undefined;
+  const visibleItemId = highlightedId ?? promptedTargetId;
 
   useEffect(() => {
     if (trialIndex > 0) scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [trialIndex]);
 
   useEffect(() => {
-    if (visibleId === undefined) return;
+    if (visibleItemId === undefined) return;
     // The only other scanned item is the Next button, directly above the first target.
     const targetIndex = Math.max(
       0,
-      targets.findIndex(({ id }) => id === visibleId),
+      targets.findIndex(({ id }) => id === visibleItemId),
     );
     void measureStage().then((rects) => {
       const { y, height } = rects.targets[targetIndex] ?? rects.slot;
       scrollRef.current?.scrollTo({ y: Math.max(0, y + height - visibleHeight), animated: false });
     });
-  }, [measureStage, targets, visibleHeight, visibleId]);
+  }, [measureStage, targets, visibleHeight, visibleItemId]);
 
   return scrollRef;
 }

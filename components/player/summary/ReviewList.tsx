@@ -5,9 +5,12 @@ import { Section } from '@/components/ui/Section';
 import type { PageColumn } from '@/components/ui/usePageColumn';
 import { VirtualGrid } from '@/components/ui/VirtualGrid';
 import { SPACING } from '@/constants/theme';
+import type { Trial } from '@/lib/player/buildDeck';
 import type { Summary } from '@/lib/player/buildSummary';
 
 import { ReviewRow } from './ReviewRow';
+
+type ReviewItem = { type: 'heading'; title: string } | { type: 'trial'; trial: Trial };
 
 interface ReviewListProps {
   summary: Summary;
@@ -15,26 +18,28 @@ interface ReviewListProps {
   column: PageColumn;
 }
 
+function listSectionItems(title: string, trials: Trial[]): ReviewItem[] {
+  if (trials.length === 0) return [];
+  return [
+    { type: 'heading', title },
+    ...trials.map((trial) => ({ type: 'trial', trial }) as const),
+  ];
+}
+
 /** The missed cards, then the cards sorted with help, each group under its heading. */
-export function ReviewList({
-  summary: { missedTrials, promptedTrials },
-  header,
-  column,
-}: ReviewListProps): ReactNode {
+export function ReviewList({ summary, header, column }: ReviewListProps): ReactNode {
   const { t } = useTranslation();
-  const titlesByFirstTrial = new Map([
-    [missedTrials[0], t('player.summary.sections.missed')],
-    [promptedTrials[0], t('player.summary.sections.prompted')],
-  ]);
   return (
     <VirtualGrid
-      items={[...missedTrials, ...promptedTrials]}
-      getItemKey={(trial) => trial.card.id}
-      renderItem={(trial) => {
-        const title = titlesByFirstTrial.get(trial);
-        const row = <ReviewRow trial={trial} />;
-        return title === undefined ? row : <Section title={title}>{row}</Section>;
-      }}
+      items={[
+        ...listSectionItems(t('player.summary.sections.missed'), summary.missedTrials),
+        ...listSectionItems(t('player.summary.sections.prompted'), summary.promptedTrials),
+      ]}
+      getItemKey={(item) => (item.type === 'heading' ? item.title : item.trial.card.id)}
+      getItemType={(item) => item.type}
+      renderItem={(item) =>
+        item.type === 'heading' ? <Section title={item.title} /> : <ReviewRow trial={item.trial} />
+      }
       gap={SPACING.sm}
       header={header}
       column={{ ...column, paddingBottom: 0 }}

@@ -3,7 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import X from 'lucide-react-native/icons/x';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SendResultsButton } from '@/components/share/SendResultsButton';
 import { Button } from '@/components/ui/Button';
@@ -12,13 +12,13 @@ import { Notice } from '@/components/ui/Notice';
 import { usePageColumn } from '@/components/ui/usePageColumn';
 import { BAR_MAX_TEXT_SCALE, SIZES, SPACING } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useDeadline } from '@/hooks/useDeadline';
 import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { isShortLandscape } from '@/lib/player/calculatePlayerLayout';
 import type { PlayerState } from '@/lib/player/playerState';
 import { isPressAccepted, type Press } from '@/lib/player/press';
 import { selectSettings } from '@/store/selectors';
 
+import { GuardedView } from '../input/GuardedView';
 import { StudentButton } from '../input/StudentButton';
 import { useScanner } from '../input/useScanner';
 import { StudentFrame } from '../StudentFrame';
@@ -52,8 +52,6 @@ export function SummaryView({
   const { isNarrating, ...content } = useSummary(state, studentName);
 
   const { acceptsInputAtMs } = state;
-  const [isInputGuarded, setIsInputGuarded] = useState(true);
-  useDeadline(acceptsInputAtMs, () => setIsInputGuarded(false));
 
   const exitLabel = t(isPreview ? 'player.closePreview' : 'player.summary.backToLessons');
   const actions = [
@@ -91,11 +89,11 @@ export function SummaryView({
           </>
         }
       />
-      <View
+      <GuardedView
+        acceptsInputAtMs={acceptsInputAtMs}
         style={[
           styles.footer,
           { paddingLeft: column.paddingLeft, paddingRight: column.paddingRight },
-          isInputGuarded && styles.guarded,
         ]}
       >
         <ActionGroup>
@@ -118,12 +116,11 @@ export function SummaryView({
             />
           )}
         </ActionGroup>
-      </View>
+      </GuardedView>
     </StudentFrame>
   );
 }
 
 const styles = StyleSheet.create({
   footer: { gap: SPACING.md, paddingVertical: SPACING.md },
-  guarded: { pointerEvents: 'none' },
 });

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useServices } from '@/hooks/useServices';
 import type { KeyEvent } from '@/services/accessibility';
+
+import { useServices } from './useServices';
 
 /** Reports hardware keys while `isEnabled`. `onKey` returns true for a key that it handles. */
 export function useKeyListener(isEnabled: boolean, onKey: (event: KeyEvent) => boolean): void {

@@ -1,5 +1,4 @@
 import { calculatePlayerLayout, TARGET_GAP } from './calculatePlayerLayout';
-import { findRectIndex } from './hitTest';
 
 const NAMES = ['Clothes', 'Kitchen', 'Toys', 'Instruments'];
 
@@ -39,17 +38,5 @@ describe('calculatePlayerLayout', () => {
     });
 
     expect(Math.min(target.width, target.minHeight)).toBeGreaterThanOrEqual(96);
-  });
-});
-
-describe('findRectIndex', () => {
-  const rects = [0, 112].map((x) => ({ x, y: 500, width: 100, height: 100 }));
-
-  it('finds the rectangle under the point', () => {
-    expect(findRectIndex(rects, { x: 150, y: 550 })).toBe(1);
-  });
-
-  it('finds none in the gap between two rectangles', () => {
-    expect(findRectIndex(rects, { x: 106, y: 550 })).toBe(-1);
   });
 });

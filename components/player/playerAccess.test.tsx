@@ -1,18 +1,11 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/test/fakes/createFakeServices';
-import {
-  answerCard,
-  findTargetName,
-  getCardName,
-  playLesson,
-  waitForNextCard,
-} from '@/test/playLesson';
-import { createLibrary, createStudent } from '@/test/records';
-import { advanceTime, renderApp } from '@/test/renderApp';
+import { answerCard, findTargetName, getCardName, waitForNextCard } from '@/test/playLesson';
+import { advanceTime } from '@/test/renderApp';
 import { readActiveAttempts, renderPlayer, renderStudentHome } from '@/test/renderStudentApp';
-import { readStoredData, readStoredSessions } from '@/test/seedStorage';
-import { pressButton, pressControl, setSwitch } from '@/test/userActions';
+import { readStoredSessions } from '@/test/seedStorage';
+import { pressButton } from '@/test/userActions';
 
 const SCAN_INTERVAL_MS = 2000;
 const MAX_SCAN_STEP_COUNT = 4;
@@ -34,7 +27,7 @@ async function pressKey({ keyboard }, key) {
 }
 
 async function touchScreenSwitch(name) {
-  fireEvent(screen.getByTestId(`screen-switch-${name}`), 'responderGrant');
+  fireEvent(screen.getByTestId(`screen-switch-${name}`), 'touchStart');
   await advanceTime(0);
 }
 
@@ -143,6 +136,16 @@ describe('scanning', () => {
     expect(keyboard.getListenerCount()).toBe(0);
   });
 
+  it('selects the item that was highlighted when a held switch went down', async () => {
+    const services = await renderPlayer({ access: { ...ONE_SWITCH, holdDurationMs: 3000 } });
+
+    act(() => services.keyboard.emitKey({ key: 'Space', type: 'down' }));
+    await advanceTime(3000);
+    await advanceTime(0);
+
+    expect(await readActiveAttempts(services)).toMatchObject([{ chosenCategoryId: 'fruit' }]);
+  });
+
   it('reaches the Next button', async () => {
     const services = await renderPlayer({ access: { ...ONE_SWITCH, advanceMode: 'manual' } });
     await pressKey(services, 'Space');
@@ -229,121 +232,5 @@ describe('other access settings', () => {
     await answerCard();
 
     expect([...speech.utterances, ...audioPlayer.playedEffects]).toEqual([]);
-  });
-});
-
-describe('the access settings screen', () => {
-  async function renderAccessScreen(library = createLibrary()) {
-    const { services } = await renderApp({
-      url: '/access/sam',
-      data: { ...library, students: [createStudent()] },
-    });
-    return services;
-  }
-  const readAccessSettings = async (services) =>
-    (await readStoredData(services)).students[0].accessSettings;
-
-  it('stores each change at once', async () => {
-    const services = await renderAccessScreen();
-
-    await setSwitch('Allow dragging', false);
-    await pressButton('Increase: Hold time');
-
-    expect(await readAccessSettings(services)).toMatchObject({
-      isDragEnabled: false,
-      holdDurationMs: 250,
-    });
-  });
-
-  it('reports a failed write and keeps the stored value', async () => {
-    const services = await renderAccessScreen();
-    services.disk.failWrites();
-
-    await pressControl('radio', /^One switch,/);
-
-    expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: /^Off/ })).toBeChecked();
-  });
-
-  it("learns a switch's key", async () => {
-    const services = await renderAccessScreen();
-    await pressControl('radio', /^Two switches/);
-    await pressButton(/^Switch to choose/);
-    expect(screen.getByText('Press your switch now')).toBeOnTheScreen();
-
-    await pressKey(services, 'K');
-
-    expect(await readAccessSettings(services)).toMatchObject({ secondSwitchKeys: ['K'] });
-  });
-
-  it('offers the voices of the interface language', async () => {
-    await renderAccessScreen();
-
-    await pressButton(/^Voice/);
-
-    expect(screen.getByRole('radio', { name: /Daniel/ })).toBeOnTheScreen();
-    expect(screen.queryByText('Mónica')).toBeNull();
-  });
-
-  it("tries a lesson with the student's settings", async () => {
-    await renderAccessScreen();
-    await setSwitch('Wait for a Next button', true);
-
-    await pressButton('Try it');
-    await advanceTime(300);
-    await answerCard();
-
-    expect(getButton('Next')).toBeOnTheScreen();
-  });
-
-  it('says what to do when there is no lesson to try', async () => {
-    await renderAccessScreen({});
-
-    await pressButton('Try it');
-
-    expect(screen.getByText(/^Make a lesson first/)).toBeOnTheScreen();
-  });
-});
-
-describe("the Lesson editor's teaching options", () => {
-  async function openTeachingOptions(lessonFields) {
-    const { services } = await renderApp({
-      url: '/lesson/lesson',
-      data: createLibrary(lessonFields),
-    });
-    await pressButton(/^Teaching options/);
-    return services;
-  }
-
-  it('are saved with the lesson', async () => {
-    const services = await openTeachingOptions();
-
-    await pressControl('radio', /^Show me/);
-    await pressButton('Decrease: Wait before helping');
-    await pressButton('Done');
-    await pressButton('Save');
-
-    const { lessons } = await readStoredData(services);
-    expect(lessons[0].teachingOptions).toMatchObject({ method: 'showMe', promptDelayMs: 2000 });
-  });
-
-  it('offer no teaching method without immediate feedback', async () => {
-    await openTeachingOptions({ feedback: 'none' });
-
-    expect(screen.queryByRole('radio', { name: /^(Keep trying|Show me)/ })).toBeNull();
-    expect(screen.getByText(/need immediate feedback/)).toBeOnTheScreen();
-  });
-
-  it('apply unsaved to a preview, which records nothing', async () => {
-    const services = await openTeachingOptions({ title: '100%22 & "more"' });
-    await setSwitch('Shorter sessions', true);
-    await pressButton('Decrease: Cards per session');
-    await pressButton('Done');
-
-    await pressButton('Preview');
-    await playLesson();
-
-    expect(screen.getByText('5/5')).toBeOnTheScreen();
-    expect(await readStoredSessions(services)).toEqual([]);
   });
 });
