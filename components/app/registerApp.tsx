@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 
 import type { Services } from '@/services/services';
 
+import { ActivityRecreationGate } from './ActivityRecreationGate';
 import { AppProviders } from './AppProviders';
 
 const routes = require.context('../../app', true, /\.tsx?$/);
@@ -14,9 +15,11 @@ const routes = require.context('../../app', true, /\.tsx?$/);
 export function registerApp(services: Services): void {
   function App(): ReactNode {
     return (
-      <AppProviders services={services}>
-        <ExpoRoot context={routes} />
-      </AppProviders>
+      <ActivityRecreationGate device={services.device}>
+        <AppProviders services={services}>
+          <ExpoRoot context={routes} />
+        </AppProviders>
+      </ActivityRecreationGate>
     );
   }
   registerRootComponent(App);
