@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 
 import { useEditorRecovery } from '@/components/forms/useEditorRecovery';
 
+import { renderScreenLayout } from './renderScreenLayout';
 import { useStackOptions } from './useStackOptions';
 
 export function AuthorNavigator(): ReactNode {
   useEditorRecovery();
   return (
-    <Stack screenOptions={useStackOptions()}>
+    <Stack screenLayout={renderScreenLayout} screenOptions={useStackOptions()}>
       <Stack.Screen name="(tabs)" />
     </Stack>
   );

@@ -8,6 +8,7 @@ import { useTheme } from '@/components/ui/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectSettings } from '@/store/selectors';
 
+import { renderScreenLayout } from './renderScreenLayout';
 import { useStackOptions } from './useStackOptions';
 
 export function RootNavigator(): ReactNode {
@@ -18,7 +19,7 @@ export function RootNavigator(): ReactNode {
   return (
     <ImportProvider>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <Stack screenOptions={stackOptions}>
+      <Stack screenLayout={renderScreenLayout} screenOptions={stackOptions}>
         <Stack.Protected guard={mode === 'author'}>
           <Stack.Screen name="(author)" />
         </Stack.Protected>

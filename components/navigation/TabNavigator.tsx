@@ -8,6 +8,7 @@ import { NavigationBarSizeContext } from '@/components/ui/usePageColumn';
 import { SIZES, SPACING } from '@/constants/theme';
 
 import { Dock } from './Dock';
+import { renderScreenLayout } from './renderScreenLayout';
 import { Sidebar } from './Sidebar';
 import { TABS, type Tab } from './tabs';
 
@@ -28,6 +29,7 @@ export function TabNavigator(): ReactNode {
   return (
     <NavigationBarSizeContext value={coveredSize}>
       <Tabs
+        screenLayout={renderScreenLayout}
         screenOptions={{
           headerShown: false,
           sceneStyle: { backgroundColor: colors.background },

@@ -1,7 +1,7 @@
-import { useIsFocused, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useOpenEditor } from '@/components/forms/editorInput';
 import { useImageDrop } from '@/components/images/useImageDrop';
@@ -18,21 +18,16 @@ export function TabPage<T>(
   props: Omit<ListPageProps<T>, 'variant' | 'leading' | 'actions'>,
 ): ReactNode {
   const { hasSidebar } = useLayout();
-  const isFocused = useIsFocused();
   const openEditor = useOpenEditor();
   useImageDrop((files) => openEditor('/add-pictures', { files }), 'packages');
-  // On web an inactive tab is only covered by the active one, and would still take keyboard focus.
-  const isHidden = Platform.OS === 'web' && !isFocused;
   return (
-    <View style={[styles.page, isHidden && styles.hidden]}>
-      <ListPage
-        variant="tab"
-        maxWidth={SIZES.gridMaxWidth}
-        leading={!hasSidebar && <StudentModeButton />}
-        actions={!hasSidebar && <HeaderLinks />}
-        {...props}
-      />
-    </View>
+    <ListPage
+      variant="tab"
+      maxWidth={SIZES.gridMaxWidth}
+      leading={!hasSidebar && <StudentModeButton />}
+      actions={!hasSidebar && <HeaderLinks />}
+      {...props}
+    />
   );
 }
 
@@ -50,6 +45,4 @@ function HeaderLinks(): ReactNode {
 
 const styles = StyleSheet.create({
   links: { flexDirection: 'row', gap: SPACING.md },
-  page: { flex: 1 },
-  hidden: { visibility: 'hidden' },
 });
