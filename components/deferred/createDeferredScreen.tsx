@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import {
   use,
   type ComponentProps,
@@ -8,6 +9,9 @@ import {
 
 import { getLoadedScreens, loadDeferredScreens, type DeferredScreens } from './loadDeferredScreens';
 
+/** `use` needs the same promise in every render. */
+const getScreensPromise = once(loadDeferredScreens);
+
 /**
  * Returns a component that suspends only until the deferred bundle has loaded. `React.lazy` would
  * suspend on every first render, and React keeps a fallback on screen for at least 300 ms.
@@ -16,7 +20,7 @@ export function createDeferredScreen<Name extends keyof DeferredScreens>(
   screenName: Name,
 ): ComponentType<ComponentProps<DeferredScreens[Name]>> {
   return function DeferredScreen(props): ReactNode {
-    const Screen = (getLoadedScreens() ?? use(loadDeferredScreens()))[screenName] as ElementType;
+    const Screen = (getLoadedScreens() ?? use(getScreensPromise()))[screenName] as ElementType;
     return <Screen {...props} />;
   };
 }

@@ -1,5 +1,3 @@
-import once from 'lodash/once';
-
 export type DeferredScreens = typeof import('./deferredScreens');
 
 // A phone has a single bundle, so its screens are available synchronously. Babel inlines EXPO_OS,
@@ -12,7 +10,7 @@ export function getLoadedScreens(): DeferredScreens | undefined {
   return loadedScreens;
 }
 
-export const loadDeferredScreens = once(async (): Promise<DeferredScreens> => {
+export async function loadDeferredScreens(): Promise<DeferredScreens> {
   loadedScreens ??= await import('./deferredScreens');
   return loadedScreens;
-});
+}
