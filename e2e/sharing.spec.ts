@@ -4,7 +4,6 @@ import { chooseFiles, getButton, pressButton } from './support/pageActions';
 import { getCard, skipInputGuard, waitForCard } from './support/playerActions';
 
 const FRUIT_LABELS = ['Apple', 'Banana', 'Grapes'];
-const FEEDBACK_DURATION_MS = 1200;
 
 async function importFile(page, file, buttonName = /^Import a file/) {
   await chooseFiles(getButton(page, buttonName), file);
@@ -17,7 +16,6 @@ async function answerAllCards(page) {
     const label = await waitForCard(page, position);
     await expect(getCard(page).locator('img')).toHaveJSProperty('naturalWidth', 256);
     await pressButton(page, FRUIT_LABELS.includes(label) ? 'Fruit' : 'Vehicles');
-    await page.clock.fastForward(FEEDBACK_DURATION_MS);
   }
   await expect(page.getByText('100%')).toBeVisible();
   await skipInputGuard(page);

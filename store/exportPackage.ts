@@ -25,16 +25,12 @@ export interface PackageDelivery extends FileDelivery {
   unreadableSessionCount: number;
 }
 
-/** A failure only leaves the old date on Share, so it must not report the backup as failed. */
-function recordBackup(backupAt: Date): AppThunk<Promise<void>> {
-  return (dispatch) =>
-    dispatch(
-      updateSettings({
-        lastBackupAt: backupAt.toISOString(),
-        backupOutdatedAt: undefined,
-        backupReminderDismissedAt: undefined,
-      }),
-    ).catch((error: unknown) => console.warn('Cannot store lastBackupAt', error));
+export function recordBackup(): AppThunk<Promise<void>> {
+  return updateSettings({
+    lastBackupAt: new Date().toISOString(),
+    backupOutdatedAt: undefined,
+    backupReminderDismissedAt: undefined,
+  });
 }
 
 /** An image, clip or session that cannot be read is left out and reported in the result. */
@@ -69,9 +65,6 @@ export function exportPackage(
       }),
     );
 
-    if (content.packageType === 'backup' && delivery.status === 'handedOver') {
-      await dispatch(recordBackup(exportedAt));
-    }
     return {
       ...delivery,
       missingMedia: findMissingMedia(content, exportedPaths),

@@ -14,6 +14,8 @@ import { createCard, createSession, createStudent } from '@/test/records';
 import { readStoredData, readStoredSessions } from '@/test/seedStorage';
 import { startStore } from '@/test/startStore';
 
+import { selectActiveStudent } from './selectors';
+
 jest.useFakeTimers();
 
 const EARLIER = '2027-01-05T09:00:00.000Z';
@@ -68,6 +70,32 @@ describe('lessons', () => {
 
     expect(listContentFiles(services)).toHaveLength(6);
   });
+
+  it('keeps a reference to a card that the package lacks and the device has', async () => {
+    const { store } = await startStore({ data: assignImageHashes() });
+    const json = createLessonsJson();
+
+    await importFile(store, createPackageFile({ ...json, cards: json.cards.slice(1) }));
+
+    expect(store.getState().data.categories[0].cardIds).toContain('apple');
+  });
+
+  it.each([
+    ['student', ['lesson']],
+    ['author', []],
+  ])(
+    'in %s mode leaves the active student with the assigned lessons %j',
+    async (mode, expectedIds) => {
+      const students = [createStudent({ assignedLessonIds: [] })];
+      const { store } = await startStore({
+        data: { students, settings: { ...DEFAULT_SETTINGS, mode } },
+      });
+
+      await importFile(store, createPackageFile(createLessonsJson()));
+
+      expect(selectActiveStudent(store.getState()).assignedLessonIds).toEqual(expectedIds);
+    },
+  );
 
   it('keeps no image that no record uses', async () => {
     const { store, services } = await startStore();
@@ -168,6 +196,15 @@ describe('backup', () => {
     await importFile(store, createBackupFile({ settings: { textScale: 1.25, theme: 'dark' } }));
 
     expect(store.getState().data.settings).toMatchObject({ textScale: 2, theme: 'dark' });
+  });
+
+  it('does not change who is playing on a device that has a student', async () => {
+    const { store } = await startStore({ data: { students: [createStudent()] } });
+    const students = [createStudent({ id: 'noor', name: 'Noor' })];
+
+    await importFile(store, createBackupFile({ students, settings: { activeStudentId: 'noor' } }));
+
+    expect(selectActiveStudent(store.getState()).name).toBe('Sam');
   });
 
   it('ignores a mode and a PIN in the file', async () => {

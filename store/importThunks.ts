@@ -1,18 +1,24 @@
 import type { Library } from '@/lib/library/schemas';
 import {
   applyImportPlan,
-  hasWrittenRecords,
+  hasChanges,
   listWrittenRecords,
   type ImportPlan,
 } from '@/lib/packages/importPlan';
 import { planBackupRestore } from '@/lib/packages/mergeBackup';
-import { copyLibrary, planLessonsImport, type MergeChoice } from '@/lib/packages/mergeLessons';
+import {
+  copyLibrary,
+  planLessonAssignment,
+  planLessonsImport,
+  type MergeChoice,
+} from '@/lib/packages/mergeLessons';
 import { planResultsImport } from '@/lib/packages/mergeResults';
 import type { BackupContent } from '@/lib/packages/packageContent';
 import type { Session } from '@/lib/results/schemas';
 import type { StudentMatch } from '@/lib/students/matchStudents';
 
 import type { ImportTransaction } from './importTransaction';
+import { selectActiveStudent } from './selectors';
 import { loadSessionSummaries } from './sessionThunks';
 import type { AppThunk } from './types';
 import type { UndoOptions } from './updateData';
@@ -32,11 +38,12 @@ async function commitPlan(
   await transaction.commitImport({
     update: (data) => applyImportPlan(data, plan),
     sessions: listWrittenRecords(plan.sessions),
-    undoMessage: hasWrittenRecords(plan) ? undoMessage : undefined,
+    undoMessage: hasChanges(plan) ? undoMessage : undefined,
   });
   return plan;
 }
 
+/** In Student mode the lessons are also assigned to the active student. */
 export function importLessons(
   library: Library,
   mergeChoice: MergeChoice,
@@ -45,7 +52,13 @@ export function importLessons(
   return (_dispatch, getState, { crypto }) => {
     const incoming =
       mergeChoice === 'copy' ? copyLibrary(library, () => crypto.createId()) : library;
-    return commitPlan(planLessonsImport(getState().data, incoming), options);
+    const { data } = getState();
+    const student = selectActiveStudent(getState());
+    const assignment =
+      student && data.settings.mode === 'student'
+        ? planLessonAssignment(student, incoming.lessons, new Date().toISOString())
+        : {};
+    return commitPlan({ ...planLessonsImport(data, incoming), ...assignment }, options);
   };
 }
 

@@ -93,13 +93,13 @@ async function importOnEmptyDevice(text, reader) {
   }
 }
 
-function hasStatedOmission({ repairs, missingMedia }) {
-  return Object.values({ ...repairs, ...missingMedia }).some(
+function hasStatedOmission({ repairs, missingMedia, invalidRecordCount }) {
+  return Object.values({ ...repairs, ...missingMedia, invalidRecordCount }).some(
     (value) => (typeof value === 'number' ? value : size(value)) > 0,
   );
 }
 
-function countCollections(json, content) {
+function countChildrenPerRecord(json, content) {
   const keys = COLLECTIONS.filter((key) => key in content);
   const listChildren = (record) => record.cardIds ?? record.categoryIds ?? record.attempts;
   return keys.map((key) => json[key].map((record) => size(listChildren(record))));
@@ -121,8 +121,8 @@ describe('a mutated package', () => {
       } else {
         outcomes.add('whole');
         const { content } = result;
-        expect(countCollections(content, content)).toEqual(
-          countCollections(JSON.parse(text), content),
+        expect(countChildrenPerRecord(content, content)).toEqual(
+          countChildrenPerRecord(JSON.parse(text), content),
         );
       }
     });
@@ -143,7 +143,7 @@ describe('a mutated package', () => {
 
       const { result } = await importOnEmptyDevice(backupText);
 
-      expect(hasStatedOmission({ repairs: result.repairs })).toBe(false);
+      expect(hasStatedOmission({ ...result, missingMedia: {} })).toBe(false);
     });
     await fc.assert(property, PROPERTY_OPTIONS);
   });

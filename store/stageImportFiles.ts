@@ -27,9 +27,9 @@ function stagePackage(
   transaction: ImportTransaction,
   reportProgress: ProgressReporter,
 ): AppThunk<Promise<StagedPackage>> {
-  return async (dispatch, _getState, { crypto, persistence }) => {
+  return async (dispatch, getState, { crypto, persistence }) => {
     const availablePaths = new Set<string>();
-    const parsedContent = await parsePackage(file, {
+    const parsed = await parsePackage(file, {
       reportProgress,
       hashBytes: (bytes) => crypto.hashBytes(bytes),
       writeMedia(field, hash, bytes) {
@@ -39,7 +39,7 @@ function stagePackage(
           : transaction.writeAudioClip(hash, bytes);
       },
     });
-    const { content, repairs } = repairContent(parsedContent);
+    const { content, repairs } = repairContent(parsed.content, getState().data);
 
     // A file that the package lacks is not missing if this device already has it.
     const absentPaths = listMediaPaths(content).filter((path) => !availablePaths.has(path));
@@ -47,7 +47,7 @@ function stagePackage(
       if (await persistence.stores.fileStore.getSizeBytes(path)) availablePaths.add(path);
     });
     if (content.packageType !== 'lessons') await dispatch(loadSessionSummaries());
-    return { content, repairs, missingMedia: findMissingMedia(content, availablePaths) };
+    return { ...parsed, content, repairs, missingMedia: findMissingMedia(content, availablePaths) };
   };
 }
 

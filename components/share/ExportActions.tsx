@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { TaskProgress } from '@/components/ui/TaskProgress';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
 
 import { getExportErrorMessage } from './errorMessages';
@@ -18,15 +19,23 @@ const DESTINATION_ICONS = { shareSheet: Share, directory: FolderDown, download: 
 interface ExportActionsProps {
   runExport: ExportRunner;
   isDisabled?: boolean;
+  /** Shown below the outcome once a file is delivered. */
+  outcomeAction?: ReactNode;
   /** Adds a button that closes the enclosing sheet. */
   onClose?: () => void;
 }
 
 /** One button for each destination that this platform has, with progress and the outcome. */
-export function ExportActions({ runExport, isDisabled, onClose }: ExportActionsProps): ReactNode {
+export function ExportActions({
+  runExport,
+  isDisabled,
+  outcomeAction,
+  onClose,
+}: ExportActionsProps): ReactNode {
   const { t } = useTranslation();
   const { fileExporter } = useServices();
   const { state, startExport, stopExport } = useExportTask(runExport);
+  useAnnouncement(state.status === 'running' ? t('share.export.progress') : undefined);
 
   if (state.status === 'running') {
     return (
@@ -41,6 +50,7 @@ export function ExportActions({ runExport, isDisabled, onClose }: ExportActionsP
   return (
     <>
       <ExportOutcome state={state} />
+      {isDelivered && outcomeAction}
       {fileExporter.destinations.map((destination, index) => (
         <Button
           key={destination}

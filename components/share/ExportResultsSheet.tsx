@@ -1,4 +1,4 @@
-import uniqBy from 'lodash/uniqBy';
+import sortBy from 'lodash/sortBy';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +8,9 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { buildResultsExport } from '@/lib/packages/exportContent';
-import { getStudentKey } from '@/lib/students/studentIdentity';
+import { filterSessions } from '@/lib/results/sessionFilter';
+import { groupByStudent } from '@/lib/results/sessionGroups';
+import { foldText } from '@/lib/text/foldText';
 import { selectSessionSummaries, selectStudents } from '@/store/selectors';
 
 import { ExportSheet } from './ExportSheet';
@@ -23,19 +25,21 @@ export function ExportResultsSheet({ onClose }: { onClose: () => void }): ReactN
   const [hasNotes, setHasNotes] = useState(false);
 
   const content = useMemo(() => {
-    const selectedSummaries = summaries.filter(
-      (summary) => studentKey === undefined || getStudentKey(summary) === studentKey,
-    );
+    const selectedSummaries = filterSessions(summaries, { studentKey });
     return buildResultsExport(selectedSummaries, students, { hasNotes });
   }, [hasNotes, studentKey, students, summaries]);
-  const studentOptions = uniqBy(summaries, getStudentKey).map((summary) => ({
-    value: getStudentKey(summary),
-    label: formatStudentName(summary.studentName, t),
-  }));
+  const studentOptions = sortBy(groupByStudent(summaries, students), ({ name }) =>
+    foldText(name),
+  ).map(({ key, name }) => ({ value: key, label: formatStudentName(name, t) }));
 
   if (summaries.length === 0) return <NoResultsDialog onClose={onClose} />;
   return (
-    <ExportSheet title={t('share.results.title')} content={content} onClose={onClose}>
+    <ExportSheet
+      title={t('share.results.title')}
+      content={content}
+      selectionKey={`${studentKey} ${hasNotes}`}
+      onClose={onClose}
+    >
       {studentOptions.length > 1 && (
         <RadioGroup
           label={t('share.results.choose')}

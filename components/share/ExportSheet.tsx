@@ -9,6 +9,7 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import type { ExportContent } from '@/lib/packages/exportContent';
 import { findSizeError, MAX_EMAIL_ATTACHMENT_BYTES } from '@/lib/packages/packageLimits';
 import { formatList } from '@/locales/formatList';
+import type { ExportDestination } from '@/services/fileTransfer';
 import { exportPackage } from '@/store/exportPackage';
 
 import { getExportErrorMessage } from './errorMessages';
@@ -24,6 +25,11 @@ interface ExportSheetProps {
   title: string;
   /** Must keep its identity between renders, because each new value is measured again. */
   content: ExportContent;
+  /** A new value clears the outcome of the previous export. */
+  selectionKey?: string;
+  /** Shown below the outcome of an export. */
+  outcomeAction?: ReactNode;
+  onDelivered?: (destination: ExportDestination, hasOmissions: boolean) => void;
   onClose: () => void;
   /** Options or an explanation, shown above the counts. */
   children?: ReactNode;
@@ -45,7 +51,15 @@ function getFileSubject(content: ExportContent, t: TFunction): string {
 }
 
 /** Shows what a package will hold and how large it will be, then writes it. */
-export function ExportSheet({ title, content, onClose, children }: ExportSheetProps): ReactNode {
+export function ExportSheet({
+  title,
+  content,
+  selectionKey,
+  outcomeAction,
+  onDelivered,
+  onClose,
+  children,
+}: ExportSheetProps): ReactNode {
   const { t, i18n } = useTranslation();
   const dispatch = useAppDispatch();
   const sizeBytes = usePackageSize(content);
@@ -58,7 +72,9 @@ export function ExportSheet({ title, content, onClose, children }: ExportSheetPr
     const delivery = await dispatch(
       exportPackage(content, { subject, destination, reportProgress }),
     );
-    return { ...delivery, omissions: listExportOmissions(delivery, t) };
+    const omissions = listExportOmissions(delivery, t);
+    if (delivery.status === 'handedOver') onDelivered?.(destination, omissions.length > 0);
+    return { ...delivery, omissions };
   };
 
   return (
@@ -66,7 +82,13 @@ export function ExportSheet({ title, content, onClose, children }: ExportSheetPr
       title={title}
       onClose={onClose}
       footer={
-        <ExportActions runExport={runExport} isDisabled={Boolean(sizeError)} onClose={onClose} />
+        <ExportActions
+          key={selectionKey}
+          outcomeAction={outcomeAction}
+          runExport={runExport}
+          isDisabled={Boolean(sizeError)}
+          onClose={onClose}
+        />
       }
     >
       {children}

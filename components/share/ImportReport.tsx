@@ -15,7 +15,12 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SIZES } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import { countChanges, hasWrittenRecords, type ImportPlan } from '@/lib/packages/importPlan';
+import {
+  countChanges,
+  hasChanges,
+  hasSettingsChanges,
+  type ImportPlan,
+} from '@/lib/packages/importPlan';
 import { undoLastEdit } from '@/store/undoLastEdit';
 
 import { formatRecordCounts } from './formatRecordCounts';
@@ -55,7 +60,7 @@ export function ImportReport({
 
   return (
     <Sheet
-      title={hasWrittenRecords(plan) ? title : t('share.import.nothingNew')}
+      title={hasChanges(plan) ? title : t('share.import.nothingNew')}
       onClose={onClose}
       footer={
         <>
@@ -71,6 +76,9 @@ export function ImportReport({
       }
     >
       <ChangeList plan={plan} />
+      {hasSettingsChanges(plan) && (
+        <Notice tone="info" title={t('share.import.settingsRestored')} />
+      )}
       {children}
     </Sheet>
   );

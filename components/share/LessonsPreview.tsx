@@ -1,27 +1,17 @@
-import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { countChanges, type ImportPlan } from '@/lib/packages/importPlan';
-import { previewReplace, type MergeChoice } from '@/lib/packages/mergeLessons';
+import { planLessonsImport, type MergeChoice } from '@/lib/packages/mergeLessons';
 import type { LessonsContent } from '@/lib/packages/packageContent';
+import { previewImport } from '@/lib/packages/previewImport';
 import { importLessons } from '@/store/importThunks';
 
-import { formatRecordCounts } from './formatRecordCounts';
-import { listReplaceWarnings } from './listWarnings';
+import { describeImportPlan } from './describeImportPlan';
+import { listImportWarnings } from './listWarnings';
 import { PreviewSheet, type PreviewProps } from './PreviewSheet';
 import { WarningList } from './WarningList';
-
-function describeReplace(plan: ImportPlan, t: TFunction): string {
-  const added = formatRecordCounts(countChanges(plan, 'added'), t);
-  const updated = formatRecordCounts(countChanges(plan, 'updated'), t);
-  if (added && updated) return t('share.import.replaceEffects.both', { added, updated });
-  if (added) return t('share.import.replaceEffects.added', { added });
-  if (updated) return t('share.import.replaceEffects.updated', { updated });
-  return t('share.import.replaceEffects.none');
-}
 
 export function LessonsPreview({
   content,
@@ -29,7 +19,7 @@ export function LessonsPreview({
 }: PreviewProps & { content: LessonsContent }): ReactNode {
   const { t } = useTranslation();
   const data = useAppSelector((state) => state.data);
-  const [preview] = useState(() => previewReplace(data, content));
+  const [preview] = useState(() => previewImport(data, planLessonsImport(data, content)));
   const [mergeChoice, setMergeChoice] = useState<MergeChoice>('replace');
   return (
     <PreviewSheet
@@ -39,7 +29,7 @@ export function LessonsPreview({
     >
       <WarningList
         title={t('share.import.replaceWarning')}
-        warnings={listReplaceWarnings(preview, t)}
+        warnings={listImportWarnings(preview, t)}
       />
       <RadioGroup<MergeChoice>
         label={t('share.import.mergeChoice')}
@@ -49,7 +39,7 @@ export function LessonsPreview({
           {
             value: 'replace',
             label: t('share.import.replace'),
-            description: describeReplace(preview.plan, t),
+            description: describeImportPlan(preview.plan, t),
           },
           {
             value: 'copy',

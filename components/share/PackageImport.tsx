@@ -34,7 +34,7 @@ export function PackageImport({
   const { content } = staged;
   const reportTitle = t(`share.import.reportTitles.${content.packageType}`);
   const commit = usePackageCommit({ transaction, undoMessage: reportTitle });
-  const omissions = (
+  const omissionsNotice = (
     <WarningList title={t('share.omissions.title')} warnings={listImportOmissions(staged, t)} />
   );
 
@@ -46,7 +46,7 @@ export function PackageImport({
         hasNextPackage={hasNextPackage}
         onClose={onClose}
       >
-        {omissions}
+        {omissionsNotice}
       </ImportReport>
     );
   }
@@ -57,7 +57,7 @@ export function PackageImport({
     notices: (
       <>
         {notices}
-        {omissions}
+        {omissionsNotice}
       </>
     ),
   };

@@ -31,7 +31,7 @@ function ActiveStudentExport({ onClose }: { onClose: () => void }): ReactNode {
   }, [student, students, summaries]);
 
   if (content.sessions.length === 0) return <NoResultsDialog onClose={onClose} />;
-  const namedExport = (
+  const nameGate = (
     <StudentNameGate onCancel={onClose}>
       <ExportSheet
         title={t('share.results.sendTitle', { name: content.studentName })}
@@ -40,5 +40,5 @@ function ActiveStudentExport({ onClose }: { onClose: () => void }): ReactNode {
       />
     </StudentNameGate>
   );
-  return students.length > 1 ? <PinGate onCancel={onClose}>{namedExport}</PinGate> : namedExport;
+  return students.length > 1 ? <PinGate onCancel={onClose}>{nameGate}</PinGate> : nameGate;
 }

@@ -6,6 +6,7 @@ import { assignImageHashes, getLastExportText, storeCardImages } from '@/test/pa
 import { createTestPinLock } from '@/test/pin';
 import { createCard, createLibrary, createSession, createStudent } from '@/test/records';
 import { advanceTime, renderApp, restartApp } from '@/test/renderApp';
+import { readStoredData } from '@/test/seedStorage';
 import { shareExport } from '@/test/shareActions';
 import { pressButton, pressControl, setSwitch } from '@/test/userActions';
 
@@ -207,14 +208,27 @@ describe('backup', () => {
 
   it('shows the date of the last backup on Share', async () => {
     const { services } = await renderApp({ url: '/share', data: LIBRARY, sessions: SESSIONS });
+    storeCardImages(services, LIBRARY);
     jest.setSystemTime(new Date(2027, 2, 5));
     await pressButton('Back up everything, No backup yet');
 
-    await shareExport(services);
+    await pressButton('Save to a folder');
     await pressButton('Done');
 
     expect(screen.getByText('Last backup 5 Mar 2027')).toBeOnTheScreen();
   });
+
+  it.each(['Share', 'Save to a folder'])(
+    'records no backup when "%s" may have been canceled',
+    async (buttonName) => {
+      const { services } = await renderApp({ url: '/share?sheet=backup' });
+      services.fileExporter.isCanceling = true;
+
+      await pressButton(buttonName);
+
+      expect((await readStoredData(services)).settings.lastBackupAt).toBeUndefined();
+    },
+  );
 
   it('offers no backup while the results cannot be read', async () => {
     const services = createFakeServices();
@@ -235,11 +249,12 @@ describe('backup', () => {
     expect(screen.queryByText('Time for a backup')).toBeNull();
   });
 
-  it('removes the reminder after a backup', async () => {
+  it('removes the reminder once a shared backup is confirmed', async () => {
     const services = await renderHomeWithChangeAge(31);
 
     await pressButton('Back up now');
     await shareExport(services);
+    await pressButton('I saved the backup');
     await restartApp(services);
 
     expect(screen.queryByText('Time for a backup')).toBeNull();

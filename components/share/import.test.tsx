@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import range from 'lodash/range';
 import { existsSync, readFileSync } from 'node:fs';
 
 import { SPINNER_DELAY_MS } from '@/constants/motion';
+import { MEDIA_BATCH_SIZE } from '@/lib/packages/packageMedia';
 import { EMPTY_APP_DATA } from '@/lib/storage/appData';
 import { createFakeInputFile } from '@/test/fakes/createFakeInputFile';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
@@ -16,6 +18,7 @@ import {
 import { createTestPinLock, enterPin, TEST_PIN } from '@/test/pin';
 import { openLesson } from '@/test/playLesson';
 import {
+  createCard,
   createCategory,
   createLesson,
   createLibrary,
@@ -50,6 +53,16 @@ async function emitFiles(services, files) {
   await advanceTime(0);
   await advanceTime(LONG_WAIT_MS);
 }
+
+it('opens one file picker for a double tap', async () => {
+  const { services } = await renderApp({ url: '/share' });
+  services.filePicker.pickFiles = jest.fn(() => new Promise(() => {}));
+
+  await pressButton(/^Import a file/);
+  await pressButton(/^Import a file/);
+
+  expect(services.filePicker.pickFiles).toHaveBeenCalledTimes(1);
+});
 
 describe('lessons', () => {
   it('previews the counts with "Replace" selected', async () => {
@@ -159,7 +172,8 @@ describe('lessons', () => {
     const { hashBytes } = services.crypto;
     services.crypto.hashBytes = (bytes) =>
       new Promise((resolve) => setTimeout(() => resolve(hashBytes(bytes)), SPINNER_DELAY_MS));
-    const file = createLessonsFile();
+    const cards = range(4 * MEDIA_BATCH_SIZE).map((index) => createCard({ id: `card-${index}` }));
+    const file = createLessonsFile({ cards, categories: [], lessons: [] });
     await pickFromShare([file], { services });
     await advanceTime(2 * SPINNER_DELAY_MS);
     expect((await screen.findByRole('progressbar')).props['aria-valuenow']).toBeGreaterThan(0);
@@ -237,6 +251,14 @@ describe('results and backups', () => {
     await pressButton('Next file');
 
     expect(await screen.findByRole('heading', { name: 'Import results' })).toBeOnTheScreen();
+  });
+
+  it('says what a restore will overwrite', async () => {
+    const data = createLibrary({ updatedAt: '2026-01-01T00:00:00Z' });
+
+    await pickFromShare([createPackageFile(backupFixture)], { data });
+
+    expect(await screen.findByText(/^Overwrites 1 lesson you already have/)).toBeOnTheScreen();
   });
 
   it('restores a backup', async () => {

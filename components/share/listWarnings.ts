@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import type { ReplacePreview } from '@/lib/packages/mergeLessons';
 import type { MediaField, MissingMedia } from '@/lib/packages/packageMedia';
+import type { ImportPreview } from '@/lib/packages/previewImport';
 import type { StagedPackage } from '@/lib/packages/stagedPackage';
 import { formatList } from '@/locales/formatList';
 import type { PackageDelivery } from '@/store/exportPackage';
@@ -9,7 +9,8 @@ import type { PackageDelivery } from '@/store/exportPackage';
 const MAX_LISTED_NAME_COUNT = 10;
 
 type WarningKey =
-  | `share.omissions.${MediaField | 'cards' | 'categories' | 'lessons' | 'duplicates' | 'scores'}`
+  | `share.omissions.${MediaField | 'cards' | 'categories' | 'lessons'}`
+  | `share.omissions.${'invalidRecords' | 'duplicates' | 'scores'}`
   | `share.import.${'newerHere' | 'newDrafts' | 'alreadyCopied'}`
   | 'share.export.unreadableSessions';
 
@@ -33,7 +34,7 @@ function listMediaWarnings({ images, audioClips }: MissingMedia): Warning[] {
 }
 
 export function listImportOmissions(
-  { repairs, missingMedia }: StagedPackage,
+  { repairs, missingMedia, invalidRecordCount }: StagedPackage,
   t: TFunction,
 ): string[] {
   const warnings: Warning[] = [
@@ -41,6 +42,7 @@ export function listImportOmissions(
     ['share.omissions.cards', repairs.missingCardIds.size],
     ['share.omissions.categories', repairs.missingCategoryIds.size],
     ['share.omissions.lessons', repairs.omittedLessonTitles],
+    ['share.omissions.invalidRecords', invalidRecordCount],
     ['share.omissions.duplicates', repairs.duplicateCount],
     ['share.omissions.scores', repairs.rescoredSessionCount],
   ];
@@ -55,7 +57,7 @@ export function listExportOmissions(delivery: PackageDelivery, t: TFunction): st
   return formatWarnings(warnings, t);
 }
 
-export function listReplaceWarnings(preview: ReplacePreview, t: TFunction): string[] {
+export function listImportWarnings(preview: ImportPreview, t: TFunction): string[] {
   const warnings: Warning[] = [
     ['share.import.newerHere', preview.newerStoredCount],
     ['share.import.newDrafts', preview.newDraftLessons.map(({ title }) => title)],

@@ -34,11 +34,17 @@ const REQUIRED_ARRAYS: Record<PackageType, string[]> = {
   backup: ['cards', 'categories', 'lessons', 'students', 'sessions'],
 };
 
+export interface ParsedPackage {
+  content: PackageContent;
+  /** Records that failed their schema and are not in `content`. */
+  invalidRecordCount: number;
+}
+
 interface RecordCollector {
-  /** Throws a `PackageError` for an invalid record. Ignores the members of unknown fields. */
+  /** Ignores the members of unknown fields. */
   addEntry(entry: PackageEntry): void;
-  /** Throws a `PackageError` unless the entries form a whole package. */
-  buildContent(): PackageContent;
+  /** Throws a `PackageError` unless the entries form a package. */
+  finishPackage(): ParsedPackage;
 }
 
 /** A category may name its image only in `imagePath`, whose file name is the hash. */
@@ -46,6 +52,13 @@ function inferImageHash(category: unknown): unknown {
   if (!isObject(category) || typeof category.imagePath !== 'string') return category;
   const pathHash = /([0-9a-f]{64})\.jpg$/.exec(category.imagePath)?.[1];
   return { ...category, imageHash: category.imageHash ?? pathHash };
+}
+
+/** Lessons can be corrected and sent again, but results and backups may be the only copy. */
+function canOmitInvalidRecords(content: PackageContent): boolean {
+  return content.packageType === 'results'
+    ? content.sessions.length > 0
+    : content.packageType === 'backup';
 }
 
 export function createRecordCollector(): RecordCollector {
@@ -60,6 +73,7 @@ export function createRecordCollector(): RecordCollector {
   const library: Library = { cards: [], categories: [], lessons: [] };
   const students: Student[] = [];
   const sessions: Session[] = [];
+  const recordErrors: string[] = [];
 
   function addMember(field: string, key: string, value: unknown): void {
     if (field === 'cards') library.cards.push(validateCard(value));
@@ -86,10 +100,19 @@ export function createRecordCollector(): RecordCollector {
 
   return {
     addEntry(entry) {
-      const { field, value } = entry;
-      if (entry.type === 'field') header.set(field, value);
-      else wrapParseErrors(`${field}[${entry.key}]`, () => addMember(field, entry.key, value));
+      try {
+        if (entry.type === 'field') header.set(entry.field, entry.value);
+        else addMember(entry.field, entry.key, entry.value);
+      } catch (error) {
+        recordErrors.push(`Invalid record in "${entry.field}": ${String(error)}`);
+      }
     },
-    buildContent: () => wrapParseErrors('header', buildContent),
+    finishPackage() {
+      const content = wrapParseErrors('header', buildContent);
+      const [firstError] = recordErrors;
+      if (firstError && !canOmitInvalidRecords(content))
+        throw new PackageError('invalid', firstError);
+      return { content, invalidRecordCount: recordErrors.length };
+    },
   };
 }

@@ -26,10 +26,8 @@ function createObjectValidator(schema: Schema, fields: Record<string, Schema>): 
 
 function createArrayValidator(schema: Schema, itemSchema: Schema): Validator<unknown> {
   const validateItem = createValidator(itemSchema);
-  return (input) =>
-    Array.isArray(input)
-      ? schema.validateSync(input.map(validateItem), SHALLOW_OPTIONS)
-      : schema.validateSync(input);
+  return (input = schema.getDefault()) =>
+    schema.validateSync(Array.isArray(input) ? input.map(validateItem) : input, SHALLOW_OPTIONS);
 }
 
 /**

@@ -8,9 +8,10 @@ import { MAX_PACKAGE_IMAGE_EDGE_PX } from './packageLimits';
 import type { MediaField } from './packageMedia';
 
 const BASE64_BLOCK_LENGTH = 4;
+const JPEG_SIGNATURE_BYTES = 3;
 
 function isSupportedImage(bytes: Uint8Array): boolean {
-  if (detectImageFormat(bytes) !== 'jpeg') return false;
+  if (detectImageFormat(bytes.subarray(0, JPEG_SIGNATURE_BYTES)) !== 'jpeg') return false;
   const { width = 0, height = 0 } = imageDimensionsFromData(bytes) ?? {};
   return Math.max(width, height) <= MAX_PACKAGE_IMAGE_EDGE_PX;
 }

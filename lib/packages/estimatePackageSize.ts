@@ -11,10 +11,12 @@ const TYPICAL_SESSION_BYTES = 800;
 const TYPICAL_ATTEMPT_BYTES = 400;
 
 function estimateRecordBytes(content: ExportContent): number {
-  const { sessions = [], ...otherFields } = { sessions: undefined, ...content };
-  const attemptCount = sumBy(sessions, (session) => session.answeredCount);
-  const sessionBytes =
-    sessions.length * TYPICAL_SESSION_BYTES + attemptCount * TYPICAL_ATTEMPT_BYTES;
+  if (content.packageType === 'lessons') return JSON.stringify(content).length;
+  const { sessions, ...otherFields } = content;
+  const sessionBytes = sumBy(
+    sessions,
+    ({ answeredCount }) => TYPICAL_SESSION_BYTES + answeredCount * TYPICAL_ATTEMPT_BYTES,
+  );
   return JSON.stringify(otherFields).length + sessionBytes;
 }
 

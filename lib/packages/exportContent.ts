@@ -20,7 +20,10 @@ export function buildLibraryExport({ cards, categories, lessons }: Library): Les
   return { packageType: 'lessons', cards, categories, lessons };
 }
 
-/** Returns the lessons in `lessonIds` with only the categories and cards that they use. */
+/**
+ * Returns the lessons in `lessonIds` with their categories and cards. A category goes whole, even
+ * with a card that the lesson excludes, or "Replace" would shrink it on the receiving device.
+ */
 export function buildLessonsExport(library: Library, lessonIds: readonly string[]): LessonsContent {
   const selectedLessons = library.lessons.filter(({ id }) => lessonIds.includes(id));
   const categoryIds = new Set(selectedLessons.flatMap((lesson) => lesson.categoryIds));

@@ -1,3 +1,5 @@
+import isEmpty from 'lodash/isEmpty';
+
 import { indexById } from '@/lib/library/indexById';
 import type { Card, Category, Lesson } from '@/lib/library/schemas';
 import type { Session } from '@/lib/results/schemas';
@@ -19,12 +21,22 @@ export interface ImportPlan {
   cards?: RecordChanges<Card>;
   students?: RecordChanges<Student>;
   sessions?: RecordChanges<Session>;
+  /** Only the settings that change. */
   settings?: Partial<Preferences>;
 }
 
 export const RECORD_TYPES = ['lessons', 'categories', 'cards', 'students', 'sessions'] as const;
 
 export type RecordCounts = Partial<Record<(typeof RECORD_TYPES)[number], number>>;
+
+export interface VersionedRecord {
+  id: string;
+  updatedAt: string;
+}
+
+export function isOlderRecord(record: VersionedRecord, other: VersionedRecord): boolean {
+  return Date.parse(record.updatedAt) < Date.parse(other.updatedAt);
+}
 
 export function classifyRecords<Stored extends { id: string }, Item extends { id: string }>(
   storedRecords: readonly Stored[],
@@ -50,8 +62,15 @@ export function listWrittenRecords<Item>(changes: RecordChanges<Item> | undefine
   return changes ? [...changes.updated, ...changes.added] : [];
 }
 
-export function hasWrittenRecords(plan: ImportPlan): boolean {
-  return RECORD_TYPES.some((type) => listWrittenRecords<unknown>(plan[type]).length > 0);
+export function hasSettingsChanges(plan: ImportPlan): boolean {
+  return !isEmpty(plan.settings);
+}
+
+export function hasChanges(plan: ImportPlan): boolean {
+  return (
+    hasSettingsChanges(plan) ||
+    RECORD_TYPES.some((type) => listWrittenRecords<unknown>(plan[type]).length > 0)
+  );
 }
 
 /** An updated record keeps its index. Returns `records` itself when nothing is written. */
@@ -71,6 +90,6 @@ export function applyImportPlan(data: AppData, plan: ImportPlan): AppData {
     categories: applyChanges(data.categories, plan.categories),
     lessons: applyChanges(data.lessons, plan.lessons),
     students: applyChanges(data.students, plan.students),
-    settings: plan.settings ? { ...data.settings, ...plan.settings } : data.settings,
+    settings: hasSettingsChanges(plan) ? { ...data.settings, ...plan.settings } : data.settings,
   };
 }

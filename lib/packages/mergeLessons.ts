@@ -1,31 +1,20 @@
 import isEqual from 'lodash/isEqual';
-import sumBy from 'lodash/sumBy';
+import union from 'lodash/union';
 
 import { getOriginId } from '@/lib/library/getOriginId';
-import { findByIds, indexById } from '@/lib/library/indexById';
 import type { Lesson, Library } from '@/lib/library/schemas';
-import { findNewDraftLessons } from '@/lib/library/validateLesson';
-import type { AppData } from '@/lib/storage/appData';
+import type { Student } from '@/lib/students/schemas';
 
-import { applyImportPlan, classifyRecords, type ImportPlan } from './importPlan';
+import { classifyRecords, type ImportPlan } from './importPlan';
 
 export type MergeChoice = 'replace' | 'copy';
-
-export interface ReplacePreview {
-  plan: ImportPlan;
-  /** Overwritten records whose stored version was edited later than the incoming one. */
-  newerStoredCount: number;
-  newDraftLessons: Lesson[];
-  /** Incoming lessons that are stored under another id with the same origin. */
-  copiedLessons: Lesson[];
-}
 
 /** Compares as stored: a field that is undefined equals one that is absent. */
 export function isDifferentRecord(stored: object, incoming: object): boolean {
   return !isEqual(JSON.parse(JSON.stringify(stored)), JSON.parse(JSON.stringify(incoming)));
 }
 
-/** Gives every record a new id. `library` must have no dangling reference. */
+/** Gives every record a new id. A reference to a record outside `library` stays as it is. */
 export function copyLibrary(library: Library, createId: () => string): Library {
   function copyRecords<Item extends { id: string }>(records: Item[]): Map<string, Item> {
     return new Map(
@@ -36,7 +25,7 @@ export function copyLibrary(library: Library, createId: () => string): Library {
     );
   }
   function mapIds(ids: string[], copies: Map<string, { id: string }>): string[] {
-    return findByIds(ids, copies).map(({ id }) => id);
+    return ids.map((id) => copies.get(id)?.id ?? id);
   }
 
   const cards = copyRecords(library.cards);
@@ -63,29 +52,18 @@ export function planLessonsImport(stored: Library, incoming: Library): ImportPla
   };
 }
 
-function countNewerStoredRecords(library: Library, plan: ImportPlan): number {
-  type Versioned = { id: string; updatedAt: string };
-  return sumBy(['cards', 'categories', 'lessons'] as const, (type) => {
-    const storedById = indexById<Versioned>(library[type]);
-    const updatedRecords: Versioned[] = plan[type]?.updated ?? [];
-    return updatedRecords.filter((incoming) => {
-      const stored = storedById.get(incoming.id);
-      return stored && Date.parse(stored.updatedAt) > Date.parse(incoming.updatedAt);
-    }).length;
-  });
-}
-
-function findCopiedLessons(storedLessons: Lesson[], addedLessons: Lesson[]): Lesson[] {
-  const storedOriginIds = new Set(storedLessons.map(getOriginId));
-  return addedLessons.filter((lesson) => storedOriginIds.has(getOriginId(lesson)));
-}
-
-export function previewReplace(data: AppData, incoming: Library): ReplacePreview {
-  const plan = planLessonsImport(data, incoming);
-  return {
-    plan,
-    newerStoredCount: countNewerStoredRecords(data, plan),
-    newDraftLessons: findNewDraftLessons(data, applyImportPlan(data, plan)),
-    copiedLessons: findCopiedLessons(data.lessons, plan.lessons?.added ?? []),
-  };
+/** Adds `lessons` to the assigned lessons of a student who does not see every lesson. */
+export function planLessonAssignment(
+  student: Student,
+  lessons: Lesson[],
+  updatedAt: string,
+): ImportPlan {
+  if (!student.assignedLessonIds) return {};
+  const assignedLessonIds = union(
+    student.assignedLessonIds,
+    lessons.map(({ id }) => id),
+  );
+  if (isEqual(assignedLessonIds, student.assignedLessonIds)) return {};
+  const updated = [{ ...student, assignedLessonIds, updatedAt }];
+  return { students: { added: [], updated, skipped: [] } };
 }

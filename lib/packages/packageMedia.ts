@@ -7,6 +7,9 @@ import type { PackageContent } from './packageContent';
 
 export const MEDIA_FIELDS = ['images', 'audioClips'] as const;
 
+/** Files that are read or written concurrently. Eight typical photos are about 1 MB. */
+export const MEDIA_BATCH_SIZE = 8;
+
 export type MediaField = (typeof MEDIA_FIELDS)[number];
 
 interface MediaReference {

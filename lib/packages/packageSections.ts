@@ -8,12 +8,11 @@ import { countBytes } from '@/lib/storage/storedValue';
 
 import type { ExportContent } from './exportContent';
 import { assertRecordCount } from './packageLimits';
-import { listMediaFiles, MEDIA_FIELDS, type MediaField } from './packageMedia';
+import { listMediaFiles, MEDIA_BATCH_SIZE, MEDIA_FIELDS, type MediaField } from './packageMedia';
 
 /** Members per write. Each size keeps a typical write near 1 MB. */
 const RECORD_BATCH_SIZE = 2000;
 const SESSION_BATCH_SIZE = 100;
-const MEDIA_BATCH_SIZE = 8;
 
 export interface PackageSources {
   /** Resolves to null for a file that is missing or unreadable. */
@@ -47,7 +46,7 @@ function createSection<Item>(
   return { field, brackets, batchLoaders };
 }
 
-function serializeRecord(record: { id: string; imageHash?: string }): Member {
+function serializeRecord<Item extends { id: string; imageHash?: string }>(record: Item): Member {
   const imagePath = record.imageHash && getImagePath(record.imageHash);
   const text = JSON.stringify({ ...record, imagePath });
   return { text, sizeBytes: countBytes(text) };

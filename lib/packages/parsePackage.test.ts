@@ -26,12 +26,12 @@ const EMPTY_PACKAGE = { formatVersion: 1, cards: [], categories: [], lessons: []
 
 async function parseFile(file, reportProgress = ignoreProgress) {
   const writtenHashes = [];
-  const content = await parsePackage(file, {
+  const parsed = await parsePackage(file, {
     reportProgress,
     hashBytes: async (bytes) => hashBytes(bytes),
     writeMedia: async (_field, hash) => void writtenHashes.push(hash),
   });
-  return { content, writtenHashes };
+  return { ...parsed, writtenHashes };
 }
 
 function createSizedFile(json, sizeBytes) {
@@ -67,6 +67,7 @@ describe.each(JSON_READERS)('%s', (reader) => {
     ['an unknown packageType', { ...EMPTY_PACKAGE, packageType: 'stickers' }],
     ['a missing collection', { ...EMPTY_PACKAGE, cards: undefined }],
     ['a collection that is an object', { ...EMPTY_PACKAGE, cards: { first: createCard() } }],
+    ['results without any valid session', createResultsJson([{}])],
     ['a null record', { ...EMPTY_PACKAGE, cards: [null] }],
     [
       'an invalid record before the version',
@@ -85,6 +86,18 @@ describe.each(JSON_READERS)('%s', (reader) => {
     { updatedAt: '2027-13-45T00:00:00Z' },
   ])('rejects a card with %j', async (fields) => {
     await expect(parseCard(fields)).rejects.toMatchObject({ reason: 'invalid' });
+  });
+
+  it.each([
+    ['results package', createResultsJson([])],
+    ['backup', backupFixture],
+  ])('omits and counts an invalid session of a %s', async (_name, json) => {
+    const sessions = [createSession({ id: 'invalid', correct: -1 }), createSession()];
+
+    const { content, invalidRecordCount } = await parseJson({ ...json, sessions });
+
+    expect(content.sessions).toEqual([createSession()]);
+    expect(invalidRecordCount).toBe(1);
   });
 
   it('reports a newer version that follows records of an unknown shape', async () => {

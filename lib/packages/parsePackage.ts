@@ -1,10 +1,12 @@
-import { createRecordCollector } from './createRecordCollector';
+import { mapInBatches } from '@/lib/storage/mapInBatches';
+
+import { createRecordCollector, type ParsedPackage } from './createRecordCollector';
 import { decodeMedia } from './decodeMedia';
-import { FORMAT_VERSION, type PackageContent, type ProgressReporter } from './packageContent';
-import type { PackageEntry, PackageFile } from './packageEntry';
+import { FORMAT_VERSION, type ProgressReporter } from './packageContent';
+import type { PackageFile } from './packageEntry';
 import { PackageError } from './PackageError';
 import { assertPackageSize, MAX_BUFFERED_PACKAGE_BYTES } from './packageLimits';
-import { isMediaField, type MediaField } from './packageMedia';
+import { isMediaField, MEDIA_BATCH_SIZE, type MediaField } from './packageMedia';
 import { readBufferedEntries } from './readBufferedEntries';
 import { readStreamedEntries } from './readStreamedEntries';
 
@@ -17,6 +19,12 @@ interface ParseOptions {
   /** Receives each image and clip that matches its hash, possibly before the file is rejected. */
   writeMedia: (field: MediaField, hash: string, bytes: Uint8Array) => Promise<void>;
   reportProgress: ProgressReporter;
+}
+
+interface EncodedMedia {
+  field: MediaField;
+  hash: string;
+  value: unknown;
 }
 
 /** Refuses a file by its size and first bytes, so that a video or a huge file is never loaded. */
@@ -38,40 +46,31 @@ function assertVersionIsNotNewer(formatVersion: unknown): void {
 export async function parsePackage(
   file: PackageFile,
   { hashBytes, writeMedia, reportProgress }: ParseOptions,
-): Promise<PackageContent> {
+): Promise<ParsedPackage> {
   await assertPackagePrefix(file);
   const records = createRecordCollector();
-  let hasReadVersion = false;
-  let recordError: unknown;
+  const mediaBatch: EncodedMedia[] = [];
 
-  async function addMedia(field: MediaField, hash: string, value: unknown): Promise<void> {
+  async function addMedia({ field, hash, value }: EncodedMedia): Promise<void> {
     const bytes = decodeMedia(field, value);
     if (bytes && (await hashBytes(bytes)) === hash) await writeMedia(field, hash, bytes);
-  }
-
-  function addRecord(entry: PackageEntry): void {
-    if (entry.field === 'formatVersion') {
-      assertVersionIsNotNewer(entry.value);
-      hasReadVersion = true;
-    }
-    try {
-      if (!recordError) records.addEntry(entry);
-    } catch (error) {
-      recordError = error;
-    }
-    // Until the version is known, an invalid record may be a valid one of a newer format.
-    if (recordError && hasReadVersion) throw recordError;
   }
 
   const readEntries =
     file.sizeBytes > MAX_BUFFERED_PACKAGE_BYTES ? readStreamedEntries : readBufferedEntries;
   await readEntries(file, async (entry, fraction) => {
-    if (entry.type === 'member' && isMediaField(entry.field)) {
-      await addMedia(entry.field, entry.key, entry.value);
+    const { field, value } = entry;
+    if (field === 'formatVersion') assertVersionIsNotNewer(value);
+    if (entry.type === 'member' && isMediaField(field)) {
+      mediaBatch.push({ field, hash: entry.key, value });
     } else {
-      addRecord(entry);
+      records.addEntry(entry);
+    }
+    // A `field` entry follows the last member of its field.
+    if (entry.type === 'field' || mediaBatch.length === MEDIA_BATCH_SIZE) {
+      await mapInBatches(mediaBatch.splice(0), addMedia);
     }
     await reportProgress(fraction);
   });
-  return records.buildContent();
+  return records.finishPackage();
 }

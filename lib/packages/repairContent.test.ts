@@ -1,3 +1,4 @@
+import { EMPTY_APP_DATA } from '@/lib/storage/appData';
 import {
   createAttempt,
   createCard,
@@ -8,12 +9,16 @@ import {
 
 import { repairContent } from './repairContent';
 
+function repairOnEmptyDevice(content) {
+  return repairContent(content, EMPTY_APP_DATA);
+}
+
 function repairLibrary(fields) {
-  return repairContent({ packageType: 'lessons', ...createLibrary(), ...fields });
+  return repairOnEmptyDevice({ packageType: 'lessons', ...createLibrary(), ...fields });
 }
 
 function repairOneSession(fields) {
-  const { content, repairs } = repairContent({
+  const { content, repairs } = repairOnEmptyDevice({
     packageType: 'results',
     studentName: 'Noor',
     sessions: [createSession(fields)],
@@ -101,7 +106,7 @@ describe('sessions', () => {
 });
 
 it('removes the references of a backup to missing lessons and students', () => {
-  const { content } = repairContent({
+  const { content } = repairOnEmptyDevice({
     packageType: 'backup',
     ...createLibrary(),
     students: [createStudent({ assignedLessonIds: ['lesson', 'missing'] })],

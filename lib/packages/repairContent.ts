@@ -40,14 +40,17 @@ function createIdFilter(
   };
 }
 
-function repairLibrary(library: Library, repairs: Repairs): Library {
+function repairLibrary(library: Library, stored: Library, repairs: Repairs): Library {
   const cards = removeDuplicates(library.cards, repairs);
-  const hasCard = createIdFilter(cards, repairs.missingCardIds);
+  const hasCard = createIdFilter([...cards, ...stored.cards], repairs.missingCardIds);
   const categories = removeDuplicates(library.categories, repairs).map((category) => ({
     ...category,
     cardIds: category.cardIds.filter(hasCard),
   }));
-  const hasCategory = createIdFilter(categories, repairs.missingCategoryIds);
+  const hasCategory = createIdFilter(
+    [...categories, ...stored.categories],
+    repairs.missingCategoryIds,
+  );
 
   const lessons: Library['lessons'] = [];
   for (const original of removeDuplicates(library.lessons, repairs)) {
@@ -70,9 +73,9 @@ function repairSessions(sessions: Session[], repairs: Repairs): Session[] {
   });
 }
 
-function repairBackup(backup: BackupContent, repairs: Repairs): BackupContent {
-  const library = repairLibrary(backup, repairs);
-  const hasLesson = createIdFilter(library.lessons);
+function repairBackup(backup: BackupContent, stored: Library, repairs: Repairs): BackupContent {
+  const library = repairLibrary(backup, stored, repairs);
+  const hasLesson = createIdFilter([...library.lessons, ...stored.lessons]);
   const students = removeDuplicates(backup.students, repairs).map((original) => {
     const student = { ...original };
     student.assignedLessonIds &&= student.assignedLessonIds.filter(hasLesson);
@@ -89,10 +92,10 @@ function repairBackup(backup: BackupContent, repairs: Repairs): BackupContent {
   };
 }
 
-function repairRecords(content: PackageContent, repairs: Repairs): PackageContent {
+function repairRecords(content: PackageContent, stored: Library, repairs: Repairs): PackageContent {
   switch (content.packageType) {
     case 'lessons':
-      return { ...content, ...repairLibrary(content, repairs) };
+      return { ...content, ...repairLibrary(content, stored, repairs) };
     case 'results': {
       const sessions = repairSessions(content.sessions, repairs).map((session) => ({
         ...session,
@@ -101,12 +104,12 @@ function repairRecords(content: PackageContent, repairs: Repairs): PackageConten
       return { ...content, sessions };
     }
     case 'backup':
-      return repairBackup(content, repairs);
+      return repairBackup(content, stored, repairs);
   }
 }
 
-/** Makes `content` self-contained: its ids are unique, and each reference has its record. */
-export function repairContent(content: PackageContent): RepairedContent {
+/** Makes the ids in `content` unique, and removes each reference that `stored` cannot resolve either. */
+export function repairContent(content: PackageContent, stored: Library): RepairedContent {
   const repairs: Repairs = {
     duplicateCount: 0,
     missingCardIds: new Set(),
@@ -114,5 +117,5 @@ export function repairContent(content: PackageContent): RepairedContent {
     omittedLessonTitles: [],
     rescoredSessionCount: 0,
   };
-  return { content: repairRecords(content, repairs), repairs };
+  return { content: repairRecords(content, stored, repairs), repairs };
 }

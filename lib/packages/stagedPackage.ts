@@ -2,12 +2,13 @@ import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 
+import type { ParsedPackage } from './createRecordCollector';
 import type { ResultsContent } from './packageContent';
 import type { MissingMedia } from './packageMedia';
 import type { RepairedContent } from './repairContent';
 
 /** A package whose media are stored and whose records wait for the user's confirmation. */
-export interface StagedPackage extends RepairedContent {
+export interface StagedPackage extends ParsedPackage, RepairedContent {
   missingMedia: MissingMedia;
 }
 
@@ -32,5 +33,7 @@ export function combineResultsPackages(packages: readonly StagedPackage[]): Stag
     duplicateCount: sumBy(resultsPackages, (staged) => staged.repairs.duplicateCount),
     rescoredSessionCount: sumBy(resultsPackages, (staged) => staged.repairs.rescoredSessionCount),
   };
-  return [...otherPackages, { ...first, content: { ...first.content, sessions }, repairs }];
+  const invalidRecordCount = sumBy(resultsPackages, 'invalidRecordCount');
+  const content = { ...first.content, sessions };
+  return [...otherPackages, { ...first, content, repairs, invalidRecordCount }];
 }

@@ -80,6 +80,10 @@ export const share = {
     explanation:
       'Everything but your PIN, in one file. Keep it somewhere private, away from this device. "Import a file" brings it back.',
     fileSubject: 'Cubby Sort backup',
+    confirm: 'I saved the backup',
+    dateNotSaved: "Today's date couldn't be noted as your last backup. The file isn't affected.",
+    readOnly:
+      "Some of your work couldn't be read, so this backup may be incomplete. Keep your older backups.",
     reminderTitle: 'Time for a backup',
     reminderMessage: 'Some of your work has been only on this device for over 30 days.',
     reminderAction: 'Back up now',
@@ -102,7 +106,7 @@ export const share = {
     saving: 'Saving',
     mergeChoice: 'How to import',
     replace: 'Replace matching items',
-    replaceEffects: {
+    effects: {
       none: 'You already have everything in this file.',
       added: 'Adds {{added}}.',
       updated: 'Overwrites {{updated}} you already have.',
@@ -111,6 +115,7 @@ export const share = {
     copy: 'Add as copies',
     copyEffect: 'Keeps what you have and adds everything again.',
     replaceWarning: 'Before you replace',
+    restoreWarning: 'Before you restore',
     newerHere_one: '{{count}} item was edited here more recently. That edit will be overwritten.',
     newerHere_other:
       '{{count}} items were edited here more recently. Those edits will be overwritten.',
@@ -129,6 +134,7 @@ export const share = {
       results: 'Results imported',
       backup: 'Backup restored',
     },
+    settingsRestored: 'Your settings were restored.',
     nothingNew: 'Nothing new in this file',
     changes: { added: 'Added', updated: 'Updated', skipped: 'Already here' },
     nextFile: 'Next file',
@@ -163,6 +169,8 @@ export const share = {
     categories_other: '{{count}} categories were missing.',
     lessons_one: '{{names}} is left out because it has too few categories.',
     lessons_other: '{{names}} are left out because they have too few categories.',
+    invalidRecords_one: '{{count}} damaged item is left out.',
+    invalidRecords_other: '{{count}} damaged items are left out.',
     duplicates_one: '{{count}} repeated item is left out.',
     duplicates_other: '{{count}} repeated items are left out.',
     scores_one: "{{count}} score didn't match its answers and was worked out again.",
