@@ -6,7 +6,8 @@ import { useTheme } from '@/components/ui/theme';
 import { STAR_COLORS } from '@/constants/playerColors';
 import { SPACING } from '@/constants/theme';
 
-const MAX_STAR_COUNT = 8;
+/** As many as fit between the player's two buttons in the narrowest window. */
+const MAX_STAR_COUNT = 6;
 
 interface StarRowProps {
   count: number;
