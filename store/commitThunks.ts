@@ -1,12 +1,12 @@
 import type { Session } from '@/lib/results/schemas';
 import type { SessionSummary } from '@/lib/results/summarizeSession';
 import { findChangedKeys, markBackupOutdated } from '@/lib/storage/appData';
-import { createSessionNotices } from '@/lib/storage/loadAppData';
+import { createSessionNotices } from '@/lib/storage/notices';
 import { partitionSessionFiles, readSessionFiles } from '@/lib/storage/sessionFiles';
 import {
   applySessionChanges,
-  loadSessionIndex,
   planSessionWrites,
+  readSessionIndex,
   type SessionChanges,
 } from '@/lib/storage/sessionIndex';
 import { commitTransaction, type Write } from '@/lib/storage/transaction';
@@ -38,9 +38,12 @@ interface Changes extends SessionChanges {
 export function ensureSummariesLoaded(writer: Writer): AppThunk<Promise<SessionSummary[]>> {
   return async (dispatch, getState) => {
     if (getState().sessions.status !== 'loaded') {
-      const { summaries, unreadableIds } = await loadSessionIndex(writer);
+      const { summaries, unreadableIds, repairWrites } = await readSessionIndex(writer);
+      if (repairWrites.length > 0 && getState().storage.status === 'ready') {
+        await commitTransaction(writer, repairWrites);
+        dispatch(addNotices(createSessionNotices(unreadableIds.length)));
+      }
       dispatch(setSummaries(summaries));
-      dispatch(addNotices(createSessionNotices(unreadableIds.length)));
     }
     return selectSessionSummaries(getState());
   };
@@ -81,7 +84,7 @@ export function commitEdit(writer: Writer, edit: Edit): AppThunk<Promise<void>> 
     const summaries = affectedIds.size > 0 ? await dispatch(ensureSummariesLoaded(writer)) : [];
     const removed = summaries.filter((summary) => affectedIds.has(summary.id));
 
-    let undoEntry: UndoEntry | null = null;
+    let undoEntry: Omit<UndoEntry, 'settingsAfterEdit'> | null = null;
     if (undoMessage) {
       const removedIds = removed.map((summary) => summary.id);
       const files = await readSessionFiles(writer, removedIds);
@@ -92,6 +95,8 @@ export function commitEdit(writer: Writer, edit: Edit): AppThunk<Promise<void>> 
       }
     }
     await dispatch(commitChanges(writer, { update, saved, removed }));
-    dispatch(setUndoEntry(undoEntry));
+    dispatch(
+      setUndoEntry(undoEntry && { ...undoEntry, settingsAfterEdit: getState().data.settings }),
+    );
   };
 }

@@ -32,7 +32,7 @@ jest.useFakeTimers();
 const NOW = '2027-02-01T10:00:00.000Z';
 const NEW_SESSIONS = [createSession({ id: 'new' }), createSession({ id: 'later', startedAt: NOW })];
 
-// A clean-up that meets an injected fault logs it.
+// A load or clean-up that meets an injected fault logs it.
 beforeEach(() => void captureWarnings());
 
 async function startDevice() {

@@ -80,7 +80,7 @@ describe('media clean-up', () => {
   });
 
   it('keeps a picture that an open editor has saved', async () => {
-    const { services, store } = await startStore();
+    const { services, store } = await startStore({ data: {} });
     const hash = await store.dispatch(saveImage(BYTES));
 
     await runBackgroundTasks();
@@ -97,7 +97,17 @@ describe('media clean-up', () => {
     expect(hasFile()).toBe(true);
   });
 
-  it('deletes nothing while a recovery key exists', async () => {
+  it('is not blocked by an invalid active session', async () => {
+    const { services, hasFile } = await startWithFile({});
+    services.keyValueStore.values.set('activeSession', '{');
+    await restartStore(services);
+
+    await runBackgroundTasks();
+
+    expect(hasFile()).toBe(false);
+  });
+
+  it('deletes nothing while a collection has a recovery key', async () => {
     const { services, hasFile } = await startWithFile({ cards: [CARD] });
     services.keyValueStore.values.set('cards', '{');
     await restartStore(services);

@@ -154,6 +154,13 @@ describe('the session index', () => {
     expect(await listIdsAfterRestart(services)).toEqual(['session']);
   });
 
+  it('rebuilds a month whose key has disappeared', async () => {
+    const { services } = await startStore({ data: {}, sessions: [createSession()] });
+    services.keyValueStore.values.delete('sessions:2027-01');
+
+    expect(await listIdsAfterRestart(services)).toEqual(['session']);
+  });
+
   it('rebuilds an invalid month from the session files', async () => {
     const { services } = await startStore({ data: {}, sessions: [createSession()] });
     services.keyValueStore.values.set('sessions:2027-01', '{');

@@ -5,7 +5,7 @@ import {
   recoverInterruptedSession,
   writeActiveSession,
 } from '@/lib/storage/activeSession';
-import { createSessionNotices } from '@/lib/storage/loadAppData';
+import { createSessionNotices } from '@/lib/storage/notices';
 import {
   partitionSessionFiles,
   readSessionFiles,

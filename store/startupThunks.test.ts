@@ -1,11 +1,13 @@
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
 import { COLLECTION_KEYS } from '@/lib/storage/appData';
 import { STORAGE_VERSION } from '@/lib/storage/storedValue';
+import { captureWarnings } from '@/test/captureWarnings';
 import { createCard, createLibrary, createSession, createStudent } from '@/test/records';
 import { readStoredData, seedStorage } from '@/test/seedStorage';
 import { restartStore, runBackgroundTasks, startStore } from '@/test/startStore';
 
 import { loadSessionSummaries } from './sessionThunks';
+import { updateSettings } from './settingsThunks';
 import { loadStoredData, openReadOnly, takeOverStorage } from './startupThunks';
 import { updateData } from './updateData';
 
@@ -86,6 +88,15 @@ describe('snapshots', () => {
       { id: 'march' },
       { id: 'january' },
     ]);
+  });
+
+  it('still reports a restore after another restart', async () => {
+    const { services } = await startWithSnapshot();
+    services.keyValueStore.values.clear();
+    await restartStore(services);
+
+    const store = await restartStore(services);
+
     expect(store.getState().storage.notices).toEqual([{ type: 'snapshotRestored' }]);
   });
 
@@ -191,12 +202,45 @@ describe('invalid JSON without a snapshot', () => {
 });
 
 describe('a read error', () => {
-  it.each(COLLECTION_KEYS)('on "%s" blocks every write', async (failingKey) => {
+  beforeEach(() => void captureWarnings());
+
+  async function startReadOnly(isReadFailing) {
     const { services } = await startWithSnapshot();
-    services.disk.failReads((key) => key === failingKey);
+    services.disk.failReads(isReadFailing);
     services.disk.resetCounters();
     const store = await restartStore(services);
     await store.dispatch(openReadOnly());
+    return { services, store };
+  }
+
+  it('does not overwrite a key that is absent at the retry, as on iOS', async () => {
+    const { services, store } = await startReadOnly((key) => key === 'cards');
+    services.disk.clearFaults();
+    services.keyValueStore.values.delete('cards');
+
+    await store.dispatch(loadStoredData());
+
+    expect(services.disk.getCounters().writeCount).toBe(0);
+  });
+
+  it('lets an adult reach Author mode in read-only mode', async () => {
+    const { store } = await startReadOnly((key) => key === 'cards');
+
+    await store.dispatch(updateSettings({ mode: 'author' }));
+
+    expect(store.getState().data.settings.mode).toBe('author');
+  });
+
+  it('lists unindexed sessions in read-only mode without a write', async () => {
+    const { services, store } = await startReadOnly((key) => key === 'cards');
+    services.keyValueStore.values.delete('sessions:2027-03');
+
+    expect(await store.dispatch(loadSessionSummaries())).toHaveLength(2);
+    expect(services.disk.getCounters().writeCount).toBe(0);
+  });
+
+  it.each(COLLECTION_KEYS)('on "%s" blocks every write', async (failingKey) => {
+    const { services, store } = await startReadOnly((key) => key === failingKey);
 
     await expect(store.dispatch(addCard())).rejects.toMatchObject({ reason: 'readFailed' });
     await runBackgroundTasks();
@@ -217,27 +261,23 @@ describe('a read error', () => {
   });
 
   it('shows the snapshot of the unreadable collection in read-only mode', async () => {
-    const { services } = await startWithSnapshot();
-    services.disk.failReads((key) => key === 'cards');
-    const store = await restartStore(services);
-
-    await store.dispatch(openReadOnly());
+    const { store } = await startReadOnly((key) => key === 'cards');
 
     expect(store.getState().data).toEqual(DATA);
   });
 
   it('does not open Author mode when no copy of the settings can be read', async () => {
-    const { services } = await startWithSnapshot();
-    services.disk.failReads();
-    const store = await restartStore(services);
+    const { store } = await startReadOnly(() => true);
 
-    await store.dispatch(openReadOnly());
+    await expect(store.dispatch(updateSettings({ mode: 'author' }))).rejects.toThrow();
 
     expect(store.getState().data.settings.mode).toBe('student');
   });
 });
 
 describe('data of a newer version', () => {
+  beforeEach(() => void captureWarnings());
+
   it('is left untouched, even beside an invalid value', async () => {
     const { services } = await startWithSnapshot();
     services.keyValueStore.values.set('cards', '{');

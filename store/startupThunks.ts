@@ -1,11 +1,12 @@
 import { loadAppData, readAvailableData } from '@/lib/storage/loadAppData';
+import { RECOVERY_NOTICE_KEY, type StorageNotice } from '@/lib/storage/notices';
 import { StorageError } from '@/lib/storage/StorageError';
 
 import { setData } from './dataSlice';
 import { runMaintenance, scheduleMediaCleanup, scheduleSnapshot } from './maintenanceThunks';
 import { resetSummaries } from './sessionsSlice';
 import { archiveInterruptedSession } from './sessionThunks';
-import { addNotices, setStorageStatus, type StorageStatus } from './storageSlice';
+import { addNotices, removeNotice, setStorageStatus, type StorageStatus } from './storageSlice';
 import type { AppThunk } from './types';
 import { setUndoEntry } from './undoSlice';
 
@@ -18,7 +19,7 @@ function finishLoading(status: StorageStatus): AppThunk {
 
 function replaceState(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { persistence }) => {
-    const { data, notices } = await persistence.writeQueue.enqueueTask(loadAppData);
+    const { data, notices, isLoadedInFull } = await persistence.writeQueue.enqueueTask(loadAppData);
     dispatch(setData(data));
     dispatch(setUndoEntry(null));
     dispatch(resetSummaries());
@@ -26,7 +27,6 @@ function replaceState(): AppThunk<Promise<void>> {
     dispatch(finishLoading('ready'));
 
     dispatch(scheduleSnapshot());
-    const isLoadedInFull = notices.length === 0;
     if (isLoadedInFull) dispatch(scheduleMediaCleanup());
     await dispatch(runMaintenance((writer) => dispatch(archiveInterruptedSession(writer))));
   };
@@ -40,6 +40,7 @@ export function loadStoredData(): AppThunk<Promise<void>> {
       if (await writerLock.acquireLock(markOpenElsewhere)) await dispatch(replaceState());
       else markOpenElsewhere();
     } catch (error) {
+      console.warn('Loading the stored data failed', error);
       const isNewerVersion = error instanceof StorageError && error.reason === 'newerVersion';
       dispatch(finishLoading(isNewerVersion ? 'newerVersion' : 'unreadable'));
     }
@@ -68,5 +69,15 @@ export function openReadOnly(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { persistence }) => {
     dispatch(setData(await readAvailableData(persistence.stores)));
     dispatch(finishLoading('readOnly'));
+  };
+}
+
+export function dismissNotice(type: StorageNotice['type']): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    dispatch(removeNotice(type));
+    if (type === 'unreadableSessions') return;
+    await dispatch(
+      runMaintenance((writer) => writer.keyValueStore.removeItem(RECOVERY_NOTICE_KEY)),
+    );
   };
 }

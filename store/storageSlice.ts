@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { StorageNotice } from '@/lib/storage/loadAppData';
+import type { StorageNotice } from '@/lib/storage/notices';
 
 /** Only `ready` permits changes. `readOnly` is the user's choice after `unreadable`. */
 export type StorageStatus =
@@ -26,10 +26,10 @@ export const storageSlice = createSlice({
         state.notices = [...state.notices.filter(({ type }) => type !== notice.type), notice];
       }
     },
-    dismissNotice: (state, action: PayloadAction<StorageNotice['type']>) => {
+    removeNotice: (state, action: PayloadAction<StorageNotice['type']>) => {
       state.notices = state.notices.filter(({ type }) => type !== action.payload);
     },
   },
 });
 
-export const { setStorageStatus, addNotices, dismissNotice } = storageSlice.actions;
+export const { setStorageStatus, addNotices, removeNotice } = storageSlice.actions;

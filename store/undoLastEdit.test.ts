@@ -5,6 +5,7 @@ import { startStore } from '@/test/startStore';
 import { beginImport } from './importTransaction';
 import { selectSessionSummaries } from './selectors';
 import { deleteSessions, finishSession } from './sessionThunks';
+import { updateSettings } from './settingsThunks';
 import { undoLastEdit } from './undoLastEdit';
 import { updateData } from './updateData';
 
@@ -57,6 +58,18 @@ describe('undoLastEdit', () => {
     await store.dispatch(undoLastEdit());
 
     expect(store.getState().data).toMatchObject({ lessons: [], students: [{ name: 'Sam' }] });
+  });
+
+  it('works after a change of settings, and keeps that change', async () => {
+    const { store } = await startWithDeletedLesson();
+    await store.dispatch(updateSettings({ mode: 'student' }));
+
+    await store.dispatch(undoLastEdit());
+
+    expect(store.getState().data).toMatchObject({
+      ...createLibrary(),
+      settings: { mode: 'student' },
+    });
   });
 
   it('keeps a session that was played after the edit', async () => {

@@ -1,6 +1,14 @@
+import type { AppData } from '@/lib/storage/appData';
+
 import { commitEdit } from './commitThunks';
 import { enqueueWrite } from './enqueueWrite';
 import type { AppThunk } from './types';
+import type { UndoEntry } from './undoSlice';
+
+/** Keeps settings that have changed since the edit, so Undo never reverts the PIN or the mode. */
+function revertData(current: AppData, { data, settingsAfterEdit }: UndoEntry): AppData {
+  return current.settings === settingsAfterEdit ? data : { ...data, settings: current.settings };
+}
 
 /** Does nothing if a later edit has cleared the undo entry. The entry survives a failed write. */
 export function undoLastEdit(): AppThunk<Promise<void>> {
@@ -9,9 +17,13 @@ export function undoLastEdit(): AppThunk<Promise<void>> {
       enqueueWrite(async (writer) => {
         const { undo } = getState();
         if (!undo) return;
-        const { data, sessions, savedSessionIds } = undo;
+        const { sessions, savedSessionIds } = undo;
         await dispatch(
-          commitEdit(writer, { update: () => data, sessions, deletedSessionIds: savedSessionIds }),
+          commitEdit(writer, {
+            update: (data) => revertData(data, undo),
+            sessions,
+            deletedSessionIds: savedSessionIds,
+          }),
         );
       }),
     );

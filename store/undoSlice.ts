@@ -8,6 +8,7 @@ export interface UndoEntry {
   /** Translated text that names the edit. */
   message: string;
   data: AppData;
+  settingsAfterEdit: AppData['settings'];
   /** The previous versions of the sessions that the edit replaced or deleted. */
   sessions: Session[];
   savedSessionIds: string[];

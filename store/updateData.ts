@@ -1,4 +1,5 @@
 import { findChangedKeys, markBackupOutdated, type AppData } from '@/lib/storage/appData';
+import { LOCKED_EMPTY_DATA } from '@/lib/storage/loadAppData';
 import { saveAppData } from '@/lib/storage/saveAppData';
 
 import { setData } from './dataSlice';
@@ -15,38 +16,60 @@ export interface UndoOptions {
   undoMessage?: string;
 }
 
+function hasChangedRecords(previous: AppData, next: AppData): boolean {
+  return findChangedKeys(previous, next).some((key) => key !== 'settings');
+}
+
 /** Runs `update`. A change to any record, unlike one to the settings, outdates the last backup. */
 export function applyUpdate(previous: AppData, update: DataUpdate): AppData {
   const next = update(previous);
-  const changedKeys = findChangedKeys(previous, next);
-  if (changedKeys.length === 0) return previous;
-  return changedKeys.some((key) => key !== 'settings')
-    ? markBackupOutdated(next, new Date())
-    : next;
+  if (hasChangedRecords(previous, next)) return markBackupOutdated(next, new Date());
+  return next.settings === previous.settings ? previous : next;
 }
 
 /**
- * The one way to edit `AppData`. Runs `update` in the write queue on the latest data, and changes
- * the state only after the write. If it rejects with a `StorageError`, nothing has changed.
+ * In read-only mode the settings change in memory, so that an adult can enter the PIN and make a
+ * backup. Settings that could not be read have no PIN to check, and stay locked.
+ */
+function updateSettingsInMemory(update: DataUpdate): AppThunk<{ isApplied: boolean }> {
+  return (dispatch, getState) => {
+    const previous = getState().data;
+    const next = update(previous);
+    const isApplied =
+      !hasChangedRecords(previous, next) && previous.settings !== LOCKED_EMPTY_DATA.settings;
+    if (isApplied) dispatch(setData(next));
+    return { isApplied };
+  };
+}
+
+/**
+ * Edits `AppData`; `commitEdit` does so together with sessions. Runs `update` in the write queue on
+ * the latest data, and changes the state only after the write. If it rejects, nothing has changed.
  */
 export function updateData(
   update: DataUpdate,
   { undoMessage }: UndoOptions = {},
 ): AppThunk<Promise<void>> {
-  return (dispatch, getState) =>
-    dispatch(
+  return async (dispatch, getState) => {
+    const isReadOnly = getState().storage.status === 'readOnly';
+    if (isReadOnly && dispatch(updateSettingsInMemory(update)).isApplied) return;
+
+    await dispatch(
       enqueueWrite(async (writer) => {
         const previous = getState().data;
         const next = applyUpdate(previous, update);
         if (next === previous) return;
         await saveAppData(writer, previous, next);
 
-        const undoEntry = undoMessage
-          ? { message: undoMessage, data: previous, sessions: [], savedSessionIds: [] }
-          : null;
         dispatch(setData(next));
-        dispatch(setUndoEntry(undoEntry));
         dispatch(scheduleSnapshot());
+        if (undoMessage) {
+          const entry = { message: undoMessage, data: previous, settingsAfterEdit: next.settings };
+          dispatch(setUndoEntry({ ...entry, sessions: [], savedSessionIds: [] }));
+        } else if (hasChangedRecords(previous, next)) {
+          dispatch(setUndoEntry(null));
+        }
       }),
     );
+  };
 }

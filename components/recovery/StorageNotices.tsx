@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import type { StorageNotice } from '@/lib/storage/loadAppData';
-import { loadStoredData } from '@/store/startupThunks';
-import { dismissNotice } from '@/store/storageSlice';
+import type { StorageNotice } from '@/lib/storage/notices';
+import { selectSettings } from '@/store/selectors';
+import { dismissNotice, loadStoredData } from '@/store/startupThunks';
 
 function getNoticeText(notice: StorageNotice, t: TFunction): { title: string; message: string } {
   if (notice.type === 'unreadableSessions') {
@@ -27,6 +27,7 @@ export function StorageNotices(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { status, notices } = useAppSelector((state) => state.storage);
+  const canDismiss = useAppSelector((state) => selectSettings(state).mode === 'author');
   return (
     <>
       {status === 'readOnly' && (
@@ -48,7 +49,7 @@ export function StorageNotices(): ReactNode {
           key={notice.type}
           tone="warning"
           isAnnounced
-          onDismiss={() => dispatch(dismissNotice(notice.type))}
+          onDismiss={canDismiss ? () => void dispatch(dismissNotice(notice.type)) : undefined}
           {...getNoticeText(notice, t)}
         />
       ))}

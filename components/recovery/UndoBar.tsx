@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,15 +12,28 @@ import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/components/ui/theme';
 import { usePageColumn } from '@/components/ui/usePageColumn';
 import { BAR_MAX_TEXT_SCALE, RADIUS, SHADOWS, SIZES, SPACING } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { undoLastEdit } from '@/store/undoLastEdit';
-import { setUndoEntry } from '@/store/undoSlice';
+import { setUndoEntry, type UndoEntry } from '@/store/undoSlice';
 
 interface UndoBarProps {
   /** Reports the height that a list must leave free below its last row: 0 without an undo entry. */
   onHeightChange?: (height: number) => void;
+}
+
+/** Announces each entry once, although the bar reappears whenever an editor closes. */
+function useUndoAnnouncement(visibleEntry: UndoEntry | null): void {
+  const { t } = useTranslation();
+  const { screenReader } = useServices();
+  const announcedEntryRef = useRef<UndoEntry>(null);
+
+  useEffect(() => {
+    if (!visibleEntry || visibleEntry === announcedEntryRef.current) return;
+    announcedEntryRef.current = visibleEntry;
+    const { message } = visibleEntry;
+    void screenReader.announceText(t('recovery.undo.announcement', { message }));
+  }, [screenReader, t, visibleEntry]);
 }
 
 function UndoPanel({ message }: { message: string }): ReactNode {
@@ -29,7 +42,6 @@ function UndoPanel({ message }: { message: string }): ReactNode {
   const { screenReader } = useServices();
   const { runWrite, errorMessage } = useWriteAction();
   const styles = useStyles();
-  useAnnouncement(t('recovery.undo.announcement', { message }));
 
   function undoEdit(): void {
     runWrite(undoLastEdit(), () => void screenReader.announceText(t('recovery.undo.done')));
@@ -67,8 +79,9 @@ function UndoPanel({ message }: { message: string }): ReactNode {
 
 /** Offers Undo above the dock. It has no timeout, because a switch or screen reader takes time. */
 export function UndoBar({ onHeightChange }: UndoBarProps): ReactNode {
-  const message = useAppSelector((state) => state.undo?.message);
-  const isFocused = useIsFocused();
+  const entry = useAppSelector((state) => state.undo);
+  const visibleEntry = useIsFocused() ? entry : null;
+  useUndoAnnouncement(visibleEntry);
   const { width, paddingRight, paddingBottom } = usePageColumn(SIZES.dockMaxWidth);
   const styles = useStyles();
   return (
@@ -76,7 +89,7 @@ export function UndoBar({ onHeightChange }: UndoBarProps): ReactNode {
       style={[styles.container, { width, right: paddingRight, bottom: paddingBottom }]}
       onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height)}
     >
-      {message !== undefined && isFocused && <UndoPanel key={message} message={message} />}
+      {visibleEntry && <UndoPanel key={visibleEntry.message} message={visibleEntry.message} />}
     </View>
   );
 }

@@ -5,22 +5,25 @@ import {
   type AppData,
   type CollectionKey,
 } from './appData';
+import {
+  createSessionNotices,
+  readStoredNotices,
+  RECOVERY_NOTICE_KEY,
+  type StorageNotice,
+} from './notices';
 import { copyToRecoveryKey } from './recoveryKeys';
-import { repairSessionIndex } from './sessionIndex';
+import { readSessionIndex } from './sessionIndex';
 import { readSnapshots } from './snapshots';
 import { decodeValue, type StoredValue } from './storedValue';
 import type { Stores } from './stores';
-import { commitTransaction, rollBackTransaction } from './transaction';
+import { commitTransaction, rollBackTransaction, type Write } from './transaction';
 import type { Writer } from './writeQueue';
-
-export type StorageNotice =
-  | { type: 'snapshotRestored' }
-  | { type: 'collectionsReset' }
-  | { type: 'unreadableSessions'; count: number };
 
 interface LoadResult {
   data: AppData;
   notices: StorageNotice[];
+  /** True when every collection was present and valid. */
+  isLoadedInFull: boolean;
 }
 
 type StoredCollection = StoredValue<AppData[CollectionKey]> & { key: CollectionKey };
@@ -41,56 +44,39 @@ export function mergeCollections(fallback: AppData, collections: StoredCollectio
     .reduce((data, collection) => ({ ...data, [collection.key]: collection.data }), fallback);
 }
 
-function writeCollections(
-  writer: Writer,
-  data: AppData,
-  keys: readonly CollectionKey[],
-): Promise<void> {
-  const writes = keys.map((key) => ({ key, data: data[key] }));
-  return commitTransaction(writer, writes);
-}
-
-export function createSessionNotices(unreadableCount: number): StorageNotice[] {
-  return unreadableCount > 0 ? [{ type: 'unreadableSessions', count: unreadableCount }] : [];
+function planCollectionWrites(data: AppData, keys: readonly CollectionKey[]): Write[] {
+  return keys.map((key) => ({ key, data: data[key] }));
 }
 
 /** Settings that cannot be read may have locked the editors, so they never open Author mode. */
-const LOCKED_EMPTY_DATA: AppData = {
+export const LOCKED_EMPTY_DATA: AppData = {
   ...EMPTY_APP_DATA,
   settings: { ...EMPTY_APP_DATA.settings, mode: 'student' },
 };
 
 /** Keeps the valid collections, which may be newer than the snapshot. */
-async function restoreSnapshot(
+async function recoverCollections(
   writer: Writer,
   collections: StoredCollection[],
-  snapshot: AppData,
-): Promise<LoadResult> {
-  // The index comes first: once the collections exist, the next start skips the recovery.
-  const { unreadableIds } = await repairSessionIndex(writer);
-  const data = mergeCollections(snapshot, collections);
-  const keys = collections.filter(({ status }) => status !== 'valid').map(({ key }) => key);
-  await writeCollections(writer, data, keys);
-  return {
-    data,
-    notices: [{ type: 'snapshotRestored' }, ...createSessionNotices(unreadableIds.length)],
-  };
-}
-
-/** Without a snapshot, a missing collection has never been written and an invalid one is reset. */
-async function loadWithoutSnapshot(
-  writer: Writer,
-  collections: StoredCollection[],
-): Promise<LoadResult> {
-  if (collections.every(({ status }) => status === 'missing')) {
-    const { unreadableIds } = await repairSessionIndex(writer);
-    return { data: EMPTY_APP_DATA, notices: createSessionNotices(unreadableIds.length) };
+): Promise<AppData> {
+  const [snapshot] = await readSnapshots(writer);
+  for (const { key, text } of collections.filter((value) => value.status === 'invalid')) {
+    await copyToRecoveryKey(writer, key, text);
   }
-  const keys = collections.filter(({ status }) => status === 'invalid').map(({ key }) => key);
-  const emptyData = keys.includes('settings') ? LOCKED_EMPTY_DATA : EMPTY_APP_DATA;
-  const data = mergeCollections(emptyData, collections);
-  await writeCollections(writer, data, keys);
-  return { data, notices: keys.length > 0 ? [{ type: 'collectionsReset' }] : [] };
+  // Without a snapshot, a missing collection has never been written.
+  const lostKeys = collections
+    .filter(({ status }) => (snapshot ? status !== 'valid' : status === 'invalid'))
+    .map(({ key }) => key);
+  const emptyData = lostKeys.includes('settings') ? LOCKED_EMPTY_DATA : EMPTY_APP_DATA;
+  const data = mergeCollections(snapshot ?? emptyData, collections);
+  if (lostKeys.length === 0) return data;
+
+  const notice: StorageNotice = { type: snapshot ? 'snapshotRestored' : 'collectionsReset' };
+  await commitTransaction(writer, [
+    ...planCollectionWrites(data, lostKeys),
+    { key: RECOVERY_NOTICE_KEY, data: notice },
+  ]);
+  return data;
 }
 
 /**
@@ -99,18 +85,22 @@ async function loadWithoutSnapshot(
  */
 export async function loadAppData(writer: Writer): Promise<LoadResult> {
   await rollBackTransaction(writer);
-  const collections = await readCollections(writer);
+  const [collections, notices] = await Promise.all([
+    readCollections(writer),
+    readStoredNotices(writer),
+  ]);
   if (collections.every(({ status }) => status === 'valid')) {
-    return { data: mergeCollections(EMPTY_APP_DATA, collections), notices: [] };
+    return { data: mergeCollections(EMPTY_APP_DATA, collections), notices, isLoadedInFull: true };
   }
 
-  const [snapshot] = await readSnapshots(writer);
-  for (const { key, text } of collections.filter((value) => value.status === 'invalid')) {
-    await copyToRecoveryKey(writer, key, text);
-  }
-  return snapshot
-    ? restoreSnapshot(writer, collections, snapshot)
-    : loadWithoutSnapshot(writer, collections);
+  const { repairWrites, unreadableIds } = await readSessionIndex(writer);
+  const data = await recoverCollections(writer, collections);
+  await commitTransaction(writer, repairWrites);
+  return {
+    data,
+    notices: [...(await readStoredNotices(writer)), ...createSessionNotices(unreadableIds.length)],
+    isLoadedInFull: false,
+  };
 }
 
 /**
@@ -120,9 +110,7 @@ export async function loadAppData(writer: Writer): Promise<LoadResult> {
 export async function writeMissingCollections(writer: Writer, data: AppData): Promise<void> {
   const storedKeys = await writer.keyValueStore.listKeys();
   const missingKeys = COLLECTION_KEYS.filter((key) => !storedKeys.includes(key));
-  if (missingKeys.length === 0) return;
-  await repairSessionIndex(writer);
-  await writeCollections(writer, data, missingKeys);
+  await commitTransaction(writer, planCollectionWrites(data, missingKeys));
 }
 
 /** Resolves to whatever can be read after `loadAppData` has failed. Writes nothing. */

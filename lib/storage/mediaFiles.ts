@@ -1,7 +1,7 @@
 import type { AppData } from './appData';
 import { AUDIO_DIRECTORY, getAudioPath, getImagePath, IMAGE_DIRECTORY } from './filePaths';
 import { mapInBatches } from './mapInBatches';
-import { listRecoveryKeys } from './recoveryKeys';
+import { hasCollectionRecoveryKey } from './recoveryKeys';
 import { readSnapshots } from './snapshots';
 import type { Stores } from './stores';
 
@@ -39,14 +39,14 @@ export async function deleteFiles(stores: Stores, paths: readonly string[]): Pro
 
 /**
  * Deletes the images and clips that neither `datasets` nor a snapshot refers to. Deletes nothing
- * while a recovery key exists, because the references in its text are unknown.
+ * while a collection has a recovery key, because the references in its text are unknown.
  */
 export async function deleteUnreferencedMedia(
   stores: Stores,
   datasets: AppData[],
   isPathRetained: (path: string) => boolean,
 ): Promise<void> {
-  if ((await listRecoveryKeys(stores)).length > 0) return;
+  if (await hasCollectionRecoveryKey(stores)) return;
   const paths = [
     ...(await stores.fileStore.listFiles(IMAGE_DIRECTORY)),
     ...(await stores.fileStore.listFiles(AUDIO_DIRECTORY)),

@@ -1,10 +1,12 @@
+import { COLLECTION_KEYS } from './appData';
 import type { Stores } from './stores';
 
 const RECOVERY_KEY_PREFIX = 'recovery:';
 
-export async function listRecoveryKeys(stores: Stores): Promise<string[]> {
+export async function hasCollectionRecoveryKey(stores: Stores): Promise<boolean> {
+  const prefixes = COLLECTION_KEYS.map((key) => RECOVERY_KEY_PREFIX + key);
   const keys = await stores.keyValueStore.listKeys();
-  return keys.filter((key) => key.startsWith(RECOVERY_KEY_PREFIX));
+  return keys.some((key) => prefixes.some((prefix) => key.startsWith(prefix)));
 }
 
 /** Keeps the invalid `text` of `key` under a new key, so that `key` may be overwritten. */

@@ -10,12 +10,9 @@ import { getSessionPath, SESSION_DIRECTORY } from './filePaths';
 import { partitionSessionFiles, readSessionFiles } from './sessionFiles';
 import { countBytes, decodeValue, encodeValue, isRecordArray } from './storedValue';
 import { listJsonFileNames, type Stores } from './stores';
-import { commitTransaction, type Write } from './transaction';
-import type { Writer } from './writeQueue';
+import type { Write } from './transaction';
 
 const MONTH_KEY_PREFIX = 'sessions:';
-/** Exists while some session files may have no summary. */
-const INCOMPLETE_INDEX_KEY = 'sessionIndexIncomplete';
 
 export interface SessionChanges {
   saved: readonly Session[];
@@ -27,6 +24,8 @@ interface SessionIndex {
   summaries: SessionSummary[];
   /** Session files that have no summary and cannot be read. */
   unreadableIds: string[];
+  /** The writes that make the stored index equal `summaries`. Empty when it is intact. */
+  repairWrites: Write[];
 }
 
 interface StoredSummaries {
@@ -97,41 +96,25 @@ export async function planSessionWrites(stores: Stores, changes: SessionChanges)
   return [
     ...[...dataById].map(([id, data]) => ({ path: getSessionPath(id), data })),
     ...planIndexWrites(stored.keys, applySessionChanges(stored.summaries, changes)),
-    ...(stored.hasInvalidValue ? [{ key: INCOMPLETE_INDEX_KEY, data: true }] : []),
   ];
 }
 
-/** Adds a summary for each session file that has none. */
-export async function repairSessionIndex(writer: Writer): Promise<SessionIndex> {
-  const stored = await readSummaries(writer, [MONTH_KEY_PREFIX]);
+/**
+ * Reads all summaries, in no particular order, and adds one for each session file that has none.
+ * The files are always listed, because iOS drops a key without a trace after one failed read.
+ */
+export async function readSessionIndex(stores: Stores): Promise<SessionIndex> {
+  const [stored, fileIds] = await Promise.all([
+    readSummaries(stores, [MONTH_KEY_PREFIX]),
+    listJsonFileNames(stores, SESSION_DIRECTORY),
+  ]);
   const indexedIds = new Set(stored.summaries.map((summary) => summary.id));
-  const fileIds = await listJsonFileNames(writer, SESSION_DIRECTORY);
   const unindexedIds = fileIds.filter((id) => !indexedIds.has(id));
-  if (unindexedIds.length === 0 && !stored.hasInvalidValue && !(await isIndexIncomplete(writer))) {
-    return { summaries: stored.summaries, unreadableIds: [] };
-  }
-
-  const files = await readSessionFiles(writer, unindexedIds);
+  const files = await readSessionFiles(stores, unindexedIds);
   const { sessions, unreadableIds } = partitionSessionFiles(files);
+
   const summaries = [...stored.summaries, ...sessions.map(summarizeSession)];
-  const isRetryNeeded = files.some((file) => file.status === 'unavailable');
-  await commitTransaction(writer, [
-    ...planIndexWrites(stored.keys, summaries),
-    { key: INCOMPLETE_INDEX_KEY, data: isRetryNeeded ? true : null },
-  ]);
-  return { summaries, unreadableIds };
-}
-
-async function isIndexIncomplete(stores: Stores): Promise<boolean> {
-  return (await stores.keyValueStore.getItem(INCOMPLETE_INDEX_KEY)) !== null;
-}
-
-/** Reads all summaries, in no particular order. Reads session files only to repair the index. */
-export async function loadSessionIndex(writer: Writer): Promise<SessionIndex> {
-  const [{ summaries, hasInvalidValue }, isIncomplete] = await Promise.all([
-    readSummaries(writer, [MONTH_KEY_PREFIX]),
-    isIndexIncomplete(writer),
-  ]);
-  if (hasInvalidValue || isIncomplete) return repairSessionIndex(writer);
-  return { summaries, unreadableIds: [] };
+  const isIntact = sessions.length === 0 && !stored.hasInvalidValue;
+  const repairWrites = isIntact ? [] : planIndexWrites(stored.keys, summaries);
+  return { summaries, unreadableIds, repairWrites };
 }

@@ -1,5 +1,6 @@
 import type { FileStore, KeyValueStore } from '@/services/storage';
 
+import { COLLECTION_KEYS } from './appData';
 import { createReadError, createWriteError, StorageError } from './StorageError';
 
 /** The part of `Services` that this directory uses. */
@@ -17,6 +18,22 @@ export interface Stores {
  */
 export function guardStores(stores: Stores, hasWriterLock: () => boolean): Stores {
   const { keyValueStore, fileStore } = stores;
+  const failedCollectionKeys = new Set<string>();
+
+  /** After a failed read, iOS reports the key as absent until the app restarts. */
+  async function readValue(key: string): Promise<string | null> {
+    try {
+      const text = await keyValueStore.getItem(key);
+      if (text === null && failedCollectionKeys.has(key)) {
+        throw new Error('the key is absent after a failed read');
+      }
+      return text;
+    } catch (error) {
+      if (COLLECTION_KEYS.some((collectionKey) => collectionKey === key))
+        failedCollectionKeys.add(key);
+      throw error;
+    }
+  }
 
   async function guardRead<Result>(name: string, read: () => Promise<Result>): Promise<Result> {
     try {
@@ -39,7 +56,7 @@ export function guardStores(stores: Stores, hasWriterLock: () => boolean): Store
 
   return {
     keyValueStore: {
-      getItem: (key) => guardRead(key, () => keyValueStore.getItem(key)),
+      getItem: (key) => guardRead(key, () => readValue(key)),
       listKeys: () => guardRead('keys', () => keyValueStore.listKeys()),
       setItem: (key, value) => guardWrite(key, () => keyValueStore.setItem(key, value)),
       removeItem: (key) => guardWrite(key, () => keyValueStore.removeItem(key)),

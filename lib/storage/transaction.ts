@@ -4,7 +4,7 @@ import type { Stores } from './stores';
 import type { Writer } from './writeQueue';
 
 /** Holds the previous contents of everything in a transaction. Deleting it is the commit. */
-const JOURNAL_PATH = 'journal/pendingImport.json';
+const JOURNAL_PATH = 'journal/pendingTransaction.json';
 
 type Location = { key: string } | { path: string };
 
@@ -62,8 +62,6 @@ export async function rollBackTransaction(stores: Stores): Promise<void> {
 /** Applies all of `writes` or none. A later failure of the same task does not revert them. */
 export async function commitTransaction(writer: Writer, writes: readonly Write[]): Promise<void> {
   if (writes.length === 0) return;
-  // A failed start can leave an earlier journal, which must not be overwritten.
-  await rollBackTransaction(writer);
   const journal: JournalEntry[] = await mapInBatches(writes, async ({ data, ...location }) => ({
     location,
     text: await readText(writer, location),

@@ -34,7 +34,8 @@ export function createWriteQueue(stores: Stores): WriteQueue {
       return await task({ ...stores, addRollback: (rollback) => rollbacks.unshift(rollback) });
     } catch (error) {
       pendingRollbacks = rollbacks;
-      await runPendingRollbacks();
+      // A rollback that fails stays pending, and the next task reports its error.
+      await Promise.allSettled([runPendingRollbacks()]);
       throw error;
     }
   }

@@ -5,7 +5,7 @@ export const recovery = {
     message:
       'Nothing has been deleted. To keep it safe, Cubby Sort will not save anything until it opens.',
     retryFailed:
-      "It still won't open. Check that this device has free space, then restart the device.",
+      "It still won't open. Check that this device has free space, then close Cubby Sort and open it again.",
     openReadOnly: 'Continue without saving',
   },
   readOnly: {
