@@ -11,7 +11,7 @@ export type PackageEntry =
   | { type: 'field'; field: string; value: unknown };
 
 /** `fraction` is the part of the file that has been read, from 0 to 1. */
-export type EntryHandler = (entry: PackageEntry, fraction: number) => Promise<void>;
+type EntryHandler = (entry: PackageEntry, fraction: number) => Promise<void>;
 
 /** Calls `onEntry` for one entry at a time. Rejects with a `PackageError` for invalid JSON. */
 export type EntryReader = (file: PackageFile, onEntry: EntryHandler) => Promise<void>;

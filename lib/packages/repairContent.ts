@@ -8,7 +8,7 @@ import type { BackupContent, PackageContent } from './packageContent';
 import { repairSession } from './repairSession';
 
 /** What had to be left out or corrected. The user is told about each. */
-export interface Repairs {
+interface Repairs {
   duplicateCount: number;
   missingCardIds: Set<string>;
   missingCategoryIds: Set<string>;
