@@ -9,7 +9,7 @@ import { SPACING } from '@/constants/theme';
 import type { LessonsContent } from '@/lib/packages/packageContent';
 import { listMediaFiles } from '@/lib/packages/packageMedia';
 
-const INITIAL_IMAGE_COUNT = 15;
+const INITIAL_IMAGE_COUNT = 20;
 const IMAGE_COUNT_STEP = 60;
 const THUMBNAIL_SIZE = 56;
 
