@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useMemo, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { UndoBar } from '@/components/recovery/UndoBar';
 import { useTheme } from '@/components/ui/theme';
@@ -29,6 +30,7 @@ export function TabNavigator(): ReactNode {
   return (
     <NavigationBarSizeContext value={coveredSize}>
       <Tabs
+        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
         screenLayout={renderScreenLayout}
         screenOptions={{
           headerShown: false,
