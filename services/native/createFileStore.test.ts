@@ -80,6 +80,17 @@ it('keeps the old content and no partial file when the disk is full', async () =
   expect(disk.files.size).toBe(1);
 });
 
+it('does not apply a rejected overwrite at the next launch', async () => {
+  const store = createFileStore();
+  await store.writeText(PATH, 'old');
+  disk.lockedUris.add(store.getCachedUri(PATH));
+
+  await expect(store.writeText(PATH, 'new')).rejects.toThrow('locked');
+  disk.lockedUris.clear();
+
+  expect(await createFileStore().readText(PATH)).toBe('old');
+});
+
 describe.each([0, 1, 2, 3, 4])('when the app is killed after %i disk operations', (count) => {
   async function writeUntilKilled(store) {
     disk.remainingMutationCount = count;

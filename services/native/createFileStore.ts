@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import uniqueId from 'lodash/uniqueId';
 
 import type { FileStore } from '../storage';
@@ -48,14 +49,14 @@ export function createFileStore(): FileStore {
   async function writeFile(path: string, content: string | Uint8Array): Promise<void> {
     const target = getFile(path);
     const partialPath = `${STAGING_DIRECTORY}/${uniqueId('partial-')}`;
+    const stagedPath = `${STAGING_DIRECTORY}/${path.replace('/', STAGED_PATH_SEPARATOR)}`;
     const file = getFile(partialPath);
     try {
       file.write(content);
       if (target.exists) {
         // An overwriting move deletes its target first. Naming the file after the target lets the
         // next launch finish a move that stopped there. No read can run between synchronous moves.
-        const stagedName = path.replace('/', STAGED_PATH_SEPARATOR);
-        file.moveSync(getFile(`${STAGING_DIRECTORY}/${stagedName}`), { overwrite: true });
+        file.moveSync(getFile(stagedPath), { overwrite: true });
         file.moveSync(target, { overwrite: true });
       } else {
         target.parentDirectory.create({ idempotent: true });
@@ -63,6 +64,8 @@ export function createFileStore(): FileStore {
       }
     } catch (error) {
       deleteIfExists(getFile(partialPath));
+      // Once the target has been deleted, the staged file is the only copy and must stay.
+      if (target.exists) deleteIfExists(getFile(stagedPath));
       throw error;
     }
   }
@@ -78,9 +81,10 @@ export function createFileStore(): FileStore {
     writeBytes: writeFile,
     deleteFile: async (path) => deleteIfExists(getFile(path)),
     async listFiles(directory) {
-      // `list` would create a native object for each of thousands of files.
-      const { files: names } = new Directory(resolveUri(directory)).info();
-      return (names ?? []).map((name) => `${directory}/${name}`);
+      const uri = resolveUri(directory);
+      // `Directory.list` and `Directory.info` block the JavaScript thread to inspect every file.
+      const names = new Directory(uri).exists ? await readDirectoryAsync(uri) : [];
+      return names.map((name) => `${directory}/${name}`);
     },
   };
 }

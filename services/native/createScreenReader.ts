@@ -1,14 +1,14 @@
 import { AccessibilityInfo, Platform } from 'react-native';
 
+import { estimateSpeechMs } from '@/lib/player/phrase';
+
 import type { ScreenReaderService } from '../accessibility';
 
-const SPEECH_LATENCY_MS = 400;
-const SPEECH_MS_PER_CHARACTER = 65;
 /** VoiceOver reports the end itself, so its timeout only has to outlast a slow speaking rate. */
 const VOICE_OVER_TIMEOUT_FACTOR = 3;
 
 function waitForAnnouncement(text: string): Promise<void> {
-  const estimatedMs = SPEECH_LATENCY_MS + text.length * SPEECH_MS_PER_CHARACTER;
+  const estimatedMs = estimateSpeechMs(text);
   const timeoutMs = Platform.OS === 'ios' ? estimatedMs * VOICE_OVER_TIMEOUT_FACTOR : estimatedMs;
 
   return new Promise((resolve) => {

@@ -22,6 +22,8 @@ export const disk = createTestState(() => ({
   providerFiles: new Map<string, ContentProviderFile>(),
   /** Undefined makes the user cancel the directory picker. */
   pickedDirectoryUri: undefined as string | undefined,
+  /** Files that cannot be deleted or replaced. */
+  lockedUris: new Set<string>(),
   openHandleCount: 0,
   isFull: false,
   /** The process is killed after this many system calls that change the disk. */

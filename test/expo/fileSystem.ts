@@ -43,6 +43,7 @@ class Entry {
 
   delete(): void {
     this.assertExists();
+    if (disk.lockedUris.has(this.uri)) throw new Error(`"${this.uri}" is locked`);
     for (const entries of [disk.files, disk.directories, disk.providerFiles]) {
       for (const key of [...entries.keys()]) {
         if (`${key}/`.startsWith(`${this.key}/`)) mutateDisk(() => entries.delete(key));
@@ -77,10 +78,6 @@ class Directory extends Entry {
     return [...disk.directories, ...disk.files.keys()]
       .filter((key) => key.startsWith(prefix) && !key.includes('/', prefix.length))
       .map((key) => new (disk.files.has(key) ? File : Directory)(this, key.slice(prefix.length)));
-  }
-
-  info(): { files: string[] | null } {
-    return { files: this.exists ? this.list().map(({ name }) => name) : null };
   }
 }
 
@@ -200,4 +197,8 @@ export const fileSystemModule = {
       return new Directory(disk.documentUri);
     },
   },
+};
+
+export const legacyFileSystemModule: object = {
+  readDirectoryAsync: async (uri: string) => new Directory(uri).list().map(({ name }) => name),
 };

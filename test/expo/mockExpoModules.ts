@@ -3,7 +3,7 @@
 import { asyncStorageModule } from './asyncStorage';
 import { audioModule } from './audio';
 import { cryptoModule } from './crypto';
-import { fileSystemModule } from './fileSystem';
+import { fileSystemModule, legacyFileSystemModule } from './fileSystem';
 import { imageManipulatorModule, imageModule } from './images';
 import { expoModule } from './keyEvent';
 import { documentPickerModule, imagePickerModule } from './pickers';
@@ -25,6 +25,7 @@ jest.doMock('expo-audio', () => audioModule);
 jest.doMock('expo-crypto', () => cryptoModule);
 jest.doMock('expo-document-picker', () => documentPickerModule);
 jest.doMock('expo-file-system', () => fileSystemModule);
+jest.doMock('expo-file-system/legacy', () => legacyFileSystemModule);
 jest.doMock('expo-haptics', () => hapticsModule);
 jest.doMock('expo-image', () => imageModule);
 jest.doMock('expo-image-manipulator', () => imageManipulatorModule);
