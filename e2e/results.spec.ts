@@ -13,6 +13,8 @@ test('the PIN can be typed on a keyboard', async ({ page }) => {
   await pressButton(page, 'Author mode');
   await page.getByRole('heading', { name: 'Enter the author PIN' }).waitFor();
 
+  await page.keyboard.press('9');
+  await page.keyboard.press('Backspace');
   await page.keyboard.type(SAMPLE_PIN);
 
   await expect(getButton(page, 'Student mode')).toBeVisible();
@@ -35,7 +37,7 @@ test('a downloaded CSV file starts with the UTF-8 byte order mark', async ({ pag
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    pressButton(page, 'Download'),
+    pressButton(page, 'Save to a folder'),
   ]);
 
   expect(readFileSync(await download.path(), 'utf8')).toMatch(/^\uFEFFStudent,Lesson,/);

@@ -1,5 +1,6 @@
 import type { AppData } from '@/lib/storage/appData';
 import type { Student } from '@/lib/students/schemas';
+import { isSameName } from '@/lib/students/studentIdentity';
 
 import { commitEdit, ensureSummariesLoaded } from './commitThunks';
 import { enqueueWrite } from './enqueueWrite';
@@ -27,7 +28,9 @@ export function addStudent(name: string, { isActive = false } = {}): AppThunk<Pr
       updateData((data) => ({
         ...data,
         students: [...data.students, student],
-        settings: isActive ? { ...data.settings, activeStudentId: student.id } : data.settings,
+        settings: isActive
+          ? { ...data.settings, activeStudentId: student.id, isStudentChoicePending: false }
+          : data.settings,
       })),
     );
     return student.id;
@@ -126,8 +129,8 @@ export function renameUnlessAmbiguous(
 ): AppThunk<Promise<boolean>> {
   return async (dispatch) => {
     const { id, name: storedName } = student ?? (await dispatch(ensureActiveStudent()));
-    const isDifferentName = storedName !== '' && storedName.toLowerCase() !== name.toLowerCase();
-    if (isDifferentName && (await dispatch(countStudentSessions(id))) > 0) return false;
+    if (!isSameName(storedName, name) && (await dispatch(countStudentSessions(id))) > 0)
+      return false;
     await dispatch(renameStudent(id, name));
     return true;
   };

@@ -11,7 +11,7 @@ import { verifyPin } from '@/store/pinThunks';
 
 import { ForgottenPinDialog } from './ForgottenPinDialog';
 import { PinKeypad } from './PinKeypad';
-import { usePinWaits } from './usePinWaits';
+import { usePinTimeouts } from './usePinTimeouts';
 
 interface PinPromptProps {
   lock: PinLock;
@@ -23,7 +23,7 @@ interface PinPromptProps {
 export function PinPrompt({ lock, onUnlock, onCancel }: PinPromptProps): ReactNode {
   const { t } = useTranslation();
   const { runWrite, errorMessage: writeError } = useWriteAction();
-  const { lockoutSeconds, reset } = usePinWaits(lock);
+  const { lockoutSeconds, reset } = usePinTimeouts(lock);
   const [isRejected, setIsRejected] = useState(false);
   const [isRecoveryOpen, setIsRecoveryOpen] = useState(false);
 
@@ -36,6 +36,15 @@ export function PinPrompt({ lock, onUnlock, onCancel }: PinPromptProps): ReactNo
     runWrite(verifyPin(pin), (isAccepted) => (isAccepted ? onUnlock() : setIsRejected(true)));
   }
 
+  if (isRecoveryOpen) {
+    return (
+      <ForgottenPinDialog
+        reset={reset}
+        onPinRemoved={onUnlock}
+        onClose={() => setIsRecoveryOpen(false)}
+      />
+    );
+  }
   return (
     <FullScreenModal
       title={t('pin.enter')}
@@ -47,16 +56,9 @@ export function PinPrompt({ lock, onUnlock, onCancel }: PinPromptProps): ReactNo
     >
       <PinKeypad
         errorMessage={isLockedOut ? t('pin.lockout', { seconds: lockoutSeconds }) : errorMessage}
-        isDisabled={isLockedOut || isRecoveryOpen}
+        isDisabled={isLockedOut}
         onComplete={submitPin}
       />
-      {isRecoveryOpen && (
-        <ForgottenPinDialog
-          reset={reset}
-          onPinRemoved={onUnlock}
-          onClose={() => setIsRecoveryOpen(false)}
-        />
-      )}
     </FullScreenModal>
   );
 }

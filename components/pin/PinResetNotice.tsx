@@ -10,7 +10,7 @@ import { formatDate } from '@/locales/formatDate';
 import { selectSettings } from '@/store/selectors';
 import { updateSettings } from '@/store/settingsThunks';
 
-import { usePinWaits } from './usePinWaits';
+import { usePinTimeouts } from './usePinTimeouts';
 
 /** Reports a pending PIN reset, and in Author mode a completed one. */
 export function PinResetNotice(): ReactNode {
@@ -21,7 +21,7 @@ export function PinResetNotice(): ReactNode {
 
 function PendingResetNotice({ lock }: { lock: PinLock }): ReactNode {
   const { t, i18n } = useTranslation();
-  const { reset } = usePinWaits(lock);
+  const { reset } = usePinTimeouts(lock);
   if (reset.status === 'none') return null;
   const timeMs = reset.status === 'waiting' ? reset.availableAtMs : reset.expiresAtMs;
   const time = formatDate(timeMs, 'dateAndTime', i18n.language);

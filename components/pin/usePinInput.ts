@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
+import { useKeyListener } from '@/hooks/useKeyListener';
 import { useServices } from '@/hooks/useServices';
 import { PIN_LENGTH } from '@/lib/pin/pinLock';
-import type { KeyEvent } from '@/services/accessibility';
 
 interface PinInput {
   digitCount: number;
@@ -11,10 +12,10 @@ interface PinInput {
   deleteDigit: () => void;
 }
 
-/** Collects digits from the keypad and a hardware keyboard, and starts again after each PIN. */
+/** Collects digits from the keypad and a desktop keyboard, and starts again after each PIN. */
 export function usePinInput(onComplete: (pin: string) => void, isDisabled: boolean): PinInput {
   const { t } = useTranslation();
-  const { keyboard, screenReader } = useServices();
+  const { screenReader } = useServices();
   // A ref, because several hardware keys can arrive between two renders.
   const digitsRef = useRef('');
   const [digitCount, setDigitCount] = useState(0);
@@ -30,18 +31,14 @@ export function usePinInput(onComplete: (pin: string) => void, isDisabled: boole
   const appendDigit = (digit: string): void => setDigits(digitsRef.current + digit);
   const deleteDigit = (): void => setDigits(digitsRef.current.slice(0, -1));
 
-  const handleKey = useEffectEvent(({ key, type }: KeyEvent): boolean => {
+  // On a phone a key listener would take the focus away from the screen reader.
+  useKeyListener(Platform.OS === 'web' && !isDisabled, ({ key, type }) => {
     const isDigit = /^\d$/.test(key);
     if (type !== 'down' || (!isDigit && key !== 'Backspace')) return false;
     if (isDigit) appendDigit(key);
     else deleteDigit();
     return true;
   });
-
-  useEffect(
-    () => (isDisabled ? undefined : keyboard.addKeyListener((event) => handleKey(event))),
-    [isDisabled, keyboard],
-  );
 
   return { digitCount, appendDigit, deleteDigit };
 }

@@ -26,8 +26,8 @@ const OUTCOME_STYLES = {
 } as const;
 
 function getOutcome({ isCorrect, isPrompted }: Attempt): keyof typeof OUTCOME_STYLES {
-  if (isPrompted) return 'prompted';
-  return isCorrect ? 'correct' : 'wrong';
+  if (!isCorrect) return 'wrong';
+  return isPrompted ? 'prompted' : 'correct';
 }
 
 export function AttemptRow({

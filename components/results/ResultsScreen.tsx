@@ -9,13 +9,14 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { VirtualRow } from '@/components/ui/VirtualRow';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useServices } from '@/hooks/useServices';
 import { useSessionSummaries } from '@/hooks/useSessionSummaries';
 import { formatDay } from '@/lib/results/describeResults';
 import { getDayStartMs } from '@/lib/results/localDay';
 import type { Period } from '@/lib/results/sessionFilter';
 
 import { LessonProgress } from './progress/LessonProgress';
-import { ProgressRow } from './progress/ProgressRow';
+import { NoPracticeRow, ProgressRow } from './progress/ProgressRow';
 import { ReportButton } from './report/ReportButton';
 import { ResultFilters } from './ResultFilters';
 import { NoMatchesState, NoResultsState } from './ResultsEmptyStates';
@@ -31,23 +32,29 @@ import {
 const VIEWS: ResultsView[] = ['sessions', 'progress'];
 const CLOCK_INTERVAL_MS = 60_000;
 
+function isRow(item: ResultItem | undefined): boolean {
+  return item !== undefined && item.type !== 'day';
+}
+
 export function ResultsScreen(): ReactNode {
   const { t, i18n } = useTranslation();
+  const { screenReader } = useServices();
   const { status, summaries: allSummaries, retryLoad } = useSessionSummaries();
   const results = useFilteredResults(allSummaries);
-  const { filter, setFilter, student, summaries } = results;
+  const { filter, setFilter, studentGroup, summaries } = results;
   const [view, setView] = useState<ResultsView>('sessions');
   const [period, setPeriod] = useState<Period>('all');
   const items = useResultItems(view, results);
   const listRef = useRef<FlashListRef<ResultItem>>(null);
   const todayMs = getDayStartMs(useCurrentTime(CLOCK_INTERVAL_MS));
 
-  function openProgress({ type, key }: ProgressItem): void {
+  function openProgress({ type, key, name }: ProgressItem): void {
+    void screenReader.announceText(t('progress.opened', { name }));
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
     setFilter(
       type === 'student'
         ? { ...filter, studentKey: key }
-        : { studentKey: student?.key, lessonKey: key },
+        : { studentKey: studentGroup?.key, lessonKey: key },
     );
   }
 
@@ -60,13 +67,10 @@ export function ResultsScreen(): ReactNode {
       );
     }
     return (
-      <VirtualRow
-        isFirst={items[index - 1]?.type !== item.type}
-        isLast={items[index + 1]?.type !== item.type}
-      >
-        {item.type === 'session' ? (
-          <SessionRow summary={item.summary} />
-        ) : (
+      <VirtualRow isFirst={!isRow(items[index - 1])} isLast={!isRow(items[index + 1])}>
+        {item.type === 'session' && <SessionRow summary={item.summary} />}
+        {item.type === 'studentWithoutSessions' && <NoPracticeRow student={item.student} />}
+        {(item.type === 'student' || item.type === 'lesson') && (
           <ProgressRow item={item} todayMs={todayMs} onPress={() => openProgress(item)} />
         )}
       </VirtualRow>
@@ -83,9 +87,9 @@ export function ResultsScreen(): ReactNode {
       />
       <ResultFilters results={results} />
       {summaries.length === 0 && <NoMatchesState onClearFilter={() => setFilter({})} />}
-      {summaries.length > 0 && view === 'progress' && student && filter.lessonKey && (
+      {summaries.length > 0 && view === 'progress' && studentGroup && filter.lessonKey && (
         <LessonProgress
-          student={student.student}
+          student={studentGroup.student}
           summaries={summaries}
           period={period}
           todayMs={todayMs}

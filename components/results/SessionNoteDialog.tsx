@@ -29,6 +29,10 @@ export function SessionNoteDialog({ summary, onClose }: SessionNoteDialogProps):
     defaultValues: { note: summary.note ?? '' },
   });
   const [isExitPending, setIsExitPending] = useState(false);
+  if (isExitPending) {
+    const cancelExit = (): void => setIsExitPending(false);
+    return <DiscardDialog exitGuard={{ isExitPending, confirmExit: onClose, cancelExit }} />;
+  }
   return (
     <ConfirmDialog
       title={t('results.session.noteTitle')}
@@ -47,13 +51,6 @@ export function SessionNoteDialog({ summary, onClose }: SessionNoteDialogProps):
         characterLimit={MAX_SESSION_NOTE_LENGTH}
         multiline
         numberOfLines={4}
-      />
-      <DiscardDialog
-        exitGuard={{
-          isExitPending,
-          confirmExit: onClose,
-          cancelExit: () => setIsExitPending(false),
-        }}
       />
     </ConfirmDialog>
   );

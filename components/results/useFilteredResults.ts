@@ -20,8 +20,8 @@ export interface FilteredResults {
   lessons: SessionGroup[];
   filter: SessionFilter;
   setFilter: (filter: SessionFilter) => void;
-  /** The student of the filter, or else the only student who has results. */
-  student?: StudentGroup;
+  /** The student of the filter, or else the only student. */
+  studentGroup?: StudentGroup;
   /** The sessions that match the filter, newest first. */
   summaries: SessionSummary[];
 }
@@ -52,6 +52,14 @@ export function useFilteredResults(allSummaries: SessionSummary[]): FilteredResu
     [allSummaries, lessonKey, studentKey],
   );
 
-  const student = students.length === 1 ? students[0] : selectedStudent;
-  return { students, lessons, filter: { studentKey, lessonKey }, setFilter, student, summaries };
+  const hasOneStudent = students.length === 1 && studentRecords.length <= 1;
+  const studentGroup = hasOneStudent ? students[0] : selectedStudent;
+  return {
+    students,
+    lessons,
+    filter: { studentKey, lessonKey },
+    setFilter,
+    studentGroup,
+    summaries,
+  };
 }

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { useEffect, useState } from 'react';
 
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -13,26 +14,23 @@ interface SessionFiles {
 }
 
 /** Reads whole sessions for their attempts. Attempts never change, so only new ids cause a read. */
-export function useSessionFiles(ids: readonly string[]): SessionFiles {
+export function useSessionFiles(ids: string[]): SessionFiles {
   const dispatch = useAppDispatch();
-  const idList = ids.join();
-  const [loaded, setLoaded] = useState<SessionReadResult & { idList: string }>();
-  const result = loaded?.idList === idList ? loaded : undefined;
+  const [request, setRequest] = useState<{ ids: string[]; result?: SessionReadResult }>({ ids });
+  if (!isEqual(request.ids, ids)) setRequest({ ids });
 
   useEffect(() => {
-    if (result) return;
-    let isCurrent = true;
-    void dispatch(readSessions(idList.split(','))).then((files) => {
-      if (isCurrent) setLoaded({ ...files, idList });
-    });
-    return () => {
-      isCurrent = false;
-    };
-  }, [dispatch, idList, result]);
+    if (request.result) return;
+    const setResult = (result: SessionReadResult): void =>
+      setRequest((current) => (current === request ? { ...request, result } : current));
+    dispatch(readSessions(request.ids)).then(setResult, () =>
+      setResult({ sessions: [], unreadableIds: request.ids }),
+    );
+  }, [dispatch, request]);
 
   return {
-    sessions: result?.sessions,
-    unreadableCount: result?.unreadableIds.length ?? 0,
-    retryLoad: () => setLoaded(undefined),
+    sessions: request.result?.sessions,
+    unreadableCount: request.result?.unreadableIds.length ?? 0,
+    retryLoad: () => setRequest({ ids }),
   };
 }

@@ -9,10 +9,10 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Surface } from '@/components/ui/Surface';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
+import { TEXT_SCALES } from '@/constants/textScales';
 import { useSpeech } from '@/hooks/useSpeech';
 import type { Preferences } from '@/lib/settings/settings';
 
-const TEXT_SCALES = [1, 1.25, 1.5, 1.75, 2];
 const THEMES = ['system', 'light', 'dark'] as const;
 
 interface PreferenceSectionProps {

@@ -70,6 +70,7 @@ describe('the student name', () => {
       students: [createStudent({ name: '' })],
       sessions: [createSession({ studentName: '' })],
     });
+    await pressButton(/^The same student/);
     expect(await readStoredSessions(services)).toMatchObject([{ studentName: 'Sam' }]);
   });
 
@@ -109,6 +110,20 @@ describe('several students', () => {
     await pressButton('Save');
     expect(screen.getByRole('button', { name: 'Noor, All lessons' })).toBeOnTheScreen();
     expect(screen.queryByLabelText('Student name')).toBeNull();
+  });
+
+  it('cannot be given the same name', async () => {
+    await openStudent();
+    await enterText('Student name', 'noor');
+    await pressButton('Save name');
+    expect(screen.getByText(/^Another student has this name/)).toBeOnTheScreen();
+  });
+
+  it('include someone else when the only student came from an import', async () => {
+    await renderApp({ data: { students: [{ ...noor, isImported: true }] } });
+    await pressButton('Student mode');
+    await pressButton('Someone else');
+    expect(screen.getByText('Unnamed student is playing')).toBeOnTheScreen();
   });
 
   it('can each have a photo', async () => {

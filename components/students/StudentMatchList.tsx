@@ -22,7 +22,7 @@ export function StudentMatchList({ matches, onChange }: StudentMatchListProps): 
   const students = useAppSelector(selectStudents);
   if (students.length === 0) return null;
   return matches
-    .filter((match) => match.basis !== 'id')
+    .filter((match) => match.basis !== 'idAndName')
     .map((match) => (
       <MatchQuestion
         key={match.key}
@@ -45,7 +45,10 @@ function MatchQuestion({ match, students, onSelect }: MatchQuestionProps): React
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const title = t('students.match.question', { name: formatStudentName(match.importedName, t) });
-  const candidates = isExpanded ? students : findStudentsByName(students, match.importedName);
+  const namesakes = findStudentsByName(students, match.importedName);
+  const candidates = students.filter(
+    (student) => isExpanded || student.id === match.idOwnerId || namesakes.includes(student),
+  );
   const options = [
     ...candidates.map((student) => ({
       value: student.id,

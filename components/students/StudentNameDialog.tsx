@@ -22,7 +22,7 @@ export function StudentNameDialog({
   ...dialogProps
 }: StudentNameDialogProps): ReactNode {
   const { t } = useTranslation();
-  const form = useStudentNameForm('');
+  const form = useStudentNameForm();
   const { runWrite, errorMessage } = useWriteAction();
   const submitName = form.handleSubmit(({ name }) => runWrite(saveName(name), onSaved));
   return (

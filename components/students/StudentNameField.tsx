@@ -13,12 +13,16 @@ import { addStudent, renameStudent, renameUnlessAmbiguous } from '@/store/studen
 import { StudentNameInput } from './StudentNameInput';
 import { useStudentNameForm } from './useStudentNameForm';
 
+/** Mounted only with unsaved text, because an exit guard also defers files from other apps. */
+function UnsavedNameGuard(): ReactNode {
+  return <DiscardDialog exitGuard={useExitGuard(true)} />;
+}
+
 /** `student` is absent until a name is entered or a lesson is played. */
 export function StudentNameField({ student }: { student: Student | undefined }): ReactNode {
   const { t } = useTranslation();
-  const form = useStudentNameForm(student?.name ?? '');
+  const form = useStudentNameForm(student);
   const { isDirty } = form.formState;
-  const exitGuard = useExitGuard(isDirty);
   const { runWrite, errorMessage } = useWriteAction();
   const [ambiguousName, setAmbiguousName] = useState<string>();
 
@@ -28,6 +32,7 @@ export function StudentNameField({ student }: { student: Student | undefined }):
     ),
   );
 
+  const question = student?.name ? 'rename' : 'firstName';
   const names = { oldName: student?.name ?? '', newName: ambiguousName ?? '' };
   return (
     <>
@@ -36,16 +41,16 @@ export function StudentNameField({ student }: { student: Student | undefined }):
       {isDirty && <Button label={t('students.saveName')} onPress={submitName} />}
       {student && ambiguousName && (
         <ActionSheet
-          title={t('students.rename.title', names)}
+          title={t(`students.${question}.title`, names)}
           actions={[
             {
               title: t('students.rename.same'),
-              description: t('students.rename.sameDescription', names),
+              description: t(`students.${question}.sameDescription`, names),
               onPress: () => runWrite(renameStudent(student.id, ambiguousName)),
             },
             {
               title: t('students.rename.new'),
-              description: t('students.rename.newDescription', names),
+              description: t(`students.${question}.newDescription`, names),
               onPress: () =>
                 runWrite(addStudent(ambiguousName, { isActive: true }), () => form.reset()),
             },
@@ -53,7 +58,7 @@ export function StudentNameField({ student }: { student: Student | undefined }):
           onClose={() => setAmbiguousName(undefined)}
         />
       )}
-      <DiscardDialog exitGuard={exitGuard} />
+      {isDirty && <UnsavedNameGuard />}
     </>
   );
 }

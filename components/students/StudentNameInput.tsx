@@ -14,13 +14,14 @@ interface StudentNameInputProps {
 
 export function StudentNameInput({ form, label, onSubmit }: StudentNameInputProps): ReactNode {
   const { t } = useTranslation();
+  const isNameInUse = form.formState.errors.name?.type === 'unique';
   return (
     <FormTextField
       control={form.control}
       name="name"
       label={label}
       characterLimit={MAX_STUDENT_NAME_LENGTH}
-      requiredMessage={t('students.nameRequired')}
+      requiredMessage={t(isNameInUse ? 'students.nameInUse' : 'students.nameRequired')}
       autoCapitalize="words"
       autoCorrect={false}
       enterKeyHint="done"

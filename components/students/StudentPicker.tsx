@@ -22,6 +22,7 @@ interface StudentPickerProps {
   errorMessage: string | undefined;
   onSelect: (studentId: string) => void;
   onClose: () => void;
+  footer: ReactNode;
 }
 
 export function StudentPicker({
@@ -29,11 +30,17 @@ export function StudentPicker({
   errorMessage,
   onSelect,
   onClose,
+  footer,
 }: StudentPickerProps): ReactNode {
   const { t } = useTranslation();
   const { isStacked } = useLayout();
   return (
-    <FullScreenModal title={t('students.whoIsPlaying')} icon={Users} onClose={onClose}>
+    <FullScreenModal
+      title={t('students.whoIsPlaying')}
+      icon={Users}
+      footer={footer}
+      onClose={onClose}
+    >
       <FieldError message={errorMessage} />
       <View style={styles.grid}>
         {students.map((student) => {

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWriteAction } from '@/components/forms/useWriteAction';
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { joinLabelParts, RowContent } from '@/components/ui/RowContent';
 import { Surface } from '@/components/ui/Surface';
@@ -10,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectActiveStudent, selectSettings, selectStudents } from '@/store/selectors';
 import { updateSettings } from '@/store/settingsThunks';
+import { addStudent } from '@/store/studentThunks';
 
 import { formatStudentName } from './formatStudentName';
 import { StudentAvatar } from './StudentAvatar';
@@ -20,9 +22,14 @@ export function StudentSwitcher(): ReactNode {
   const { t } = useTranslation();
   const students = useAppSelector(selectStudents);
   const activeStudent = useAppSelector(selectActiveStudent);
-  const { isStudentChoicePending = false } = useAppSelector(selectSettings);
+  const { activeStudentId: chosenStudentId, isStudentChoicePending = false } =
+    useAppSelector(selectSettings);
   const { runWrite, errorMessage } = useWriteAction();
-  const hasChoice = students.length > 1;
+  // A child whose results were imported is not necessarily the one who uses this device.
+  const hasLocalStudent = students.some(
+    ({ id, isImported }) => !isImported || id === chosenStudentId,
+  );
+  const hasChoice = students.length > 1 || (students.length === 1 && !hasLocalStudent);
   const [isOpen, setIsOpen] = useState(hasChoice && isStudentChoicePending);
 
   if (!hasChoice || !activeStudent) return null;
@@ -54,6 +61,16 @@ export function StudentSwitcher(): ReactNode {
           students={students}
           errorMessage={errorMessage}
           onSelect={selectStudent}
+          footer={
+            !hasLocalStudent && (
+              <Button
+                label={t('students.someoneElse')}
+                variant="secondary"
+                size="large"
+                onPress={() => runWrite(addStudent('', { isActive: true }), () => setIsOpen(false))}
+              />
+            )
+          }
           onClose={() => setIsOpen(false)}
         />
       )}

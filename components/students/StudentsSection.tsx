@@ -23,8 +23,8 @@ export function StudentsSection(): ReactNode {
   const students = useAppSelector(selectStudents);
   const [student] = students;
   // The last student of a class may keep a photo or assigned lessons, which must stay editable.
-  const needsList = students.length > 1 || student?.imageHash || student?.assignedLessonIds;
-  return needsList ? <StudentList students={students} /> : <SingleStudent student={student} />;
+  const isListNeeded = students.length > 1 || student?.imageHash || student?.assignedLessonIds;
+  return isListNeeded ? <StudentList students={students} /> : <SingleStudent student={student} />;
 }
 
 function SingleStudent({ student }: { student: Student | undefined }): ReactNode {

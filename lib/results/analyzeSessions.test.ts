@@ -132,10 +132,11 @@ describe('hardest cards', () => {
     ).toEqual(['bus', 'apple']);
   });
 
-  it('put the higher miss rate first when the misses are equal', () => {
-    expect(listKeys([createMiss('apple'), { cardId: 'apple' }, createMiss('bus')])).toEqual([
-      'bus',
-      'apple',
+  it('put a new card missed 4 of 4 times before an old one missed 5 of 40 times', () => {
+    const oldAttempts = times(40, (index) => (index < 5 ? createMiss('old') : { cardId: 'old' }));
+    expect(listKeys([...oldAttempts, ...times(4, () => createMiss('new'))])).toEqual([
+      'new',
+      'old',
     ]);
   });
 

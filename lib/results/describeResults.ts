@@ -169,7 +169,12 @@ export function describeChart(
   };
 }
 
-export function describeCommonestError({ commonestError }: ConfusionMatrix, t: TFunction): string {
+export function describeCommonestError(
+  { rows, commonestError }: ConfusionMatrix,
+  t: TFunction,
+): string {
+  const hasAnswers = rows.some(({ cells }) => cells.some(({ count }) => count > 0));
+  if (!hasAnswers) return t('progress.mixUps.noAnswers');
   if (!commonestError) return t('progress.mixUps.none');
   return t('progress.mixUps.commonest', {
     correct: formatCategoryName(commonestError.correct, t),

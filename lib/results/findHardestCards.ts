@@ -13,6 +13,11 @@ export interface CardDifficulty {
   missCount: number;
 }
 
+/** The two extra attempts keep a card missed 1 of 1 times below one missed 9 of 10 times. */
+function getSmoothedMissRate({ missCount, attemptCount }: CardDifficulty): number {
+  return missCount / (attemptCount + 2);
+}
+
 /** `sessions` must be newest first, so that each card has its latest label. */
 export function findHardestCards(sessions: readonly Session[]): CardDifficulty[] {
   const cardsByKey = new Map<string, CardDifficulty>();
@@ -29,8 +34,5 @@ export function findHardestCards(sessions: readonly Session[]): CardDifficulty[]
     cardsByKey.set(key, card);
   }
   const missedCards = [...cardsByKey.values()].filter((card) => card.missCount > 0);
-  return orderBy(missedCards, ['missCount', 'attemptCount'], ['desc', 'asc']).slice(
-    0,
-    MAX_CARD_COUNT,
-  );
+  return orderBy(missedCards, getSmoothedMissRate, 'desc').slice(0, MAX_CARD_COUNT);
 }

@@ -10,9 +10,10 @@ import { findPositionBias } from './findPositionBias';
 const STUDENT_COUNT = 200;
 const ATTEMPT_COUNT = 60;
 
-function findBiasInChoices(targetCount, choices) {
+function findBiasInChoices(targetCount, choices, cardCount = choices.length) {
   const categorySnapshots = times(targetCount, (index) => ({ id: `c${index}`, name: `C${index}` }));
-  const attempts = choices.map(([correctTargetIndex, chosenTargetIndex]) => ({
+  const attempts = choices.map(([correctTargetIndex, chosenTargetIndex], index) => ({
+    cardId: `card-${index % cardCount}`,
     correctTargetIndex,
     chosenTargetIndex,
   }));
@@ -74,6 +75,11 @@ it('does not take one mixed-up pair of categories for a position preference', ()
   ).toBeUndefined();
 });
 
+it('does not take one misunderstood card for a position preference', () => {
+  const sessionChoices = [...times(3, () => [1, 1]), ...times(2, () => [0, 0]), [0, 1]];
+  expect(findBiasInChoices(2, times(20, () => sessionChoices).flat(), 6)).toBeUndefined();
+});
+
 it('reports nothing for a single answer', () => {
   expect(findBiasInChoices(2, [[0, 1]])).toBeUndefined();
 });
@@ -109,7 +115,7 @@ describe.each([
     };
     return mean(
       times(STUDENT_COUNT, () =>
-        findBiasInChoices(targetCount, times(ATTEMPT_COUNT, simulateChoice)) ? 1 : 0,
+        findBiasInChoices(targetCount, times(ATTEMPT_COUNT, simulateChoice), deck.length) ? 1 : 0,
       ),
     );
   }

@@ -6,16 +6,17 @@ import range from 'lodash/range';
 
 import { MAX_LESSON_CATEGORY_COUNT, MIN_LESSON_CATEGORY_COUNT } from '@/constants/limits';
 
-import { getUnpromptedAttempts } from './attempts';
+import { getCardKey, getUnpromptedAttempts } from './attempts';
 import type { Session } from './schemas';
 
 /** One-sided p = 0.005 for each position, so at most 2% false alarms over four positions. */
 const MIN_Z_SCORE = 2.58;
 const CONTINUITY_CORRECTION = 0.5;
-/** Keeps a slight lean over thousands of answers, or one mixed-up pair, from counting. */
+/** Keeps a slight lean over many answers, one mixed-up pair or one card from counting. */
 const MIN_CHOICE_SHARE = 0.25;
 
 interface Choice {
+  cardKey: string;
   chosenIndex: number;
   correctIndex: number;
   targetCount: number;
@@ -32,11 +33,11 @@ export interface PositionBias {
 function getChoices(session: Session): Choice[] {
   const targetCount = session.categorySnapshots?.length ?? 0;
   if (targetCount < MIN_LESSON_CATEGORY_COUNT) return [];
-  return getUnpromptedAttempts(session).flatMap(({ chosenTargetIndex, correctTargetIndex }) =>
-    chosenTargetIndex === undefined || correctTargetIndex === undefined
-      ? []
-      : { chosenIndex: chosenTargetIndex, correctIndex: correctTargetIndex, targetCount },
-  );
+  return getUnpromptedAttempts(session).flatMap((attempt) => {
+    const { chosenTargetIndex: chosenIndex, correctTargetIndex: correctIndex } = attempt;
+    if (chosenIndex === undefined || correctIndex === undefined) return [];
+    return { cardKey: getCardKey(attempt), chosenIndex, correctIndex, targetCount };
+  });
 }
 
 function isWrongTarget(choice: Choice, targetIndex: number): boolean {
@@ -71,15 +72,19 @@ function calculateZScore(choices: Choice[], { targetIndex, choiceCount }: Positi
 
 function testPosition(choices: Choice[], targetIndex: number): PositionBias | undefined {
   const opportunities = choices.filter((choice) => isWrongTarget(choice, targetIndex));
-  const drawsFromEveryPosition = Object.values(groupBy(opportunities, 'correctIndex')).every(
-    (group) => countChoicesOf(group, targetIndex) >= MIN_CHOICE_SHARE * group.length,
-  );
+  const isOftenChosen = (group: Choice[]): boolean =>
+    countChoicesOf(group, targetIndex) >= MIN_CHOICE_SHARE * group.length;
+  const positionGroups = Object.values(groupBy(opportunities, 'correctIndex'));
+  const cardGroups = Object.values(groupBy(opportunities, 'cardKey'));
+  const isWidespread =
+    positionGroups.every(isOftenChosen) &&
+    cardGroups.filter(isOftenChosen).length > cardGroups.length / 2;
   const bias = {
     targetIndex,
     opportunityCount: opportunities.length,
     choiceCount: countChoicesOf(opportunities, targetIndex),
   };
-  return drawsFromEveryPosition && calculateZScore(choices, bias) >= MIN_Z_SCORE ? bias : undefined;
+  return isWidespread && calculateZScore(choices, bias) >= MIN_Z_SCORE ? bias : undefined;
 }
 
 /** Returns the position that the choices favor more than the correct answers explain, if any. */

@@ -29,6 +29,10 @@ it('counts no retry as an answer or as a prompt', () => {
   expect(summary).toMatchObject({ answeredCount: 2, promptedCount: 1 });
 });
 
+it('does not count a wrong answer after a prompt as helped', () => {
+  expect(summarizeAttempts([{ ...WRONG_CHOICE, isPrompted: true }]).promptedCount).toBe(0);
+});
+
 it('detects one position even when it held different categories', () => {
   const summary = summarizeAttempts([
     { chosenTargetIndex: 0 },

@@ -8,7 +8,7 @@ export interface SessionSummary extends Omit<
 > {
   /** Cards with a first attempt. Below `total` in an abandoned session. */
   answeredCount: number;
-  /** First attempts that followed a prompt. */
+  /** Correct first attempts that followed a prompt. */
   promptedCount: number;
   /** The number of targets that the student chose from. */
   categoryCount: number;
@@ -29,7 +29,8 @@ export function summarizeSession(session: Session): SessionSummary {
   return {
     ...fields,
     answeredCount: firstAttempts.length,
-    promptedCount: firstAttempts.filter((attempt) => attempt.isPrompted).length,
+    promptedCount: firstAttempts.filter((attempt) => attempt.isPrompted && attempt.isCorrect)
+      .length,
     categoryCount: categorySnapshots?.length ?? categoryIds.size,
     isSinglePosition: firstAttempts.length > 1 && positions.size === 1,
   };

@@ -23,6 +23,18 @@ describe('matchStudents', () => {
     });
   });
 
+  it('is certain when the id and the name agree', () => {
+    expect(matchSession({}).basis).toBe('idAndName');
+  });
+
+  it.each([
+    ['a name', [{ studentId: 'home-a' }, { studentId: 'home-b' }]],
+    ['an id', [{ studentName: 'Noor' }, { studentName: 'Leo' }]],
+  ])('does not merge two imported students who share %s', (_field, sessionFields) => {
+    const matches = matchStudents(sessionFields.map(createSession), [sam]);
+    expect(matches.map(({ studentId }) => studentId)).toEqual([undefined, undefined]);
+  });
+
   it('proposes a student whose name differs only in case', () => {
     expect(matchSession({ studentId: 'remote', studentName: 'SAM' })).toMatchObject({
       basis: 'name',
@@ -55,10 +67,10 @@ describe('applyStudentMatches', () => {
     expect(sessions).toMatchObject([{ studentId: 'sam', studentName: 'Sam' }]);
   });
 
-  it('makes a confirmed match certain for the next file', () => {
+  it('proposes a confirmed match again for the next file', () => {
     const { students } = importSession({ studentId: 'remote' });
     expect(matchSession({ studentId: 'remote' }, students)).toMatchObject({
-      basis: 'id',
+      basis: 'aliasAndName',
       studentId: 'sam',
     });
   });
@@ -66,6 +78,20 @@ describe('applyStudentMatches', () => {
   it('adds a student when the author rejects the match', () => {
     const { students } = importSession({ studentId: 'remote' }, { studentId: undefined });
     expect(students).toMatchObject([sam, { id: 'remote', name: 'Sam' }]);
+  });
+
+  it('moves an alias when the author corrects an earlier match', () => {
+    const stored = [
+      createStudent({ aliasIds: ['remote'] }),
+      createStudent({ id: 'sam-b', name: 'Sam B' }),
+    ];
+    const { students } = importSession({ studentId: 'remote' }, { studentId: 'sam-b' }, stored);
+    expect(students.map(({ aliasIds }) => aliasIds)).toEqual([[], ['remote']]);
+  });
+
+  it('keeps a new student apart from a local one who has the same id', () => {
+    const { students } = importSession({ studentName: 'Noor' }, { studentId: undefined });
+    expect(matchSession({ studentName: 'Noor' }, students).studentId).toBe('new-id');
   });
 
   it('creates an id for a new student who has none', () => {

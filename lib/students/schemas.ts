@@ -1,4 +1,4 @@
-import { array, boolean, number, object, type InferType } from 'yup';
+import { array, boolean, number, object, type InferType, type ObjectSchema } from 'yup';
 
 import { MAX_STUDENT_NAME_LENGTH } from '@/constants/limits';
 import { createTextSchema, dateTimeSchema, hashSchema, idSchema } from '@/lib/fieldSchemas';
@@ -27,6 +27,8 @@ export const studentSchema = object({
   /** Empty until somebody enters a name. */
   name: createTextSchema(MAX_STUDENT_NAME_LENGTH).defined(),
   imageHash: hashSchema,
+  /** True when a results import, not somebody on this device, added the student. */
+  isImported: boolean(),
   /** Ids that the same student has on other devices, learned from imported results. */
   aliasIds: array(idSchema.required()),
   /** Absent when every lesson is assigned. */
@@ -38,6 +40,13 @@ export const studentSchema = object({
 
 export type Student = InferType<typeof studentSchema>;
 
-export const studentNameFormSchema = object({
-  name: createTextSchema(MAX_STUDENT_NAME_LENGTH).required(),
-});
+/** A name that `isAvailable` rejects fails with the error type `unique`. */
+export function createStudentNameSchema(
+  isAvailable: (name: string) => boolean,
+): ObjectSchema<{ name: string }> {
+  return object({
+    name: createTextSchema(MAX_STUDENT_NAME_LENGTH)
+      .required()
+      .test('unique', 'name is already in use', (name) => isAvailable(name)),
+  });
+}

@@ -7,8 +7,11 @@ export function getStudentKey(session: Pick<Session, 'studentId' | 'studentName'
   return session.studentId ?? `name:${session.studentName.toLowerCase()}`;
 }
 
-/** Ignores letter case. An empty `name` matches nobody. */
+export function isSameName(first: string, second: string): boolean {
+  return first.toLowerCase() === second.toLowerCase();
+}
+
+/** An empty `name` matches nobody. */
 export function findStudentsByName(students: readonly Student[], name: string): Student[] {
-  if (name === '') return [];
-  return students.filter((student) => student.name.toLowerCase() === name.toLowerCase());
+  return name === '' ? [] : students.filter((student) => isSameName(student.name, name));
 }

@@ -1,5 +1,7 @@
 export const progress = {
   lastPractice: 'Last practice: {{day}}',
+  noPractice: 'No practice yet',
+  opened: 'Showing progress: {{name}}',
   trends: {
     improving: 'Improving',
     steady: 'Steady',
@@ -64,6 +66,7 @@ export const progress = {
   },
   mixUps: {
     title: 'Mix-ups',
+    noAnswers: 'There are no answers without help in this period.',
     none: 'No mix-ups in this period.',
     commonest_one: '{{correct}} went in {{chosen}} once.',
     commonest_other: 'Most often, {{correct}} went in {{chosen}} ({{count}} times).',

@@ -4,6 +4,8 @@ export const students = {
   name: 'Student name',
   shortName: 'Name',
   nameRequired: 'Enter a name.',
+  nameInUse: 'Another student has this name. Add an initial to tell them apart.',
+  someoneElse: 'Someone else',
   saveName: 'Save name',
   add: 'Add a student',
   addDescription: 'For a device that several students share',
@@ -22,6 +24,11 @@ export const students = {
     sameDescription: "{{oldName}}'s results will be shown and sent as {{newName}}'s.",
     new: 'A new student',
     newDescription: '{{newName}} starts with no results. {{oldName}} keeps theirs.',
+  },
+  firstName: {
+    title: 'Is {{newName}} the student who has played so far?',
+    sameDescription: "The results so far will be shown and sent as {{newName}}'s.",
+    newDescription: '{{newName}} starts with no results.',
   },
   photo: {
     add: 'Add a photo',

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatStudentName } from '@/components/students/formatStudentName';
 import { StudentAvatar } from '@/components/students/StudentAvatar';
 import { Icon } from '@/components/ui/Icon';
-import { joinLabelParts } from '@/components/ui/RowContent';
+import { joinLabelParts, RowContent } from '@/components/ui/RowContent';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLayout } from '@/components/ui/useLayout';
@@ -14,6 +14,7 @@ import { SPACING } from '@/constants/theme';
 import { formatDay } from '@/lib/results/describeResults';
 import { getMasteryGoal } from '@/lib/results/masteryGoal';
 import { summarizeProgress } from '@/lib/results/summarizeProgress';
+import type { Student } from '@/lib/students/schemas';
 
 import { LessonThumbnail } from '../LessonThumbnail';
 import { StatusLabel } from '../StatusLabel';
@@ -38,7 +39,7 @@ export function ProgressRow({ item, todayMs, onPress }: ProgressRowProps): React
   const lastPractice = t('progress.lastPractice', { day: formatDay(item.latestAt, todayMs, i18n) });
   const trendLabel = getTrendLabel(progress.trend, t);
   const goalLabel = getGoalLabel(progress.goals, goal, i18n);
-  const picture =
+  const thumbnail =
     type === 'student' ? (
       <StudentAvatar student={student ?? { id: key, name }} />
     ) : (
@@ -51,7 +52,7 @@ export function ProgressRow({ item, todayMs, onPress }: ProgressRowProps): React
       onPress={onPress}
       style={styles.row}
     >
-      {!isStacked && picture}
+      {!isStacked && thumbnail}
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="secondaryText">
@@ -64,6 +65,17 @@ export function ProgressRow({ item, todayMs, onPress }: ProgressRowProps): React
       </View>
       <Icon icon={ChevronRight} color="secondaryText" />
     </Touchable>
+  );
+}
+
+export function NoPracticeRow({ student }: { student: Student }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RowContent
+      leading={<StudentAvatar student={student} />}
+      title={formatStudentName(student.name, t)}
+      description={t('progress.noPractice')}
+    />
   );
 }
 

@@ -37,11 +37,11 @@ export function ReportSheet({
 }: ReportSheetProps): ReactNode {
   const { t } = useTranslation();
   const [csvType, setCsvType] = useState<CsvType>();
-  const { student, summaries } = results;
+  const { studentGroup, summaries } = results;
   const periodSummaries = filterByPeriod(summaries, period, todayMs);
-  const request = student && {
-    studentName: formatStudentName(student.name, t),
-    goal: getMasteryGoal(student.student),
+  const request = studentGroup && {
+    studentName: formatStudentName(studentGroup.name, t),
+    goal: getMasteryGoal(studentGroup.student),
     summaries,
     periodSummaries,
   };

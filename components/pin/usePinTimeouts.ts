@@ -13,13 +13,13 @@ import { alignPinLockWithClock } from '@/store/pinThunks';
 
 const SECOND_MS = 1000;
 
-interface PinWaits {
+interface PinTimeouts {
   lockoutSeconds: number;
   reset: PinResetState;
 }
 
 /** Follows the lockout and the reset of `lock` as time passes. */
-export function usePinWaits(lock: PinLock): PinWaits {
+export function usePinTimeouts(lock: PinLock): PinTimeouts {
   const dispatch = useAppDispatch();
   const nowMs = useCurrentTime(SECOND_MS);
 
