@@ -17,7 +17,7 @@ async function answerAllCards(page) {
     await expect(getCard(page).locator('img')).toHaveJSProperty('naturalWidth', 256);
     await pressButton(page, FRUIT_LABELS.includes(label) ? 'Fruit' : 'Vehicles');
   }
-  await expect(page.getByText('100%')).toBeVisible();
+  await expect(page.getByText('6/6')).toBeVisible();
   await skipInputGuard(page);
 }
 
