@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Monogram } from '@/components/ui/Monogram';
 import { StoredImage } from '@/components/ui/StoredImage';
@@ -6,7 +6,13 @@ import { RADIUS } from '@/constants/theme';
 import type { Target } from '@/lib/player/buildDeck';
 
 /** The category's own image or its initial. A card's image would give the answer away. */
-export function TargetImage({ target, size }: { target: Target; size: number }): ReactNode {
+export const TargetImage = memo(function TargetImage({
+  target,
+  size,
+}: {
+  target: Target;
+  size: number;
+}): ReactNode {
   const { imageHash, name, color } = target;
   return imageHash === undefined ? (
     <Monogram name={name} color={color} size={size} />
@@ -17,4 +23,4 @@ export function TargetImage({ target, size }: { target: Target; size: number }):
       style={{ borderRadius: RADIUS.control, height: size, width: size }}
     />
   );
-}
+});

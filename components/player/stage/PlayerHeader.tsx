@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,7 +23,7 @@ interface PlayerHeaderProps {
 }
 
 /** Exit, progress and the speaker button. A plain background keeps only the exit. */
-export function PlayerHeader({
+export const PlayerHeader = memo(function PlayerHeader({
   state,
   isPreview,
   hasSaveFailed,
@@ -64,7 +64,7 @@ export function PlayerHeader({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md, height: SIZES.header },

@@ -1,5 +1,5 @@
 import maxBy from 'lodash/maxBy';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +20,7 @@ function getMessageColor(phase: PlayerPhase): ColorRole {
 }
 
 /** The question or the outcome. An invisible copy of the longest message keeps the height fixed. */
-export function StatusLine({ state }: { state: PlayerState }): ReactNode {
+export const StatusLine = memo(function StatusLine({ state }: { state: PlayerState }): ReactNode {
   const { t } = useTranslation();
   const { card, targets } = getCurrentTrial(state);
   const message = getCurrentMessage(state, t);
@@ -49,7 +49,7 @@ export function StatusLine({ state }: { state: PlayerState }): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { paddingVertical: SPACING.xs },

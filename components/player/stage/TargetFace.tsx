@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Pointer from 'lucide-react-native/icons/pointer';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -32,7 +32,12 @@ export interface TargetFaceProps {
 }
 
 /** The appearance of a target. Its border is a separate layer, so a thicker one moves nothing. */
-export function TargetFace({ target, status, layout, isHighlighted }: TargetFaceProps): ReactNode {
+export const TargetFace = memo(function TargetFace({
+  target,
+  status,
+  layout,
+  isHighlighted,
+}: TargetFaceProps): ReactNode {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const { background, highlightColor } = useAccess();
@@ -74,7 +79,7 @@ export function TargetFace({ target, status, layout, isHighlighted }: TargetFace
       )}
     </View>
   );
-}
+});
 
 const EMPHASIZED_BORDER = { borderWidth: 2 * SIZES.thickBorder };
 

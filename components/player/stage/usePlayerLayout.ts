@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,8 +24,14 @@ export function usePlayerLayout(targets: readonly Target[]): StageLayout {
   const [stageHeight, setStageHeight] = useState(safeHeight);
   const height = Math.min(stageHeight, safeHeight) - SIZES.header - SPACING.xs - SPACING.lg;
 
+  const layout = useMemo(
+    () =>
+      calculatePlayerLayout({ width, height, textScale, names: targets.map(({ name }) => name) }),
+    [height, targets, textScale, width],
+  );
+
   return {
-    ...calculatePlayerLayout({ width, height, textScale, names: targets.map(({ name }) => name) }),
+    ...layout,
     height,
     padding: { paddingLeft, paddingRight, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
     onLayout: (event) => setStageHeight(event.nativeEvent.layout.height),

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/hooks/useServices';
@@ -48,11 +48,11 @@ export function usePlayerNarration(state: PlayerState): PlayerNarration {
   );
   const isNarratingMessage = useNarration(message);
 
-  function repeatCard(): void {
+  const repeatCard = useCallback(() => {
     if (!question) return;
     if (isScreenReaderOn) void screenReader.announceText(getCardAccessibleName(card));
     else void speaker.speakPhrases(question.phrases);
-  }
+  }, [card, isScreenReaderOn, question, screenReader, speaker]);
 
   return { isNarrating: isNarratingQuestion || isNarratingMessage, repeatCard };
 }
