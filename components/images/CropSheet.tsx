@@ -1,20 +1,20 @@
 import isEqual from 'lodash/isEqual';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { StepperRow } from '@/components/ui/StepperRow';
+import { useLayout } from '@/components/ui/useLayout';
 import { SPACING } from '@/constants/theme';
 import { CROP_EDGES, getMaxInset, NO_CROP, type CropInsets } from '@/lib/crop/cropInsets';
 
 import { CropFrame } from './CropFrame';
 
 const STEP_PERCENT = 5;
-const MIN_COLUMN_LAYOUT_HEIGHT = 500;
 
 interface CropSheetProps {
   imageHash: string;
@@ -25,7 +25,7 @@ interface CropSheetProps {
 /** Crops by dragging the frame or, without gestures, with a stepper for each edge. */
 export function CropSheet({ imageHash, onCrop, onClose }: CropSheetProps): ReactNode {
   const { t } = useTranslation();
-  const isShort = useWindowDimensions().height < MIN_COLUMN_LAYOUT_HEIGHT;
+  const { isShort } = useLayout();
   const [insets, setInsets] = useState(NO_CROP);
 
   function applyCrop(): void {

@@ -33,14 +33,14 @@ export function Sheet({
   isFullHeight = false,
   children,
 }: SheetProps): ReactNode {
-  const { isStacked } = useLayout();
+  const { isShort, isStacked } = useLayout();
   const titleRef = useRef<View>(null);
 
   // Above the keyboard there is no room for both a searchable list and its footer.
   const isFooterHidden = useIsKeyboardVisible() && isFullHeight;
   const footerView = footer && !isFooterHidden ? <View style={styles.footer}>{footer}</View> : null;
-  // With very large text a fixed footer would leave no room for the content.
-  const isFooterScrolled = isStacked && !isFullHeight;
+  // In a short window or with very large text, a fixed footer would leave no room for content.
+  const isFooterScrolled = (isShort || isStacked) && !isFullHeight;
 
   return (
     <ModalWindow title={title} titleRef={titleRef} onClose={onClose}>

@@ -13,12 +13,14 @@ interface Layout {
   /** Sheets become dialogs. */
   isWide: boolean;
   hasSidebar: boolean;
+  /** A phone in landscape, or a window as short. */
+  isShort: boolean;
   /** The text is so large for the window that rows must stack their parts. */
   isStacked: boolean;
 }
 
 export function useLayout(): Layout {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const { textScale } = useTheme();
   const isWide = width >= BREAKPOINTS.dialog;
   return {
@@ -26,6 +28,7 @@ export function useLayout(): Layout {
     gutter: isWide ? SPACING.xxl : SPACING.lg,
     isWide,
     hasSidebar: width >= BREAKPOINTS.sidebar,
+    isShort: height < BREAKPOINTS.shortHeight,
     isStacked: width / textScale < MIN_ROW_LAYOUT_WIDTH,
   };
 }
