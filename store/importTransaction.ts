@@ -1,4 +1,5 @@
 import { getAudioPath, getImagePath } from '@/lib/storage/filePaths';
+import { mapInBatches } from '@/lib/storage/mapInBatches';
 import { deleteFiles, findUnreferencedPaths, writeMediaFile } from '@/lib/storage/mediaFiles';
 import type { Writer } from '@/lib/storage/writeQueue';
 
@@ -22,6 +23,12 @@ export interface ImportTransaction {
   closeImport(): Promise<void>;
 }
 
+/** The files that arrive while one queue task waits. They are written concurrently. */
+interface MediaBatch {
+  bytesByPath: Map<string, Uint8Array>;
+  completion: Promise<void>;
+}
+
 /** The caller must end with `closeImport`, whether or not it committed. */
 export function beginImport(): AppThunk<ImportTransaction> {
   return (dispatch, getState, { persistence }) => {
@@ -29,14 +36,27 @@ export function beginImport(): AppThunk<ImportTransaction> {
     const createdPaths = new Set<string>();
     persistence.importMediaPaths.add(retainedPaths);
 
-    function writeMedia(path: string, bytes: Uint8Array): Promise<void> {
-      retainedPaths.add(path);
-      return dispatch(
+    let queuedBatch: MediaBatch | undefined;
+
+    function enqueueBatch(): MediaBatch {
+      const bytesByPath = new Map<string, Uint8Array>();
+      const completion = dispatch(
         enqueueWrite(async (writer) => {
-          const { isNewFile } = await writeMediaFile(writer, path, bytes);
-          if (isNewFile) createdPaths.add(path);
+          queuedBatch = undefined;
+          await mapInBatches([...bytesByPath], async ([path, bytes]) => {
+            const { isNewFile } = await writeMediaFile(writer, path, bytes);
+            if (isNewFile) createdPaths.add(path);
+          });
         }),
       );
+      return { bytesByPath, completion };
+    }
+
+    function writeMedia(path: string, bytes: Uint8Array): Promise<void> {
+      retainedPaths.add(path);
+      queuedBatch ??= enqueueBatch();
+      queuedBatch.bytesByPath.set(path, bytes);
+      return queuedBatch.completion;
     }
 
     async function commitRecords(writer: Writer, edit: Edit): Promise<void> {

@@ -131,6 +131,18 @@ describe('closeImport', () => {
     expect([...services.fileStore.files.keys()]).toEqual([]);
   });
 
+  it('deletes the written files of a batch in which one write failed', async () => {
+    const { services, store } = await startStore();
+    const transaction = store.dispatch(beginImport());
+    services.disk.failWrites((path) => path === IMAGE_PATH);
+    const writes = [transaction.writeImage(HASH, BYTES), transaction.writeAudioClip(HASH, BYTES)];
+    await expect(Promise.all(writes)).rejects.toThrow();
+
+    await transaction.closeImport();
+
+    expect([...services.fileStore.files.keys()]).toEqual([]);
+  });
+
   it('keeps only the files that the committed records use', async () => {
     const { services, store } = await startStore();
     const transaction = store.dispatch(beginImport());
