@@ -1,3 +1,7 @@
+import sum from 'lodash/sum';
+import { readFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
+
 import { expect, test } from './support/fixtures';
 import { SAMPLE_APP_URL } from './support/staticServer';
 
@@ -21,6 +25,14 @@ test('declares a handler for .cubbysort files', async ({ page }) => {
   const manifest = JSON.parse((await loadManifest(page)).data);
 
   expect(Object.values(manifest.file_handlers[0].accept)).toEqual([['.cubbysort']]);
+});
+
+test('starts with at most 0.6 MB of gzipped JavaScript', () => {
+  const scriptPaths = readFileSync('dist/index.html', 'utf8').match(/(?<=<script src=")[^"]+/g);
+
+  const sizesBytes = scriptPaths.map((path) => gzipSync(readFileSync(`dist${path}`)).length);
+
+  expect(sum(sizesBytes)).toBeLessThanOrEqual(600_000);
 });
 
 test('does not allow eval in production', async ({ page }) => {

@@ -21,6 +21,6 @@ export function createDeferredScreen<Name extends keyof DeferredScreens>(
 ): ComponentType<ComponentProps<DeferredScreens[Name]>> {
   return function DeferredScreen(props): ReactNode {
     const Screen = (getLoadedScreens() ?? use(getScreensPromise()))[screenName] as ElementType;
-    return <Screen {...props} />;
+    return <Screen {...(props as object)} />;
   };
 }

@@ -11,5 +11,7 @@ export { ResultsScreen } from '@/components/results/ResultsScreen';
 export { SessionScreen } from '@/components/results/SessionScreen';
 export { SettingsScreen } from '@/components/settings/SettingsScreen';
 export { ExportLessonsScreen } from '@/components/share/ExportLessonsScreen';
+export { ImportFlow } from '@/components/share/ImportFlow';
+export { SendResultsFlow } from '@/components/share/SendResultsFlow';
 export { ShareScreen } from '@/components/share/ShareScreen';
 export { StudentScreen } from '@/components/students/StudentScreen';

@@ -1,14 +1,7 @@
 import uniqueId from 'lodash/uniqueId';
-import {
-  lazy,
-  Suspense,
-  useCallback,
-  useLayoutEffect,
-  useMemo,
-  useState,
-  type ReactNode,
-} from 'react';
+import { Suspense, useCallback, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCanInterrupt } from '@/hooks/useInterruptionLock';
 import { useServices } from '@/hooks/useServices';
@@ -17,7 +10,7 @@ import { selectSettings } from '@/store/selectors';
 import { pickImportFiles, type ImportRequest } from './importRequest';
 import { ImportContext, type ImportActions } from './useImport';
 
-const ImportFlow = lazy(async () => ({ default: (await import('./ImportFlow')).ImportFlow }));
+const ImportFlow = createDeferredScreen('ImportFlow');
 
 interface QueuedRequest {
   id: string;

@@ -1,23 +1,15 @@
 import Send from 'lucide-react-native/icons/send';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { Suspense, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 
-const SendResultsFlow = lazy(async () => ({
-  default: (await import('./SendResultsFlow')).SendResultsFlow,
-}));
-
-/** Loads the package code on demand, which keeps it out of the student screens' bundle. */
-export function LazySendResultsFlow({ onClose }: { onClose: () => void }): ReactNode {
-  return (
-    <Suspense>
-      <SendResultsFlow onClose={onClose} />
-    </Suspense>
-  );
+interface SendResultsButtonProps extends Omit<ButtonProps, 'label' | 'onPress'> {
+  /** `SendResultsFlow`, or its deferred form on a screen of the initial bundle. */
+  Flow: ComponentType<{ onClose: () => void }>;
 }
 
-export function SendResultsButton(props: Omit<ButtonProps, 'label' | 'onPress'>): ReactNode {
+export function SendResultsButton({ Flow, ...buttonProps }: SendResultsButtonProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -27,9 +19,9 @@ export function SendResultsButton(props: Omit<ButtonProps, 'label' | 'onPress'>)
         variant="secondary"
         icon={Send}
         onPress={() => setIsOpen(true)}
-        {...props}
+        {...buttonProps}
       />
-      {isOpen && <LazySendResultsFlow onClose={() => setIsOpen(false)} />}
+      <Suspense>{isOpen && <Flow onClose={() => setIsOpen(false)} />}</Suspense>
     </>
   );
 }

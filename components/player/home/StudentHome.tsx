@@ -4,6 +4,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
 import { AuthorModeButton } from '@/components/pin/AuthorModeButton';
 import { PinResetNotice } from '@/components/pin/PinResetNotice';
 import { StorageNotices } from '@/components/recovery/StorageNotices';
@@ -25,6 +26,8 @@ import { StudentFrame } from '../StudentFrame';
 import { useViewFocus } from '../useViewFocus';
 import { LessonTile } from './LessonTile';
 import { useLessonLauncher } from './useLessonLauncher';
+
+const SendResultsFlow = createDeferredScreen('SendResultsFlow');
 
 const MIN_TILE_WIDTH = 300;
 const FOOTER_BUTTON_PROPS = {
@@ -98,7 +101,7 @@ export function StudentHome({ studentName: name }: { studentName: string }): Rea
       >
         <ButtonRow>
           <AddLessonsButton {...FOOTER_BUTTON_PROPS} />
-          <SendResultsButton {...FOOTER_BUTTON_PROPS} />
+          <SendResultsButton Flow={SendResultsFlow} {...FOOTER_BUTTON_PROPS} />
         </ButtonRow>
       </GuardedView>
     </StudentFrame>

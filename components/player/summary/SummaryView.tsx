@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SendResultsButton } from '@/components/share/SendResultsButton';
+import { SendResultsFlow } from '@/components/share/SendResultsFlow';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Notice } from '@/components/ui/Notice';
@@ -110,6 +111,7 @@ export function SummaryView({
           ))}
           {isStudentMode && (
             <SendResultsButton
+              Flow={SendResultsFlow}
               variant="plain"
               size={isSideBySide ? 'large' : 'compact'}
               maxTextScale={BAR_MAX_TEXT_SCALE}
