@@ -109,7 +109,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   primaryColor: PRIMARY_COLOR,
   icon: './assets/icons/icon.png',
-  locales: { en: './locales/native/en.json' },
+  locales: { en: './locales/native/en.json', es: './locales/native/es.json' },
   ios,
   android,
   web: { output: 'single', favicon: './assets/icons/favicon.png' },

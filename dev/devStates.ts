@@ -12,6 +12,7 @@ export const DEV_STATES = [
   'studentMode',
   'pin',
   'largeText',
+  'spanish',
   'deniedPermissions',
   'failingWrites',
   'failingReads',

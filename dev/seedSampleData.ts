@@ -55,6 +55,7 @@ export async function seedSampleData(services: Services, options: DevOptions): P
     ...DEFAULT_SETTINGS,
     activeStudentId: students[0]?.id,
     ...(states.includes('studentMode') && { mode: 'student' }),
+    ...(states.includes('spanish') && { language: 'es' }),
     ...(states.includes('largeText') && { textScale: MAX_TEXT_SCALE }),
     ...(states.includes('pin') && {
       pinLock: await createPinLock(SAMPLE_PIN, crypto.createId(), crypto.hashBytes),

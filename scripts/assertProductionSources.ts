@@ -1,16 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { listBundledSources } from './listBundledSources';
 
 const ENTRY_SOURCE = '/index.ts';
 const TOOLING_SOURCE_PATTERN = /^\/(dev|test|e2e|bench|scripts)\/|\.test\.tsx?$/;
-
-function listBundledSources(outputDirectory: string): string[] {
-  return readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
-    .filter((path) => path.endsWith('.map'))
-    .flatMap(
-      (path): string[] => JSON.parse(readFileSync(join(outputDirectory, path), 'utf8')).sources,
-    );
-}
 
 /** Throws when a source map in `outputDirectory` lists a development or test module. */
 export function assertProductionSources(outputDirectory: string): void {

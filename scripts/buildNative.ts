@@ -1,5 +1,6 @@
 import { assertProductionSources } from './assertProductionSources';
 import { runExpoExport } from './runExpoExport';
+import { writeLicenseNotices } from './writeLicenseNotices';
 
 const OUTPUT_DIRECTORY = 'dist-native';
 /** React Native's Hermes compiler for Linux is an x86-64 binary. */
@@ -14,3 +15,4 @@ runExpoExport([
   ...process.argv.slice(2),
 ]);
 assertProductionSources(OUTPUT_DIRECTORY);
+writeLicenseNotices(OUTPUT_DIRECTORY);

@@ -5,6 +5,7 @@ import { BYTES_PER_MEGABYTE } from '@/constants/limits';
 
 import { assertProductionSources } from './assertProductionSources';
 import { runExpoExport } from './runExpoExport';
+import { writeLicenseNotices } from './writeLicenseNotices';
 
 const OUTPUT_DIRECTORY = 'dist';
 
@@ -43,5 +44,6 @@ runExpoExport([
   ...process.argv.slice(2),
 ]);
 assertProductionSources(OUTPUT_DIRECTORY);
+writeLicenseNotices(OUTPUT_DIRECTORY);
 writeProductionHtml();
 void writeServiceWorker();

@@ -7,6 +7,8 @@ export interface DeviceService {
   /** Makes a browser confirm closing or reloading the page until the returned function is called. */
   preventUnload(): () => void;
   setWindowTitle(title: string): void;
+  /** Tells a desktop screen reader which language to speak. */
+  setDocumentLanguage(languageTag: string): void;
   hideSplashScreen(): void;
   /** Returns BCP 47 tags in the user's order of preference. */
   getLanguageTags(): string[];

@@ -3,7 +3,6 @@ import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBol
 import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
 import { useFonts } from 'expo-font';
 import { useState, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
@@ -11,10 +10,10 @@ import { RenderErrorBoundary } from '@/components/recovery/RenderErrorBoundary';
 import { StorageGate } from '@/components/recovery/StorageGate';
 import { FONTS } from '@/constants/theme';
 import { ServicesContext } from '@/hooks/useServices';
-import { createI18n } from '@/locales/i18n';
 import type { Services } from '@/services/services';
 import { createAppStore } from '@/store/createAppStore';
 
+import { LanguageProvider } from './LanguageProvider';
 import { PreferencesProvider } from './PreferencesProvider';
 
 const FONT_ASSETS = {
@@ -30,7 +29,6 @@ interface AppProvidersProps {
 
 export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
   const [store] = useState(() => createAppStore(services));
-  const [i18n] = useState(createI18n);
   const [hasLoadedFonts, fontError] = useFonts(FONT_ASSETS);
   // After a font error the app runs in the system font.
   if (!hasLoadedFonts && !fontError) return null;
@@ -38,7 +36,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
   return (
     <ServicesContext value={services}>
       <StoreProvider store={store}>
-        <I18nextProvider i18n={i18n}>
+        <LanguageProvider>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <PreferencesProvider>
               <RenderErrorBoundary>
@@ -46,7 +44,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
               </RenderErrorBoundary>
             </PreferencesProvider>
           </SafeAreaProvider>
-        </I18nextProvider>
+        </LanguageProvider>
       </StoreProvider>
     </ServicesContext>
   );

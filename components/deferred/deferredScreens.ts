@@ -4,6 +4,7 @@ export { AccessSettingsScreen } from '@/components/access/AccessSettingsScreen';
 export { AddImagesScreen } from '@/components/batch/AddImagesScreen';
 export { CardEditorScreen } from '@/components/cards/CardEditorScreen';
 export { CategoryEditorScreen } from '@/components/categories/CategoryEditorScreen';
+export { HelpScreen } from '@/components/help/HelpScreen';
 export { LessonEditorScreen } from '@/components/lessons/LessonEditorScreen';
 export { PlayScreen } from '@/components/player/PlayScreen';
 export { PreviewScreen } from '@/components/player/PreviewScreen';

@@ -1,8 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { readdirSync } from 'node:fs';
-import { sep } from 'node:path';
 
+import { listRouteUrls } from '@/test/listRouteUrls';
 import { createTestPinLock, enterPin, TEST_PIN } from '@/test/pin';
 import { advanceTime, renderApp, restartApp } from '@/test/renderApp';
 import { readStoredData } from '@/test/seedStorage';
@@ -25,19 +24,14 @@ async function readPinLock(services) {
   return (await readStoredData(services)).settings.pinLock;
 }
 
-/** Turns each route file, such as `(tabs)/index.tsx` or `card/[id].tsx`, into a URL. */
-function listAuthorUrls() {
-  return readdirSync('app/(author)', { recursive: true })
-    .filter((path) => path.endsWith('.tsx') && !path.endsWith('_layout.tsx'))
-    .map((path) => `/${path.replaceAll(sep, '/')}`)
-    .map((url) => url.replace(/\(\w+\)\/|(index)?\.tsx$/g, '').replace(/\[\w+\]/g, 'some-id'));
-}
-
 describe('Student mode', () => {
-  it.each(listAuthorUrls())('redirects the author route %s', async (url) => {
-    const { getPathname } = await renderApp({ url, settings: { mode: 'student' } });
-    expect(getPathname()).toBe('/student');
-  });
+  it.each(listRouteUrls('app/(author)', 'some-id'))(
+    'redirects the author route %s',
+    async (url) => {
+      const { getPathname } = await renderApp({ url, settings: { mode: 'student' } });
+      expect(getPathname()).toBe('/student');
+    },
+  );
 
   it('ignores a link to an author route while the app is running', async () => {
     const { getPathname } = await renderApp({ url: '/student', settings: { mode: 'student' } });

@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { OptionRow } from '@/components/ui/OptionRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Surface } from '@/components/ui/Surface';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
+import { LANGUAGE_CODES, LANGUAGES } from '@/constants/languages';
 import { TEXT_SCALES } from '@/constants/textScales';
 import { useSpeech } from '@/hooks/useSpeech';
 import type { Preferences } from '@/lib/settings/settings';
@@ -85,6 +87,15 @@ export function AppearanceSection({ preferences, onChange }: PreferenceSectionPr
           description={t('settings.reduceMotionDescription')}
           value={preferences.reduceMotion}
           onChange={(reduceMotion) => onChange({ reduceMotion })}
+        />
+        <OptionRow
+          title={t('settings.language.title')}
+          options={[
+            { value: undefined, label: t('settings.language.system') },
+            ...LANGUAGE_CODES.map((code) => ({ value: code, label: LANGUAGES[code].name })),
+          ]}
+          value={preferences.language}
+          onChange={(language) => onChange({ language })}
         />
       </RowGroup>
     </Section>

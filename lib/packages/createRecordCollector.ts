@@ -1,5 +1,6 @@
 import { boolean, number, object, string, type ObjectSchema } from 'yup';
 
+import { LANGUAGE_CODES } from '@/constants/languages';
 import { MAX_STUDENT_NAME_LENGTH, MAX_TEXT_SCALE, MIN_TEXT_SCALE } from '@/constants/limits';
 import { createTextSchema, idSchema } from '@/lib/fieldSchemas';
 import { cardSchema, categorySchema, lessonSchema, type Library } from '@/lib/library/schemas';
@@ -26,6 +27,7 @@ const preferencesSchema: ObjectSchema<Partial<Preferences>> = object({
   textScale: number().min(MIN_TEXT_SCALE).max(MAX_TEXT_SCALE),
   reduceMotion: boolean(),
   theme: string().oneOf(['system', 'light', 'dark'] as const),
+  language: string().oneOf(LANGUAGE_CODES),
 });
 
 const REQUIRED_ARRAYS: Record<PackageType, string[]> = {

@@ -58,7 +58,14 @@ export function buildBackupExport(
   data: AppData,
   summaries: SessionSummary[],
 ): BackupContent<SessionSummary> {
-  const { activeStudentId, soundOn, textScale, reduceMotion, theme } = data.settings;
-  const settings: Preferences = { activeStudentId, soundOn, textScale, reduceMotion, theme };
+  const { activeStudentId, soundOn, textScale, reduceMotion, theme, language } = data.settings;
+  const settings: Preferences = {
+    activeStudentId,
+    soundOn,
+    textScale,
+    reduceMotion,
+    theme,
+    language,
+  };
   return { packageType: 'backup', ...data, settings, sessions: summaries };
 }

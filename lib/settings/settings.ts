@@ -1,3 +1,5 @@
+import type { LanguageCode } from '@/constants/languages';
+
 export type AppMode = 'author' | 'student';
 
 /** The settings that a backup carries to another device. */
@@ -7,6 +9,8 @@ export interface Preferences {
   textScale: number;
   reduceMotion: boolean;
   theme: 'system' | 'light' | 'dark';
+  /** Absent when the app follows the device. */
+  language?: LanguageCode;
 }
 
 export interface PinLock {

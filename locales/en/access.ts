@@ -59,7 +59,7 @@ export const access = {
     backgroundDescription: 'A plain one shows only the card and the categories.',
     backgrounds: { standard: 'Standard', black: 'Plain black', white: 'Plain white' },
     highlight: 'Highlight colour',
-    highlightDescription: 'For scanning and "Show me".',
+    highlightDescription: 'For scanning and “Show me”.',
     colors: { teal: 'Teal', yellow: 'Yellow', red: 'Red', blue: 'Blue', pink: 'Pink' },
     textSize: 'Text size',
     reduceMotion: 'Reduce motion',

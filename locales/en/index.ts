@@ -3,6 +3,7 @@ import { batch } from './batch';
 import { cards } from './cards';
 import { categories } from './categories';
 import { common } from './common';
+import { help } from './help';
 import { images } from './images';
 import { lessons } from './lessons';
 import { navigation } from './navigation';
@@ -23,6 +24,7 @@ export const en = {
   cards,
   categories,
   common,
+  help,
   images,
   lessons,
   navigation,

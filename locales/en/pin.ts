@@ -28,9 +28,9 @@ export const pin = {
     start: 'Start the 24-hour wait',
     pendingTitle: 'A PIN reset is pending',
     waiting:
-      'From {{time}} you have 24 hours to remove the PIN with "Forgot the PIN?". Entering the right PIN cancels the reset.',
+      'From {{time}} you have 24 hours to remove the PIN with “Forgot the PIN?”. Entering the right PIN cancels the reset.',
     available:
-      'Until {{time}} you can remove the PIN with "Forgot the PIN?". Entering the right PIN cancels the reset.',
+      'Until {{time}} you can remove the PIN with “Forgot the PIN?”. Entering the right PIN cancels the reset.',
     removeMessage: 'The wait is over. All your lessons and results are kept.',
     completedTitle: 'The PIN was reset',
     completed: 'It was removed on {{time}}. You can set a new one in Settings.',

@@ -56,7 +56,7 @@ export const results = {
     noAttempts: 'The session stopped before the first answer.',
     delete: 'Delete session',
     deleteTitle: 'Delete this session?',
-    deleteMessage: '"{{lesson}}", played by {{name}} on {{time}}.',
+    deleteMessage: '“{{lesson}}”, played by {{name}} on {{time}}.',
     deleted: 'Session deleted',
   },
   attempt: {

@@ -78,7 +78,7 @@ export const share = {
     lastBackup: 'Last backup {{date}}',
     noBackup: 'No backup yet',
     explanation:
-      'Everything but your PIN, in one file. Keep it somewhere private, away from this device. "Import a file" brings it back.',
+      'Everything but your PIN, in one file. Keep it somewhere private, away from this device. “Import a file” brings it back.',
     fileSubject: 'Cubby Sort backup',
     confirm: 'I saved the backup',
     dateNotSaved: "Today's date couldn't be noted as your last backup. The file isn't affected.",

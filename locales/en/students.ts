@@ -34,7 +34,7 @@ export const students = {
     add: 'Add a photo',
     change: 'Change the photo',
     remove: 'Remove the photo',
-    description: 'Shown in "Who is playing?"',
+    description: 'Shown in “Who is playing?”',
   },
   lessons: {
     title: 'Assigned lessons',
@@ -54,7 +54,7 @@ export const students = {
     done: '{{name}} deleted',
   },
   match: {
-    question: 'Who is "{{name}}"?',
+    question: 'Who is “{{name}}”?',
     existing: '{{name}}, already on this device',
     new: 'A new student',
     showAll: 'Choose another student',

@@ -7,9 +7,9 @@ export const teaching = {
     keepTrying: 'A wrong choice fades and the card stays. Only the first choice is scored.',
     showMe: 'The right answer lights up after a wait. There is never a cross.',
   },
-  needsFeedback: '"Keep trying" and "Show me" need immediate feedback.',
+  needsFeedback: '“Keep trying” and “Show me” need immediate feedback.',
   promptDelay: 'Wait before helping',
-  promptDelayDescription: 'Later answers count as "with help".',
+  promptDelayDescription: 'Later answers count as “with help”.',
   cardContent: 'Each card shows',
   cardContents: { imageAndLabel: 'Picture and word', image: 'Picture only', label: 'Word only' },
   limitCards: 'Shorter sessions',
@@ -18,5 +18,5 @@ export const teaching = {
   shuffleTargets: 'Shuffle category positions',
   shuffleTargetsDescription: 'For a student who keeps choosing the same side.',
   stars: 'Stars for progress',
-  starsDescription: 'Shown instead of "Card 3 of 6".',
+  starsDescription: 'Shown instead of “Card 3 of 6”.',
 } as const;

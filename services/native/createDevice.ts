@@ -55,6 +55,7 @@ export function createDevice(): DeviceService {
     keepDisplayAwake,
     preventUnload: () => noop,
     setWindowTitle: noop,
+    setDocumentLanguage: noop,
     hideSplashScreen: SplashScreen.hide,
     getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
     reloadNativeModules: Platform.OS === 'android' ? reloadNativeModules : undefined,

@@ -38,6 +38,9 @@ export function createDevice(): DeviceService {
     setWindowTitle(title) {
       document.title = title;
     },
+    setDocumentLanguage(languageTag) {
+      document.documentElement.lang = languageTag;
+    },
     hideSplashScreen: noop,
     getLanguageTags: () => [...navigator.languages],
     reloadAtRootUrl: () => window.location.assign('/'),

@@ -1,3 +1,5 @@
+import noop from 'lodash/noop';
+
 import type { DeviceService, HapticPattern } from '@/services/device';
 
 export interface FakeDevice extends DeviceService {
@@ -36,6 +38,7 @@ export function createFakeDevice(): FakeDevice {
     setWindowTitle(title) {
       device.windowTitle = title;
     },
+    setDocumentLanguage: noop,
     hideSplashScreen() {
       device.isSplashScreenVisible = false;
     },

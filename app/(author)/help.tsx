@@ -1,0 +1,3 @@
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
+
+export default createDeferredScreen('HelpScreen');

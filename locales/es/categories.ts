@@ -1,0 +1,41 @@
+import type { Translation } from '../translation';
+
+export const categories: Translation['categories'] = {
+  new: 'Nueva categoría',
+  edit: 'Editar categoría',
+  choose: 'Elegir categorías',
+  name: 'Nombre',
+  nameRequired: 'Escribe un nombre.',
+  addImage: 'Añadir una imagen a la categoría (opcional)',
+  editImage: 'Imagen de la categoría',
+  color: 'Color',
+  colors: {
+    orange: 'Naranja',
+    blue: 'Azul',
+    purple: 'Morado',
+    pink: 'Rosa',
+    cyan: 'Turquesa',
+    gold: 'Dorado',
+    brown: 'Marrón',
+    slate: 'Gris',
+  },
+  sortableCards: '{{count}} tarjetas · mantén y arrastra para ordenar',
+  noCardsHint: 'Añade las imágenes que van en esta categoría. Cada una será una tarjeta.',
+  showMore: 'Ver más ({{count}} sin mostrar)',
+  removeCard: 'Quitar de esta categoría',
+  usedIn: 'Se usa en {{titles}}',
+  search: 'Buscar categorías',
+  noMatches: 'Ninguna categoría coincide',
+  empty: {
+    title: 'Aún no hay categorías',
+    message: 'Una categoría es un grupo de tarjetas que van juntas, como Fruta o Vehículos.',
+    action: 'Crear una categoría',
+  },
+  delete: {
+    action: 'Eliminar categoría',
+    message: 'Sus tarjetas se quedan en tu biblioteca.',
+    blockedTitle: 'Aún no se puede eliminar «{{name}}»',
+    blockedMessage_one: 'Primero quítala de la lección {{titles}} o elimina esa lección.',
+    blockedMessage_other: 'Primero quítala de las lecciones {{titles}} o elimina esas lecciones.',
+  },
+};

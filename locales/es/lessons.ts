@@ -1,0 +1,78 @@
+import type { Translation } from '../translation';
+
+export const lessons: Translation['lessons'] = {
+  new: 'Nueva lección',
+  edit: 'Editar lección',
+  preview: 'Probar',
+  title: 'Título',
+  titleRequired: 'Escribe un título.',
+  suggestedTitle: '¿{{first}} o {{last}}?',
+  quotedTitle: '«{{title}}»',
+  categories_one: 'Categorías (de 2 a 4) · {{count}} tarjeta',
+  categories_other: 'Categorías (de 2 a 4) · {{count}} tarjetas',
+  categoryCountError: 'Una lección necesita de 2 a 4 categorías',
+  removeCategory: 'Quitar de esta lección',
+  retryWrong: 'Repetir los fallos al final',
+  draftCaption: 'Borrador: {{reason}}',
+  feedback: {
+    title: 'Corrección',
+    immediate: 'Inmediata',
+    none: 'Ninguna',
+    descriptions: {
+      immediate: 'Una marca o una cruz tras cada tarjeta.',
+      none: 'Sin marcas ni cruces. La puntuación llega al final.',
+    },
+  },
+  conflict: {
+    title_one: '{{labels}} está en dos categorías',
+    title_other: '{{labels}} están en dos categorías',
+    message: 'Esta lección será un borrador hasta que cada tarjeta tenga una sola respuesta.',
+    action_one: 'Dejar {{labels}} fuera de esta lección',
+    action_other: 'Dejar estas {{count}} tarjetas fuera de esta lección',
+  },
+  excluded: { title: 'Fuera de esta lección', restore: 'Volver a incluir {{label}}' },
+  emptyCategory: {
+    title: '{{name}} no tiene tarjetas',
+    message: 'Esta lección será un borrador hasta que cada categoría tenga una tarjeta.',
+    action: 'Añadir tarjetas a {{name}}',
+  },
+  draftWarning: {
+    title: '¿Guardar este cambio?',
+    rule: 'En una lección, cada categoría necesita una tarjeta y cada tarjeta, una sola respuesta.',
+    hiddenLessons_one: '{{titles}} pasará a ser un borrador y los estudiantes dejarán de verla.',
+    hiddenLessons_other: '{{titles}} pasarán a ser borradores y los estudiantes dejarán de verlas.',
+    confirm: 'Guardar de todos modos',
+  },
+  delete: {
+    action: 'Eliminar lección',
+    message: 'Sus tarjetas, categorías y resultados se conservan.',
+  },
+  print: {
+    action: 'Imprimir',
+    title: 'Imprimir para trabajar en mesa',
+    contents_one: '{{count}} tarjeta para recortar y un tablero por categoría',
+    contents_other: '{{count}} tarjetas para recortar y un tablero por categoría',
+    paperSize: 'Tamaño del papel',
+    singleSided: 'Imprime a una sola cara para poder recortar las tarjetas.',
+    a4: 'A4',
+    letter: 'Carta',
+    failed: 'No se pudo abrir el diálogo de impresión. Inténtalo de nuevo.',
+  },
+  empty: {
+    title: 'Aún no hay lecciones',
+    steps: {
+      cards: { title: 'Crea tarjetas', description: 'con tus propias imágenes' },
+      categories: { title: 'Agrúpalas', description: 'en categorías, como Fruta' },
+      lesson: { title: 'Prepara una lección', description: 'con 2, 3 o 4 categorías' },
+    },
+    cardsDone_one: 'Hecho: {{count}} tarjeta',
+    cardsDone_other: 'Hecho: {{count}} tarjetas',
+    categoriesDone: 'Hecho: {{count}} categorías',
+    actions: {
+      firstCard: 'Crea tu primera tarjeta',
+      firstCategory: 'Crea tu primera categoría',
+      secondCategory: 'Crea otra categoría',
+      firstLesson: 'Prepara tu primera lección',
+    },
+  },
+};

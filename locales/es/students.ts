@@ -1,0 +1,57 @@
+import type { Translation } from '../translation';
+
+export const students: Translation['students'] = {
+  title: 'Estudiantes',
+  unnamed: 'Estudiante sin nombre',
+  name: 'Nombre del estudiante',
+  shortName: 'Nombre',
+  nameRequired: 'Escribe un nombre.',
+  saveName: 'Guardar el nombre',
+  add: 'Añadir estudiante',
+  addDescription: 'Para un dispositivo que comparten varios estudiantes',
+  whoIsPlaying: '¿Quién juega?',
+  playing: 'Juega {{name}}',
+  switch: 'Cambiar de estudiante',
+  accessSettings: 'Ajustes de acceso',
+  accessDescription: 'Pulsadores, ritmo, pantalla y voz',
+  askName: {
+    title: '¿Cómo te llamas?',
+    message: 'Irá en tus resultados, para que tu profe sepa de quién son.',
+  },
+  rename: {
+    title: '¿{{newName}} y {{oldName}} son la misma persona?',
+    same: 'La misma persona',
+    sameDescription: 'Los resultados de {{oldName}} se mostrarán y enviarán como de {{newName}}.',
+    new: 'Otra persona',
+    newDescription: '{{newName}} empieza sin resultados. {{oldName}} conserva los suyos.',
+  },
+  photo: {
+    add: 'Añadir una foto',
+    change: 'Cambiar la foto',
+    remove: 'Quitar la foto',
+    description: 'Se ve en «¿Quién juega?»',
+  },
+  lessons: {
+    title: 'Lecciones asignadas',
+    all: 'Todas las lecciones',
+    some: 'Lecciones elegidas',
+    allDescription: 'Incluye las que añadas más adelante',
+  },
+  delete: {
+    action: 'Eliminar estudiante',
+    title: '¿Eliminar a {{name}}?',
+    message: 'Se eliminarán su foto, su objetivo y sus ajustes de acceso.',
+    results: 'Sus resultados',
+    keepResults_one: 'Conservar {{count}} sesión',
+    keepResults_other: 'Conservar sus {{count}} sesiones',
+    deleteResults_one: 'Eliminar también {{count}} sesión',
+    deleteResults_other: 'Eliminar también sus {{count}} sesiones',
+    done: 'Se eliminó a {{name}}',
+  },
+  match: {
+    question: '¿Quién es «{{name}}»?',
+    existing: '{{name}}, que ya está en este dispositivo',
+    new: 'Un estudiante nuevo',
+    showAll: 'Elegir otro estudiante',
+  },
+};
