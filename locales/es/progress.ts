@@ -2,6 +2,8 @@ import type { Translation } from '../translation';
 
 export const progress: Translation['progress'] = {
   lastPractice: 'Última práctica: {{day}}',
+  noPractice: 'Aún no ha practicado',
+  opened: 'Mostrando el progreso: {{name}}',
   trends: {
     improving: 'Mejora',
     steady: 'Estable',
@@ -67,6 +69,7 @@ export const progress: Translation['progress'] = {
   mixUps: {
     title: 'Confusiones',
     none: 'No hay confusiones en este periodo.',
+    noAnswers: 'No hay respuestas sin ayuda en este periodo.',
     commonest_one: '{{correct}} acabó una vez en {{chosen}}.',
     commonest_other: 'Lo más frecuente: {{correct}} acabó en {{chosen}} ({{count}} veces).',
     chose: 'Eligió',

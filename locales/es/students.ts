@@ -6,10 +6,12 @@ export const students: Translation['students'] = {
   name: 'Nombre del estudiante',
   shortName: 'Nombre',
   nameRequired: 'Escribe un nombre.',
+  nameInUse: 'Otro estudiante se llama así. Añade una inicial para distinguirlos.',
   saveName: 'Guardar el nombre',
   add: 'Añadir estudiante',
   addDescription: 'Para un dispositivo que comparten varios estudiantes',
   whoIsPlaying: '¿Quién juega?',
+  someoneElse: 'Otra persona',
   playing: 'Juega {{name}}',
   switch: 'Cambiar de estudiante',
   accessSettings: 'Ajustes de acceso',
@@ -17,6 +19,11 @@ export const students: Translation['students'] = {
   askName: {
     title: '¿Cómo te llamas?',
     message: 'Irá en tus resultados, para que tu profe sepa de quién son.',
+  },
+  firstName: {
+    title: '¿Es {{newName}} quien ha jugado hasta ahora?',
+    sameDescription: 'Los resultados anteriores se mostrarán y enviarán como de {{newName}}.',
+    newDescription: '{{newName}} empieza sin resultados.',
   },
   rename: {
     title: '¿{{newName}} y {{oldName}} son la misma persona?',
