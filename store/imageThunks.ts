@@ -8,7 +8,7 @@ import type { ImageEdit } from '@/services/images';
 import { saveImage } from './mediaThunks';
 import type { AppThunk } from './types';
 
-export type ImageFailure = 'tooLarge' | 'tooManyPixels' | 'unsupportedFormat' | 'unreadable';
+type ImageFailure = 'tooLarge' | 'tooManyPixels' | 'unsupportedFormat' | 'unreadable';
 
 export type ImageResult = { status: 'saved'; imageHash: string } | { status: ImageFailure };
 

@@ -3,7 +3,7 @@ import { summarizeSession, type SessionSummary } from '@/lib/results/summarizeSe
 
 import { createAttempt, createSession } from './records';
 
-export const CATEGORY_SNAPSHOTS = [
+const CATEGORY_SNAPSHOTS = [
   { id: 'fruit', name: 'Fruit' },
   { id: 'vehicles', name: 'Vehicles' },
 ];

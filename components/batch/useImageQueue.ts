@@ -8,7 +8,7 @@ import { releaseFiles } from '@/lib/releaseFiles';
 import type { InputFile } from '@/services/fileTransfer';
 import { importImage } from '@/store/imageThunks';
 
-export interface FailedImage {
+interface FailedImage {
   fileName: string;
   message: string;
 }

@@ -6,7 +6,7 @@ import { ListRow, type ListRowProps } from './ListRow';
 import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
 
-export interface SheetAction extends ListRowProps {
+interface SheetAction extends ListRowProps {
   /** The caller replaces this sheet with another, so the action does not call `onClose`. */
   isSubmenu?: boolean;
 }

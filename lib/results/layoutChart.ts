@@ -27,7 +27,7 @@ interface ChartSize {
   fontSize: number;
 }
 
-export interface ChartPoint {
+interface ChartPoint {
   x: number;
   y: number;
   summary: SessionSummary;

@@ -1,6 +1,6 @@
 import type { LanguageCode } from '@/constants/languages';
 
-export type AppMode = 'author' | 'student';
+type AppMode = 'author' | 'student';
 
 /** The settings that a backup carries to another device. */
 export interface Preferences {

@@ -15,7 +15,7 @@ export const settings = {
   },
   appearance: 'Appearance',
   theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
-  language: { title: 'Language', system: 'Same as device' },
+  language: { title: 'Language', system: 'Automatic' },
   reduceMotion: 'Reduce motion',
   reduceMotionDescription: 'Turns animations off',
   about: {
