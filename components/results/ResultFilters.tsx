@@ -13,18 +13,20 @@ import type { FilteredResults } from './useFilteredResults';
 
 export function ResultFilters({ results }: { results: FilteredResults }): ReactNode {
   const { t } = useTranslation();
-  const { students, lessons, filter, setFilter } = results;
+  const { students, lessons, filter, setFilter, hasOneStudent } = results;
   return (
     <View style={styles.row}>
-      <FilterChip
-        label={t('results.student')}
-        options={[
-          { value: undefined, label: t('results.allStudents') },
-          ...students.map(({ key, name }) => ({ value: key, label: formatStudentName(name, t) })),
-        ]}
-        value={filter.studentKey}
-        onChange={(studentKey) => setFilter({ ...filter, studentKey })}
-      />
+      {!hasOneStudent && (
+        <FilterChip
+          label={t('results.student')}
+          options={[
+            { value: undefined, label: t('results.allStudents') },
+            ...students.map(({ key, name }) => ({ value: key, label: formatStudentName(name, t) })),
+          ]}
+          value={filter.studentKey}
+          onChange={(studentKey) => setFilter({ ...filter, studentKey })}
+        />
+      )}
       <FilterChip
         label={t('results.lesson')}
         options={[

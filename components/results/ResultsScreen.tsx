@@ -68,7 +68,9 @@ export function ResultsScreen(): ReactNode {
     }
     return (
       <VirtualRow isFirst={!isRow(items[index - 1])} isLast={!isRow(items[index + 1])}>
-        {item.type === 'session' && <SessionRow summary={item.summary} />}
+        {item.type === 'session' && (
+          <SessionRow summary={item.summary} hasOneStudent={results.hasOneStudent} />
+        )}
         {item.type === 'studentWithoutSessions' && <NoPracticeRow student={item.student} />}
         {(item.type === 'student' || item.type === 'lesson') && (
           <ProgressRow item={item} todayMs={todayMs} onPress={() => openProgress(item)} />

@@ -18,8 +18,10 @@ import { LessonThumbnail } from './LessonThumbnail';
 
 export const SessionRow = memo(function SessionRow({
   summary,
+  hasOneStudent,
 }: {
   summary: SessionSummary;
+  hasOneStudent: boolean;
 }): ReactNode {
   const { t, i18n } = useTranslation();
   const router = useRouter();
@@ -27,7 +29,7 @@ export const SessionRow = memo(function SessionRow({
   const title = summary.lessonTitle;
   const score = describeScore(summary, t);
   const description = joinDetails(
-    formatStudentName(summary.studentName, t),
+    hasOneStudent ? summary.studentName : formatStudentName(summary.studentName, t),
     formatDate(summary.startedAt, 'time', i18n.language),
     summary.source === 'imported' && t('results.imported'),
     summary.isExcludedFromProgress && t('results.excluded'),

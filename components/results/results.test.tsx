@@ -73,6 +73,19 @@ describe('the session list', () => {
     expect(await screen.findByLabelText(/2 of 3, Stopped early$/)).toBeOnTheScreen();
   });
 
+  it.each(['All students', /Unnamed student/])(
+    'omits %s with one unnamed student',
+    async (text) => {
+      await renderApp({
+        url: '/results',
+        data: { students: [createStudent({ name: '' })] },
+        sessions: [createSession({ studentName: '' })],
+      });
+      await screen.findByText('1/1');
+      expect(screen.queryByText(text)).toBeNull();
+    },
+  );
+
   it('filters by student', async () => {
     await openUrl('/results');
     await chooseOption('Student: All students', 'Noor');

@@ -20,6 +20,8 @@ export interface FilteredResults {
   lessons: SessionGroup[];
   filter: SessionFilter;
   setFilter: (filter: SessionFilter) => void;
+  /** Whether the device has a single student, to whom every session belongs. */
+  hasOneStudent: boolean;
   /** The student of the filter, or else the only student. */
   studentGroup?: StudentGroup;
   /** The sessions that match the filter, newest first. */
@@ -59,6 +61,7 @@ export function useFilteredResults(allSummaries: SessionSummary[]): FilteredResu
     lessons,
     filter: { studentKey, lessonKey },
     setFilter,
+    hasOneStudent,
     studentGroup,
     summaries,
   };

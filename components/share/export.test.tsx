@@ -162,7 +162,7 @@ describe('Export results', () => {
 });
 
 describe('Send results', () => {
-  async function pressSendResults({ students = STUDENTS, sessions = SESSIONS, pinLock } = {}) {
+  async function openStudentHome({ students = STUDENTS, sessions = SESSIONS, pinLock } = {}) {
     const settings = { mode: 'student', activeStudentId: 'sam', pinLock };
     const { services } = await renderApp({
       url: '/student',
@@ -170,6 +170,11 @@ describe('Send results', () => {
       sessions,
       settings,
     });
+    return services;
+  }
+
+  async function pressSendResults(options) {
+    const services = await openStudentHome(options);
     await pressButton('Send results');
     return services;
   }
@@ -193,10 +198,10 @@ describe('Send results', () => {
     expect(await screen.findByRole('heading', { name: "Send Sam's results" })).toBeOnTheScreen();
   });
 
-  it('says when the student has no results', async () => {
-    await pressSendResults({ sessions: SESSIONS.slice(0, 1) });
+  it('is not offered before the student has a result', async () => {
+    await openStudentHome({ sessions: SESSIONS.slice(0, 1) });
 
-    expect(await screen.findByRole('heading', { name: 'No results yet' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Send results' })).toBeNull();
   });
 });
 

@@ -25,6 +25,7 @@ import { GuardedView } from '../input/GuardedView';
 import { StudentFrame } from '../StudentFrame';
 import { useViewFocus } from '../useViewFocus';
 import { LessonTile } from './LessonTile';
+import { useCanSendResults } from './useCanSendResults';
 import { useLessonLauncher } from './useLessonLauncher';
 
 const SendResultsFlow = createDeferredScreen('SendResultsFlow');
@@ -39,6 +40,7 @@ const FOOTER_BUTTON_PROPS = {
 export function StudentHome({ studentName: name }: { studentName: string }): ReactNode {
   const { t } = useTranslation();
   const lessons = useAppSelector(selectAssignedLessons);
+  const canSendResults = useCanSendResults();
   const column = usePageColumn(SIZES.gridMaxWidth);
   const { paddingLeft, paddingRight } = usePageColumn(SIZES.dialogWidth);
   const headingRef = useViewFocus(useIsFocused());
@@ -101,7 +103,7 @@ export function StudentHome({ studentName: name }: { studentName: string }): Rea
       >
         <ButtonRow>
           <AddLessonsButton {...FOOTER_BUTTON_PROPS} />
-          <SendResultsButton Flow={SendResultsFlow} {...FOOTER_BUTTON_PROPS} />
+          {canSendResults && <SendResultsButton Flow={SendResultsFlow} {...FOOTER_BUTTON_PROPS} />}
         </ButtonRow>
       </GuardedView>
     </StudentFrame>
