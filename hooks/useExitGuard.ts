@@ -1,7 +1,8 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
 
+import { useBrowserBack } from './useBrowserBack';
 import { useInterruptionLock } from './useInterruptionLock';
 import { useNavigateBack } from './useNavigateBack';
 import { useServices } from './useServices';
@@ -23,6 +24,7 @@ export function useExitGuard(isEnabled: boolean): ExitGuard {
   const isBypassedRef = useRef(false);
 
   useInterruptionLock();
+  useBrowserBack(useIsFocused() && isEnabled, navigateBack);
   usePreventRemove(isEnabled, ({ data }) => {
     if (isBypassedRef.current) navigation.dispatch(data.action);
     else setPendingAction(data.action);
@@ -39,6 +41,8 @@ export function useExitGuard(isEnabled: boolean): ExitGuard {
     cancelExit: () => setPendingAction(undefined),
     exitWithoutConfirmation: () => {
       isBypassedRef.current = true;
+      // The second click would press whatever the previous screen has under the pointer.
+      device.ignoreDoubleClick?.();
       navigateBack();
     },
   };

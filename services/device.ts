@@ -6,6 +6,10 @@ export interface DeviceService {
   keepDisplayAwake(): () => void;
   /** Makes a browser confirm closing or reloading the page until the returned function is called. */
   preventUnload(): () => void;
+  /** Sends Back to the newest `onBack` until the returned function is called. Absent on phones. */
+  interceptBrowserBack?: (onBack: () => void) => () => void;
+  /** Drops the next click if it completes a double click. Absent on phones, whose screens slide. */
+  ignoreDoubleClick?: () => void;
   setWindowTitle(title: string): void;
   /** Tells a desktop screen reader which language to speak. */
   setDocumentLanguage(languageTag: string): void;

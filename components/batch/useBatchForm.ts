@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useEditorInput } from '@/components/forms/editorInput';
 import { useEditorRegistration, useEnclosingEditor } from '@/components/forms/openEditors';
@@ -41,7 +42,8 @@ export function hasInvalidLabel({ existingCard, label }: BatchItem): boolean {
 }
 
 export function useBatchForm(): BatchForm {
-  const { crypto } = useServices();
+  const { t } = useTranslation();
+  const { crypto, screenReader } = useServices();
   const input = useEditorInput<BatchValues>();
   const { items, addItem, ...itemActions } = useBatchItems(input.restoredValues?.items ?? []);
   const [categoryName, setCategoryName] = useState(input.restoredValues?.categoryName ?? '');
@@ -78,6 +80,7 @@ export function useBatchForm(): BatchForm {
       (library) => addCardBatch(library, entries, context),
       () => {
         categoryEditorRef?.current.onCardsSaved?.(cardIds);
+        void screenReader.announceText(t('batch.saved', { count: cardIds.length }));
         exitGuard.exitWithoutConfirmation();
       },
     );

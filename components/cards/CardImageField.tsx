@@ -45,14 +45,13 @@ export function CardImageField({
   const styles = useStyles();
   const picker = useImagePicker({ isMultiple, onPick });
   const [isCropping, setIsCropping] = useState(false);
-  const toolProps = { variant: 'plain', isDisabled: field.isBusy } as const;
 
   return (
     <View style={styles.field}>
       {imageHash === '' ? (
         <Touchable
           label={t('images.add')}
-          isDisabled={field.isBusy}
+
           onPress={picker.openPicker}
           style={[styles.dropZone, isInvalid && styles.invalid]}
         >
@@ -66,19 +65,19 @@ export function CardImageField({
           <StoredImage imageHash={imageHash} fit="contain" style={styles.image} />
           <ButtonRow>
             <Button
-              {...toolProps}
+              variant="plain"
               label={t('images.change')}
               icon={ImageIcon}
               onPress={picker.openPicker}
             />
             <Button
-              {...toolProps}
+              variant="plain"
               label={t('images.crop')}
               icon={Crop}
               onPress={() => setIsCropping(true)}
             />
             <Button
-              {...toolProps}
+              variant="plain"
               label={t('images.rotate')}
               icon={RotateCw}
               onPress={() => void field.rotateImage(imageHash)}

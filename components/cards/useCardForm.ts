@@ -45,7 +45,7 @@ export function useCardForm(card: Card | undefined): CardForm {
     audioHash: card?.audioHash,
     categoryIds: card ? findCategoriesUsingCards(categories, [card.id]).map(({ id }) => id) : [],
   }));
-  const { form, hasChanges, exitGuard, initialFile, setField } = editorForm;
+  const { form, hasChanges, closeAfterSave, initialFile, setField } = editorForm;
   const imageField = useImageField({
     initialFile,
     onChange: (hash) => setField('imageHash', hash),
@@ -83,10 +83,7 @@ export function useCardForm(card: Card | undefined): CardForm {
       createdAt: card?.createdAt ?? updatedAt,
       updatedAt,
     };
-    requestEdit(
-      (library) => saveCard(library, savedCard, categoryIds),
-      exitGuard.exitWithoutConfirmation,
-    );
+    requestEdit((library) => saveCard(library, savedCard, categoryIds), closeAfterSave);
   }
 
   return {

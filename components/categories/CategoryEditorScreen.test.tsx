@@ -77,3 +77,11 @@ it('duplicates a category with a new origin', async () => {
   expect(copy).toMatchObject({ name: 'Fruit (copy)', cardIds: ['apple', 'banana', 'grapes'] });
   expect(copy).not.toHaveProperty('originId');
 });
+
+it('warns about a name that another category has', async () => {
+  await renderApp({ url: '/category/new', data: createLibrary() });
+
+  await enterText('Name', 'fruit ');
+
+  expect(screen.getByText(/^Another category has this name/)).toBeOnTheScreen();
+});

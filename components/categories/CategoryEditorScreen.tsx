@@ -24,6 +24,7 @@ import { CategoryCardsField } from './CategoryCardsField';
 import { CategoryImageField } from './CategoryImageField';
 import { ColorField } from './ColorField';
 import { DeleteCategoryDialog } from './DeleteCategoryDialog';
+import { DuplicateNameNotice } from './DuplicateNameNotice';
 import { useCategoryForm } from './useCategoryForm';
 
 export function CategoryEditorScreen(): ReactNode {
@@ -67,6 +68,7 @@ export function CategoryEditorScreen(): ReactNode {
           onSubmit={submitForm}
         />
       </CategoryImageField>
+      <DuplicateNameNotice control={form.control} categoryId={category?.id} />
       <ColorField color={color} onChange={(value) => setField('color', value)} />
       <CategoryCardsField
         cardIds={cardIds}

@@ -52,7 +52,7 @@ export function CategoryImageField({
       <View style={isStacked ? styles.column : styles.row}>
         <Touchable
           label={t(imageHash ? 'categories.editImage' : 'categories.addImage')}
-          isDisabled={field.isBusy}
+
           onPress={imageHash ? () => setSheet('menu') : picker.openPicker}
           style={[
             styles.target,

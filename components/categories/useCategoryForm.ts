@@ -19,7 +19,7 @@ import { selectCategories } from '@/store/selectors';
 const FIELD_NAMES = ['name', 'imageHash', 'audioHash', 'color', 'cardIds'] as const;
 const formSchema = categorySchema.pick(FIELD_NAMES);
 
-type CategoryValues = Pick<Category, (typeof FIELD_NAMES)[number]>;
+export type CategoryValues = Pick<Category, (typeof FIELD_NAMES)[number]>;
 
 interface CategoryForm extends EditorForm<CategoryValues> {
   errorMessage: string | undefined;
@@ -45,7 +45,7 @@ export function useCategoryForm(
       ? pick(category, FIELD_NAMES)
       : { name: '', color: findLeastUsedColor(categories), cardIds: [] };
   });
-  const { form, exitGuard, setField } = editorForm;
+  const { form, closeAfterSave, setField } = editorForm;
 
   const lessonEditorRef = useEnclosingEditor('onCategoryCreated');
   useEditorRegistration({
@@ -70,7 +70,7 @@ export function useCategoryForm(
       (library) => saveCategory(library, savedCategory),
       () => {
         if (!category) lessonEditorRef?.current.onCategoryCreated?.(savedCategory.id);
-        exitGuard.exitWithoutConfirmation();
+        closeAfterSave();
       },
     );
   }

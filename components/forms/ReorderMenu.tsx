@@ -37,6 +37,11 @@ export function ReorderMenu({
     );
   }
 
+  function removeItem(): void {
+    onChange(ids.filter((otherId) => otherId !== id));
+    void screenReader.announceText(t('common.reorder.removed', { name }));
+  }
+
   return (
     <ActionSheet
       title={name}
@@ -58,7 +63,7 @@ export function ReorderMenu({
           title: removeLabel,
           titleColor: 'error',
           icon: X,
-          onPress: () => onChange(ids.filter((otherId) => otherId !== id)),
+          onPress: removeItem,
         },
       ]}
     />

@@ -10,9 +10,11 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type { AnyObjectSchema } from 'yup';
 
 import { useExitGuard, type ExitGuard } from '@/hooks/useExitGuard';
+import { useServices } from '@/hooks/useServices';
 import type { InputFile } from '@/services/fileTransfer';
 
 import { useEditorInput } from './editorInput';
@@ -21,6 +23,7 @@ export interface EditorForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   hasChanges: boolean;
   exitGuard: ExitGuard;
+  closeAfterSave: () => void;
   /** An image that was picked for this editor before it opened. */
   initialFile: InputFile | undefined;
   setField: <Name extends FieldPath<Values>>(
@@ -34,6 +37,8 @@ export function useEditorForm<Values extends FieldValues>(
   schema: AnyObjectSchema,
   getSavedValues: () => Values,
 ): EditorForm<Values> {
+  const { t } = useTranslation();
+  const { screenReader } = useServices();
   const input = useEditorInput<Values>();
   const [savedValues] = useState(getSavedValues);
   const form = useForm<Values>({
@@ -47,11 +52,16 @@ export function useEditorForm<Values extends FieldValues>(
     control: form.control,
     compute: (values: Values) => !isEqual(values, savedValues),
   });
+  const exitGuard = useExitGuard(hasChanges);
 
   return {
     form,
     hasChanges,
-    exitGuard: useExitGuard(hasChanges),
+    exitGuard,
+    closeAfterSave: () => {
+      void screenReader.announceText(t('common.saved'));
+      exitGuard.exitWithoutConfirmation();
+    },
     initialFile: input.files?.[0],
     setField: (name, value) =>
       form.setValue(name, value, { shouldValidate: form.getFieldState(name).invalid }),

@@ -3,6 +3,7 @@ import { AppState, Platform } from 'react-native';
 
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
+import { releaseFiles } from '@/lib/releaseFiles';
 import { createFailureLogger } from '@/services/shared/createFailureLogger';
 import { saveCheckpoints, takeCheckpoints } from '@/store/checkpointThunks';
 
@@ -24,8 +25,9 @@ export function useEditorRecovery(): void {
 
     async function reopenEditors(): Promise<void> {
       const checkpoints = await dispatch(takeCheckpoints());
-      if (checkpoints.length === 0) return;
-      const pendingFiles = await imagePicker.getPendingImages();
+      const pendingFiles =
+        (await imagePicker.getPendingImages().catch(createFailureLogger('getPendingImages'))) ?? [];
+      if (checkpoints.length === 0) return releaseFiles(pendingFiles);
       checkpoints.forEach(({ pathname, ...input }, index) => {
         openEditor(pathname, {
           ...input,

@@ -54,6 +54,7 @@ export function useImageField({ initialFile, onChange }: ImageFieldOptions): Ima
   }
 
   async function replaceImage(thunk: AppThunk<Promise<ImageResult>>): Promise<string | undefined> {
+    if (isBusy) return undefined;
     setIsBusy(true);
     setErrorMessage(undefined);
     return applyOutcome(await getImageOutcome(dispatch(thunk), t));

@@ -43,10 +43,15 @@ export function GettingStarted(): ReactNode {
   const { cards, categories } = useAppSelector(selectLibrary);
   const actionName = getNextActionName(cards.length, categories.length);
   const action = NEXT_ACTIONS[actionName];
-  const completedDescriptions = [
-    t('lessons.empty.cardsDone', { count: cards.length }),
-    t('lessons.empty.categoriesDone', { count: categories.length }),
-  ];
+
+  function getStepDescription(name: (typeof STEP_NAMES)[number], isCompleted: boolean): string {
+    if (name === 'cards' && isCompleted)
+      return t('lessons.empty.cardsDone', { count: cards.length });
+    if (isCompleted) return t('lessons.empty.categoriesDone', { count: categories.length });
+    if (name === 'categories' && actionName === 'secondCategory')
+      return t('lessons.empty.oneCategory');
+    return t(`lessons.empty.steps.${name}.description`);
+  }
 
   return (
     <EmptyState illustration="sorting" title={t('lessons.empty.title')}>
@@ -56,11 +61,7 @@ export function GettingStarted(): ReactNode {
             key={name}
             leading={<StepBadge index={index} currentIndex={action.stepIndex} />}
             title={t(`lessons.empty.steps.${name}.title`)}
-            description={
-              index < action.stepIndex
-                ? completedDescriptions[index]
-                : t(`lessons.empty.steps.${name}.description`)
-            }
+            description={getStepDescription(name, index < action.stepIndex)}
           />
         ))}
       </RowGroup>

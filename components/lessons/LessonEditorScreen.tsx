@@ -22,6 +22,7 @@ import { isDraftLesson } from '@/lib/library/validateLesson';
 import { selectLibraryIndex } from '@/store/librarySelectors';
 import { selectLessons } from '@/store/selectors';
 
+import { CategoryImageHint } from './CategoryImageHint';
 import { DeleteLessonDialog } from './DeleteLessonDialog';
 import { LessonCategoriesField } from './LessonCategoriesField';
 import { LessonValidationNotices } from './LessonValidationNotices';
@@ -38,6 +39,7 @@ export function LessonEditorScreen(): ReactNode {
     useLessonForm(lesson, sourceRecord);
   if (isMissing) return <NotFoundScreen />;
   const resolvedLesson = resolveLesson(editedLesson, libraryIndex);
+  const isDraft = isDraftLesson(resolvedLesson);
 
   return (
     <EditorPage
@@ -51,7 +53,7 @@ export function LessonEditorScreen(): ReactNode {
           variant="plain"
           size="compact"
           maxTextScale={BAR_MAX_TEXT_SCALE}
-          isDisabled={isDraftLesson(resolvedLesson)}
+          isDisabled={isDraft}
           onPress={() => openPreview(editedLesson)}
         />
       }
@@ -73,6 +75,7 @@ export function LessonEditorScreen(): ReactNode {
         lesson={resolvedLesson}
         onChangeExcludedCardIds={(cardIds) => setField('excludedCardIds', cardIds)}
       />
+      {!isDraft && <CategoryImageHint categories={resolvedLesson.categories} />}
       <Section
         title={t('lessons.feedback.title')}
         footnote={t(`lessons.feedback.descriptions.${editedLesson.feedback}`)}

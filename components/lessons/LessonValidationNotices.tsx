@@ -35,6 +35,9 @@ export function LessonValidationNotices({
   const conflictingCards = errors.flatMap((error) =>
     error.type === 'conflictingCard' ? error.card : [],
   );
+  const overlappingNames = lesson.categories
+    .filter(({ cards }) => cards.some((card) => conflictingCards.includes(card)))
+    .map(({ name }) => name);
   const conflict = {
     count: conflictingCards.length,
     labels: formatList(
@@ -70,7 +73,7 @@ export function LessonValidationNotices({
           isAnnounced
           leading={<Thumbnail imageHash={conflictingCards[0]?.imageHash} />}
           title={t('lessons.conflict.title', conflict)}
-          message={t('lessons.conflict.message')}
+          message={t('lessons.conflict.message', { names: formatList(overlappingNames, t) })}
         >
           <Button
             label={t('lessons.conflict.action', conflict)}

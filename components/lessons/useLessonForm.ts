@@ -8,6 +8,7 @@ import { useEditorRegistration } from '@/components/forms/openEditors';
 import { useEditorForm, type EditorForm } from '@/components/forms/useEditorForm';
 import { useWriteAction } from '@/components/forms/useWriteAction';
 import { MAX_LESSON_TITLE_LENGTH } from '@/constants/limits';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { saveLesson } from '@/lib/library/editLibrary';
 import { findByIds } from '@/lib/library/indexById';
@@ -67,8 +68,13 @@ export function useLessonForm(
       };
     return lesson ? pick(lesson, FIELD_NAMES) : NEW_LESSON_VALUES;
   });
-  const { form, exitGuard, setField } = editorForm;
+  const { form, closeAfterSave, setField } = editorForm;
   const values = useWatch({ control: form.control, compute: (current: LessonValues) => current });
+  // A category editor that was opened from this form can delete its category.
+  const libraryIndex = useAppSelector(selectLibraryIndex);
+  const existingCategoryIds = values.categoryIds.filter((id) =>
+    libraryIndex.categoriesById.has(id),
+  );
 
   function getSuggestedTitle(categoryIds: string[]): string {
     const { categoriesById } = selectLibraryIndex(store.getState());
@@ -96,15 +102,20 @@ export function useLessonForm(
     const savedLesson = { ...baseFields, ...validValues, updatedAt: new Date().toISOString() };
     runWrite(
       updateLibrary((library) => saveLesson(library, savedLesson)),
-      exitGuard.exitWithoutConfirmation,
+      closeAfterSave,
     );
+  }
+
+  function submitForm(): void {
+    setField('categoryIds', existingCategoryIds);
+    void form.handleSubmit(saveValues)();
   }
 
   return {
     ...editorForm,
-    editedLesson: { ...baseFields, ...values },
+    editedLesson: { ...baseFields, ...values, categoryIds: existingCategoryIds },
     errorMessage,
     setCategoryIds,
-    submitForm: () => void form.handleSubmit(saveValues)(),
+    submitForm,
   };
 }

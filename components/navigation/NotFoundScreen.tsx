@@ -13,7 +13,7 @@ export function NotFoundScreen(): ReactNode {
   const router = useRouter();
   const homeHref = useHomeHref();
   return (
-    <Page title={t('common.appName')} variant="form">
+    <Page title={t('navigation.notFound.pageTitle')} variant="form">
       <EmptyState
         illustration="search"
         title={t('navigation.notFound.title')}

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import { Modal, type View } from 'react-native';
 
+import { useBrowserBack } from '@/hooks/useBrowserBack';
 import { useInterruptionLock } from '@/hooks/useInterruptionLock';
 import { useServices } from '@/hooks/useServices';
 
@@ -10,7 +11,7 @@ interface ModalWindowProps {
   title: string;
   /** The view that gets the screen reader's focus once the modal is shown. */
   titleRef: RefObject<View | null>;
-  /** Called for Android's back button and Escape. */
+  /** Called for Escape and the back button of Android or the browser. */
   onClose: () => void;
   children: ReactNode;
 }
@@ -21,6 +22,7 @@ export function ModalWindow({ title, titleRef, onClose, children }: ModalWindowP
   const [isPresented, setIsPresented] = useState(false);
   useModalRegistration();
   useInterruptionLock();
+  useBrowserBack(true, onClose);
 
   // Presenting a frame later lets iOS finish dismissing the modal that this one replaces.
   useEffect(() => {

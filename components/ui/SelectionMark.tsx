@@ -28,8 +28,9 @@ const useStyles = createStyles((colors) => ({
   mark: {
     alignItems: 'center',
     backgroundColor: colors.surface,
-    borderColor: colors.inputBorder,
+    borderColor: colors.secondaryText,
     borderWidth: 2 * SIZES.border,
+    boxShadow: `0 0 0 1px ${colors.surface}`,
     height: SIZES.iconLarge,
     justifyContent: 'center',
     width: SIZES.iconLarge,

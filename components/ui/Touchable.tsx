@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactNode, Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Platform,
   Pressable,
@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { handleChoiceKey } from './handleChoiceKey';
 import { getInteractionStyle, type PressFeedback } from './interactionStyle';
 import { useTheme } from './theme';
 
@@ -32,14 +33,7 @@ export function Touchable({
   ...props
 }: TouchableProps): ReactNode {
   const theme = useTheme();
-
-  // react-native-web activates only the button role on Space.
-  function pressOnSpace(event: KeyboardEvent): void {
-    if (event.key !== ' ' || isDisabled) return;
-    event.preventDefault();
-    if (!event.repeat) onPress();
-  }
-  const keyProps = Platform.OS === 'web' && role !== 'button' ? { onKeyDown: pressOnSpace } : {};
+  const keyProps = Platform.OS === 'web' && role !== 'button' ? { onKeyDown: handleChoiceKey } : {};
 
   return (
     <Pressable

@@ -28,10 +28,14 @@ export function RecordingSheet({ onResult, onCancel }: RecordingSheetProps): Rea
     ? t('voice.secondsLeft', { count: Math.ceil((MAX_AUDIO_CLIP_MS - elapsedMs) / 1000) })
     : t('voice.wait');
 
+  function cancelRecording(): void {
+    if (state.status !== 'saving') onCancel();
+  }
+
   return (
     <Sheet
       title={t('voice.recording')}
-      onClose={onCancel}
+      onClose={cancelRecording}
       footer={
         <>
           <Button
@@ -40,7 +44,7 @@ export function RecordingSheet({ onResult, onCancel }: RecordingSheetProps): Rea
             isDisabled={!isRecording}
             onPress={finishRecording}
           />
-          <Button label={t('common.cancel')} variant="plain" onPress={onCancel} />
+          <Button label={t('common.cancel')} variant="plain" onPress={cancelRecording} />
         </>
       }
     >

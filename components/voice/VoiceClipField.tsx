@@ -32,7 +32,7 @@ export function VoiceClipField({
   onRecordingStart,
 }: VoiceClipFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { audioPlayer, fileStore } = useServices();
+  const { audioPlayer, fileStore, screenReader } = useServices();
   const [state, setState] = useState<FieldState>({ status: 'idle' });
   const [missingHash, setMissingHash] = useState<string>();
 
@@ -44,9 +44,14 @@ export function VoiceClipField({
     setState({ status: 'recording' });
   }
 
+  function changeClip(hash: string | undefined): void {
+    onChange(hash);
+    void screenReader.announceText(t(hash ? 'voice.added' : 'voice.removed'));
+  }
+
   function applyResult(result: RecordingResult): void {
     setState(result);
-    if (result.status === 'saved') onChange(result.audioHash);
+    if (result.status === 'saved') changeClip(result.audioHash);
   }
 
   async function playClip(hash: string): Promise<void> {
@@ -74,7 +79,7 @@ export function VoiceClipField({
                 label={t('voice.remove')}
                 variant="plainDestructive"
                 icon={Trash}
-                onPress={() => onChange(undefined)}
+                onPress={() => changeClip(undefined)}
               />
             </ButtonRow>
           </Surface>

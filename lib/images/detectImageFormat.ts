@@ -2,7 +2,7 @@ export type ImageFormat =
   'jpeg' | 'png' | 'gif' | 'webp' | 'bmp' | 'tiff' | 'avif' | 'heic' | 'svg';
 
 /** Covers the XML declaration, comments and doctype that may precede an SVG's root element. */
-const SIGNATURE_LENGTH_BYTES = 4096;
+export const SIGNATURE_LENGTH_BYTES = 4096;
 
 /** Matched against the leading bytes as Latin-1. AVIF precedes HEIC, whose brands it may share. */
 const SIGNATURES: [ImageFormat, RegExp][] = [

@@ -19,7 +19,7 @@ const GENERATED_NAME_PATTERNS = [
 export function formatPathSegment(name: string): string {
   // Hyphens separate words only in a lowercase slug, so "Yo-yo" and "t-shirt" keep theirs.
   const isSlug = name === name.toLowerCase() && !/[\s_]/.test(name);
-  const words = isSlug ? name.replace(/([^-]{2,})-+/g, '$1 ') : name.replace(/_/g, ' ');
+  const words = isSlug ? name.replace(/([^-]{2,}|\d)-+/g, '$1 ') : name.replace(/_/g, ' ');
   const text = normalizeText(words.replace(/\s+/g, ' '));
   // The case of a lone letter is its meaning in an alphabet lesson.
   return text.length === 1 ? text : upperFirst(text);

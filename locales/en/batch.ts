@@ -19,6 +19,8 @@ export const batch = {
   unnamedFile: 'a picture',
   save_one: 'Save {{count}} card',
   save_other: 'Save {{count}} cards',
+  saved_one: '{{count}} card saved',
+  saved_other: '{{count}} cards saved',
   empty: {
     title: 'No pictures to add',
     message: 'Choose as many as you like. Each one becomes a card.',

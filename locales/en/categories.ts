@@ -4,6 +4,7 @@ export const categories = {
   choose: 'Choose categories',
   name: 'Name',
   nameRequired: 'Enter a name.',
+  nameInUse: 'Another category has this name. Students could mix them up in one lesson.',
   addImage: 'Add a category picture (optional)',
   editImage: 'Category picture',
   color: 'Colour',

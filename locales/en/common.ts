@@ -9,6 +9,7 @@ export const common = {
   done: 'Done',
   ok: 'OK',
   save: 'Save',
+  saved: 'Saved',
   stop: 'Stop',
   loading: 'Loading',
   openSystemSettings: 'Open Settings',
@@ -35,6 +36,7 @@ export const common = {
   reorder: {
     earlier: 'Move earlier',
     later: 'Move later',
+    removed: '{{name}} taken out',
     moved: '{{name}} is now number {{position}} of {{total}}',
   },
   discard: {

@@ -24,9 +24,14 @@ export const lessons = {
   conflict: {
     title_one: '{{labels}} is in two categories',
     title_other: '{{labels}} are each in two categories',
-    message: 'This lesson stays a draft until every card has one right answer.',
+    message: '{{names}} overlap. This lesson stays a draft until every card has one right answer.',
     action_one: 'Leave {{labels}} out of this lesson',
     action_other: 'Leave these {{count}} cards out of this lesson',
+  },
+  imageHint: {
+    title: 'Students will see only a letter for {{names}}',
+    message: "A category picture helps a student who can't read yet. It's optional.",
+    action: 'Add a picture to {{name}}',
   },
   excluded: { title: 'Left out of this lesson', restore: 'Put {{label}} back' },
   emptyCategory: {
@@ -62,6 +67,7 @@ export const lessons = {
     },
     cardsDone_one: 'Done: {{count}} card',
     cardsDone_other: 'Done: {{count}} cards',
+    oneCategory: '1 category so far. A lesson needs 2.',
     categoriesDone: 'Done: {{count}} categories',
     actions: {
       firstCard: 'Create your first card',

@@ -12,6 +12,7 @@ export const navigation = {
   addCategory: 'Add a new category',
   addCard: 'Add a new card',
   notFound: {
+    pageTitle: 'Not found',
     title: "We can't find that",
     message: 'It may have been deleted, or the link may be wrong.',
     goHome: 'Go to lessons',

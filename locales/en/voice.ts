@@ -11,6 +11,8 @@ export const voice = {
   play: 'Play',
   redo: 'Redo',
   remove: 'Remove',
+  added: 'Recording added',
+  removed: 'Recording removed',
   denied: 'Allow microphone access in Settings to record your voice',
   failed: "Couldn't record. Check that a microphone is connected and not in use, then try again.",
   missing: 'This recording is missing. Choose Redo to record it again.',

@@ -21,6 +21,8 @@ export const batch: Translation['batch'] = {
   unnamedFile: 'una imagen',
   save_one: 'Guardar {{count}} tarjeta',
   save_other: 'Guardar {{count}} tarjetas',
+  saved_one: '{{count}} tarjeta guardada',
+  saved_other: '{{count}} tarjetas guardadas',
   empty: {
     title: 'No hay imágenes que añadir',
     message: 'Elige todas las que quieras. Cada una será una tarjeta.',

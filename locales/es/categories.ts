@@ -6,6 +6,7 @@ export const categories: Translation['categories'] = {
   choose: 'Elegir categorías',
   name: 'Nombre',
   nameRequired: 'Escribe un nombre.',
+  nameInUse: 'Otra categoría se llama así. En una misma lección podrían confundirse.',
   addImage: 'Añadir una imagen a la categoría (opcional)',
   editImage: 'Imagen de la categoría',
   color: 'Color',

@@ -11,6 +11,7 @@ export const common: Translation['common'] = {
   done: 'Listo',
   ok: 'Aceptar',
   save: 'Guardar',
+  saved: 'Guardado',
   stop: 'Parar',
   loading: 'Cargando',
   openSystemSettings: 'Abrir Ajustes',
@@ -37,6 +38,7 @@ export const common: Translation['common'] = {
   reorder: {
     earlier: 'Mover antes',
     later: 'Mover después',
+    removed: 'Se quitó {{name}}',
     moved: '{{name}} está ahora en el puesto {{position}} de {{total}}',
   },
   discard: {

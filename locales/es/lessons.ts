@@ -26,9 +26,15 @@ export const lessons: Translation['lessons'] = {
   conflict: {
     title_one: '{{labels}} está en dos categorías',
     title_other: '{{labels}} están en dos categorías',
-    message: 'Esta lección será un borrador hasta que cada tarjeta tenga una sola respuesta.',
+    message:
+      '{{names}} se solapan. Esta lección será un borrador hasta que cada tarjeta tenga una sola respuesta.',
     action_one: 'Dejar {{labels}} fuera de esta lección',
     action_other: 'Dejar estas {{count}} tarjetas fuera de esta lección',
+  },
+  imageHint: {
+    title: 'Los estudiantes verán solo una letra en {{names}}',
+    message: 'Una imagen en la categoría ayuda a quien aún no lee. Es opcional.',
+    action: 'Añadir una imagen a {{name}}',
   },
   excluded: { title: 'Fuera de esta lección', restore: 'Volver a incluir {{label}}' },
   emptyCategory: {
@@ -67,6 +73,7 @@ export const lessons: Translation['lessons'] = {
     },
     cardsDone_one: 'Hecho: {{count}} tarjeta',
     cardsDone_other: 'Hecho: {{count}} tarjetas',
+    oneCategory: 'Llevas 1 categoría. Una lección necesita 2.',
     categoriesDone: 'Hecho: {{count}} categorías',
     actions: {
       firstCard: 'Crea tu primera tarjeta',

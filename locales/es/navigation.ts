@@ -14,6 +14,7 @@ export const navigation: Translation['navigation'] = {
   addCategory: 'Añadir una categoría',
   addCard: 'Añadir una tarjeta',
   notFound: {
+    pageTitle: 'No encontrado',
     title: 'No lo encontramos',
     message: 'Puede que se haya eliminado o que el enlace esté mal.',
     goHome: 'Ir a las lecciones',

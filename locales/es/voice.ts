@@ -13,6 +13,8 @@ export const voice: Translation['voice'] = {
   play: 'Oír',
   redo: 'Repetir',
   remove: 'Quitar',
+  added: 'Grabación añadida',
+  removed: 'Grabación quitada',
   denied: 'Permite el acceso al micrófono en Ajustes para grabar tu voz',
   failed:
     'No se pudo grabar. Comprueba que hay un micrófono conectado y libre, e inténtalo de nuevo.',

@@ -2,6 +2,7 @@ import noop from 'lodash/noop';
 
 import type { DeviceService } from '../device';
 import { createFailureLogger } from '../shared/createFailureLogger';
+import { createBackInterceptor } from './createBackInterceptor';
 
 async function holdWakeLock(signal: AbortSignal): Promise<void> {
   const wakeLock = await navigator.wakeLock.request('screen');
@@ -30,11 +31,20 @@ function preventUnload(): () => void {
   return () => controller.abort();
 }
 
+function ignoreDoubleClick(): void {
+  window.addEventListener('click', (event) => event.detail > 1 && event.stopPropagation(), {
+    capture: true,
+    once: true,
+  });
+}
+
 export function createDevice(): DeviceService {
   return {
     playHaptic: noop,
     keepDisplayAwake,
     preventUnload,
+    interceptBrowserBack: createBackInterceptor(),
+    ignoreDoubleClick,
     setWindowTitle(title) {
       document.title = title;
     },

@@ -1,6 +1,7 @@
 import noop from 'lodash/noop';
 
 import type { ScreenReaderService } from '../accessibility';
+import { restoreLostFocus } from './restoreLostFocus';
 
 /** Long enough for a busy screen reader to reach the message. */
 const MESSAGE_LIFETIME_MS = 10_000;
@@ -18,6 +19,7 @@ function createLiveRegion(): HTMLElement {
 export function createScreenReader(): ScreenReaderService {
   // A screen reader announces changes only in a region that it already knows.
   const liveRegion = createLiveRegion();
+  restoreLostFocus();
 
   return {
     canDetectScreenReader: false,
