@@ -19,11 +19,15 @@ const UNCOMPILED_PACKAGE_PREFIXES = [
   'standard-navigation',
 ];
 
-function createProject(platform) {
+/** These do not import React Native, so a second preset would run the same code again. */
+const PLATFORM_INDEPENDENT_TESTS = '<rootDir>/(lib|locales|plugins|store)/';
+
+function createProject(platform, ignoredTests = []) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+    testPathIgnorePatterns: ['/node_modules/', ...ignoredTests],
     modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/\\.cache'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -45,7 +49,7 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [createProject('ios'), createProject('android', [PLATFORM_INDEPENDENT_TESTS])],
   // The first screen test on a cold cache compiles the whole app.
   testTimeout: 180_000,
   workerIdleMemoryLimit: '1.5GB',

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react-native-reanimated';
 
 import { AppProviders } from '@/components/app/AppProviders';
 import type { Session } from '@/lib/results/schemas';
@@ -8,6 +9,10 @@ import type { AppData } from '@/lib/storage/appData';
 
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 import { seedStorage } from './seedStorage';
+
+setUpTests();
+// Views have no native tag under Jest, so Reanimated would warn about every animated ref.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 interface RenderOptions {
   url?: string;

@@ -1,8 +1,5 @@
-import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react-native-reanimated';
-
-setUpTests();
-// Views have no native tag under Jest, so Reanimated would warn about every animated ref.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+// React records a stack for every element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
 
 // There is no layout engine under Jest, so FlashList gets the measurements of a phone.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

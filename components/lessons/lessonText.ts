@@ -4,6 +4,7 @@ import { MAX_LESSON_TITLE_LENGTH } from '@/constants/limits';
 import { listUniqueCards, type ResolvedLesson } from '@/lib/library/resolveLesson';
 import type { Category, Lesson } from '@/lib/library/schemas';
 import type { LessonValidationError } from '@/lib/library/validateLesson';
+import { joinDetails } from '@/lib/results/joinDetails';
 import { truncateText } from '@/lib/text/normalizeText';
 import { formatList } from '@/locales/formatList';
 
@@ -16,7 +17,7 @@ export function formatLessonTitles(lessons: readonly Lesson[], t: TFunction): st
 export function formatLessonSize(lesson: ResolvedLesson, t: TFunction): string {
   const categoryCountText = t('common.categoryCount', { count: lesson.categories.length });
   const cardCountText = t('common.cardCount', { count: listUniqueCards(lesson).length });
-  return `${categoryCountText} · ${cardCountText}`;
+  return joinDetails(categoryCountText, cardCountText);
 }
 
 export function formatValidationError(error: LessonValidationError, t: TFunction): string {
