@@ -2,11 +2,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/hooks/useServices';
+import { isSameLanguage } from '@/lib/audio/isSameLanguage';
 import type { Voice } from '@/services/sound';
-
-function getPrimarySubtag(languageTag: string): string | undefined {
-  return languageTag.toLowerCase().split(/[-_]/)[0];
-}
 
 /** Returns the on-device voices of the interface language, and none if they cannot be listed. */
 export function useVoices(): Voice[] {
@@ -16,5 +13,5 @@ export function useVoices(): Voice[] {
   useEffect(() => {
     speech.listVoices().then(setVoices, () => setVoices([]));
   }, [speech]);
-  return voices.filter((voice) => getPrimarySubtag(voice.language) === getPrimarySubtag(language));
+  return voices.filter((voice) => isSameLanguage(voice.language, language));
 }

@@ -13,9 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { LANGUAGE_CODES, LANGUAGES } from '@/constants/languages';
 import { TEXT_SCALES } from '@/constants/textScales';
 import { useSpeech } from '@/hooks/useSpeech';
-import type { Preferences } from '@/lib/settings/settings';
-
-const THEMES = ['system', 'light', 'dark'] as const;
+import { THEMES, type Preferences } from '@/lib/settings/settings';
 
 interface PreferenceSectionProps {
   preferences: Preferences;

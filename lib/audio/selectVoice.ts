@@ -1,8 +1,6 @@
 import type { SpeechOptions, Voice } from '@/services/sound';
 
-function getPrimarySubtag(languageTag: string): string | undefined {
-  return languageTag.split('-')[0];
-}
+import { isSameLanguage } from './isSameLanguage';
 
 /** Prefers the chosen voice, then the exact language tag, then the language, then any voice. */
 export function selectVoice(
@@ -12,7 +10,7 @@ export function selectVoice(
   return (
     voices.find((voice) => voice.id === voiceId) ??
     voices.find((voice) => voice.language === language) ??
-    voices.find((voice) => getPrimarySubtag(voice.language) === getPrimarySubtag(language)) ??
+    voices.find((voice) => isSameLanguage(voice.language, language)) ??
     voices[0]
   );
 }

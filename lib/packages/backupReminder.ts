@@ -1,6 +1,6 @@
+import { DAY_MS } from '@/constants/time';
 import type { Settings } from '@/lib/settings/settings';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const REMINDER_DELAY_MS = 30 * DAY_MS;
 
 /** True once a change has had no backup for 30 days. A dismissal holds until the next backup. */

@@ -5,7 +5,7 @@ import { MAX_STUDENT_NAME_LENGTH, MAX_TEXT_SCALE, MIN_TEXT_SCALE } from '@/const
 import { createTextSchema, idSchema } from '@/lib/fieldSchemas';
 import { cardSchema, categorySchema, lessonSchema, type Library } from '@/lib/library/schemas';
 import { sessionSchema, type Session } from '@/lib/results/schemas';
-import type { Preferences } from '@/lib/settings/settings';
+import { THEMES, type Preferences } from '@/lib/settings/settings';
 import { isObject } from '@/lib/storage/storedValue';
 import { studentSchema, type Student } from '@/lib/students/schemas';
 
@@ -26,7 +26,7 @@ const preferencesSchema: ObjectSchema<Partial<Preferences>> = object({
   soundOn: boolean(),
   textScale: number().min(MIN_TEXT_SCALE).max(MAX_TEXT_SCALE),
   reduceMotion: boolean(),
-  theme: string().oneOf(['system', 'light', 'dark'] as const),
+  theme: string().oneOf(THEMES),
   language: string().oneOf(LANGUAGE_CODES),
 });
 
@@ -69,9 +69,10 @@ export function createRecordCollector(): RecordCollector {
   const validateLesson = createValidator(lessonSchema);
   const validateStudent = createValidator(studentSchema);
   const validateSession = createValidator(sessionSchema);
+  const validatePreferences = createValidator(preferencesSchema);
 
   const header = new Map<string, unknown>();
-  const preferences = new Map<string, unknown>();
+  const settings: Partial<Preferences> = {};
   const library: Library = { cards: [], categories: [], lessons: [] };
   const students: Student[] = [];
   const sessions: Session[] = [];
@@ -83,7 +84,7 @@ export function createRecordCollector(): RecordCollector {
     if (field === 'lessons') library.lessons.push(validateLesson(value));
     if (field === 'students') students.push(validateStudent(value));
     if (field === 'sessions') sessions.push(validateSession(value));
-    if (field === 'settings') preferences.set(key, value);
+    if (field === 'settings') Object.assign(settings, validatePreferences({ [key]: value }));
   }
 
   function buildContent(): PackageContent {
@@ -96,7 +97,6 @@ export function createRecordCollector(): RecordCollector {
 
     if (packageType === 'lessons') return { packageType, ...library };
     if (packageType === 'results') return { packageType, studentName, sessions };
-    const settings = createValidator(preferencesSchema)(Object.fromEntries(preferences));
     return { packageType, ...library, students, settings, sessions };
   }
 

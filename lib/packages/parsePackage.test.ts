@@ -232,3 +232,11 @@ describe('file size', () => {
     expect(file.bytesRead).toBe(1024);
   });
 });
+
+it('drops an invalid setting from a backup and keeps the others', async () => {
+  const settings = { language: 'fr', theme: 'dark' };
+
+  const { content } = await parseFile(createPackageFile({ ...backupFixture, settings }));
+
+  expect(content.settings).toEqual({ theme: 'dark' });
+});

@@ -1,11 +1,12 @@
 import clamp from 'lodash/clamp';
 
+import { DAY_MS } from '@/constants/time';
 import type { PinLock } from '@/lib/settings/settings';
 
 export const PIN_LENGTH = 4;
 const MAX_FAILURE_COUNT = 5;
 const LOCKOUT_MS = 30_000;
-const RESET_WAIT_MS = 24 * 60 * 60 * 1000;
+const RESET_WAIT_MS = DAY_MS;
 const RESET_WINDOW_MS = RESET_WAIT_MS;
 
 type HashBytes = (bytes: Uint8Array) => Promise<string>;

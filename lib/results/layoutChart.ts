@@ -2,6 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import { curveStep, line } from 'd3-shape';
 import partition from 'lodash/partition';
 
+import { DAY_MS } from '@/constants/time';
 import { formatDate } from '@/locales/formatDate';
 
 import { getChanceLevel } from './accuracy';
@@ -19,7 +20,7 @@ const LABEL_GAP = 6;
 const PERCENT_LABEL_WIDTH_EM = 2.8;
 const MIN_WIDTH_FOR_MIDDLE_DATE_EM = 18;
 const MIN_POINT_COUNT_FOR_MIDDLE_DATE = 5;
-const MAX_SPAN_WITHOUT_YEAR_MS = 300 * 24 * 60 * 60 * 1000;
+const MAX_SPAN_WITHOUT_YEAR_MS = 300 * DAY_MS;
 
 interface ChartSize {
   width: number;

@@ -2,13 +2,15 @@ import type { LanguageCode } from '@/constants/languages';
 
 type AppMode = 'author' | 'student';
 
+export const THEMES = ['system', 'light', 'dark'] as const;
+
 /** The settings that a backup carries to another device. */
 export interface Preferences {
   activeStudentId?: string;
   soundOn: boolean;
   textScale: number;
   reduceMotion: boolean;
-  theme: 'system' | 'light' | 'dark';
+  theme: (typeof THEMES)[number];
   /** Absent when the app follows the device. */
   language?: LanguageCode;
 }

@@ -1,10 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import uniqueId from 'lodash/uniqueId';
 
+import { DAY_MS } from '@/constants/time';
+
 import { deleteIfExists } from './fileOperations';
 
 /** The app that receives a shared file may read it long after the share sheet has closed. */
-const MAX_AGE_MS = 24 * 60 * 60 * 1000;
+const MAX_AGE_MS = DAY_MS;
 
 function getRootDirectory(): Directory {
   return new Directory(Paths.cache, 'temporary');
