@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { DAY_MS } from '@/constants/time';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { answerCard, findTargetName, getCardName, waitForNextCard } from '@/test/playLesson';
 import { advanceTime } from '@/test/renderApp';
@@ -88,10 +89,21 @@ describe('from Student Home to Replay', () => {
 });
 
 describe('scanning', () => {
-  it('pauses after three loops with nothing scored, and a press only resumes it', async () => {
-    const services = await renderPlayer({ access: ONE_SWITCH });
+  async function waitForThreeLoops() {
     for (let stepCount = 0; stepCount < 6; stepCount += 1) await advanceTime(SCAN_INTERVAL_MS);
+  }
+
+  it('pauses after three loops with nothing scored', async () => {
+    await renderPlayer({ access: ONE_SWITCH });
+
+    await waitForThreeLoops();
+
     expect(screen.getByText('Press your switch to carry on')).toBeOnTheScreen();
+  });
+
+  it('resumes on a press without choosing', async () => {
+    const services = await renderPlayer({ access: ONE_SWITCH });
+    await waitForThreeLoops();
 
     await pressKey(services, 'Space');
 
@@ -163,6 +175,28 @@ describe('scanning', () => {
     await advanceTime(2000);
 
     expect(screen.queryByTestId('screen-switch-first')).toBeNull();
+  });
+});
+
+describe('after the clock is set back', () => {
+  it('accepts a tap, with its real response time', async () => {
+    const services = await renderPlayer();
+    await advanceTime(5000);
+    jest.setSystemTime(Date.now() - DAY_MS);
+
+    await pressButton('Fruit');
+
+    expect((await readActiveAttempts(services))[0].responseMs).toBeGreaterThanOrEqual(5000);
+  });
+
+  it('accepts a switch', async () => {
+    const services = await renderPlayer({ access: TWO_SWITCHES });
+    jest.setSystemTime(Date.now() - DAY_MS);
+
+    await pressKey(services, 'Space');
+    await pressKey(services, 'Enter');
+
+    expect(await readActiveAttempts(services)).toHaveLength(1);
   });
 });
 

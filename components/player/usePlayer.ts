@@ -15,7 +15,7 @@ export interface Player {
   dispatchEvent: (event: PlayerEvent) => void;
 }
 
-/** Runs one session of `lesson` on the device's clock, paused while the screen is not active. */
+/** Runs one session of `lesson` on the monotonic clock, paused while the screen is not active. */
 export function usePlayer(lesson: ResolvedLesson): Player {
   const { crypto } = useServices();
   const { repeatIgnoreMs } = useAccess();
@@ -28,11 +28,11 @@ export function usePlayer(lesson: ResolvedLesson): Player {
       repeatIgnoreMs,
       teachingOptions: resolveTeachingOptions(lesson),
     };
-    return createPlayerState(buildDeck(lesson, crypto.getRandomNumber), rules, Date.now());
+    return createPlayerState(buildDeck(lesson, crypto.getRandomNumber), rules, performance.now());
   });
 
   const dispatchEvent = useCallback((event: PlayerEvent) => {
-    const nowMs = Date.now();
+    const nowMs = performance.now();
     setState((current) => reducePlayer(current, event, nowMs));
   }, []);
 

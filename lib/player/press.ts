@@ -4,6 +4,7 @@ export type InputMethod = NonNullable<Session['inputMethod']>;
 
 /** One activation by touch, drag, key, switch or screen reader. */
 export interface Press {
+  /** From `performance.now()`, which a correction of the device's clock does not move. */
   startedAtMs: number;
   inputMethod: InputMethod;
 }

@@ -61,8 +61,7 @@ function chooseTarget(
     isCorrect: chosenTarget === trial.correctTarget,
     isPrompted: phase.isPrompted,
     isRetry: state.trialIndex >= state.deckSize || eliminatedTargets.length > 0,
-    // The device's clock can be corrected backwards.
-    responseMs: Math.max(0, nowMs - state.phaseStartedAtMs),
+    responseMs: Math.round(nowMs - state.phaseStartedAtMs),
     inputMethod: press.inputMethod,
   };
   const outcome = getOutcome(state.rules, answer.isCorrect);

@@ -26,7 +26,7 @@ export function useLessonLauncher(lessons: readonly Lesson[]): LessonLauncher {
     useCallback(() => {
       if (!isLessonOpenRef.current) return;
       isLessonOpenRef.current = false;
-      setAcceptsInputAtMs(Date.now() + getScreenGuardMs({ repeatIgnoreMs }));
+      setAcceptsInputAtMs(performance.now() + getScreenGuardMs({ repeatIgnoreMs }));
     }, [repeatIgnoreMs]),
   );
 

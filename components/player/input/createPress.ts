@@ -3,5 +3,5 @@ import type { InputMethod, Press } from '@/lib/player/press';
 /** Returns a press that starts now. */
 export function createPress(inputMethod: InputMethod): Press {
   'worklet';
-  return { startedAtMs: Date.now(), inputMethod };
+  return { startedAtMs: performance.now(), inputMethod };
 }

@@ -21,7 +21,9 @@ export function useHold(durationMs: number): Hold {
   return {
     isHolding: hold !== undefined,
     startHold: (onComplete) =>
-      durationMs === 0 ? onComplete() : setHold({ endsAtMs: Date.now() + durationMs, onComplete }),
+      durationMs === 0
+        ? onComplete()
+        : setHold({ endsAtMs: performance.now() + durationMs, onComplete }),
     cancelHold: () => setHold(undefined),
   };
 }

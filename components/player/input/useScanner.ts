@@ -56,7 +56,7 @@ export function useScanner({ items, acceptsInputAtMs, isNarrating }: ScannerOpti
   const { state } = scan;
 
   function dispatchEvent(event: ScannerEvent): void {
-    const nowMs = Date.now();
+    const nowMs = performance.now();
     setScan((current) => ({ ...current, state: reduceScanner(current.state, event, nowMs) }));
   }
 

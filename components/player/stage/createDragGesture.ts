@@ -50,6 +50,11 @@ export function createDragGesture(
     return disabledIndices.includes(targetIndex) ? -1 : targetIndex;
   }
 
+  // Takes a duration, because on iOS `performance.now()` has another origin on the UI thread.
+  function reportDrop(targetIndex: number, durationMs: number): void {
+    onDrop(targetIndex, { startedAtMs: performance.now() - durationMs, inputMethod: 'touch' });
+  }
+
   return Gesture.Pan()
     .withTestId('card-drag')
     .onBegin(() => {
@@ -71,8 +76,9 @@ export function createDragGesture(
       const press = activePress.get();
       const targetIndex = findTargetIndex({ x, y });
       hoveredIndex.set(-1);
-      const isDeliberate = isReleased && press && Date.now() - press.startedAtMs >= holdDurationMs;
-      if (isDeliberate && targetIndex >= 0) scheduleOnRN(onDrop, targetIndex, press);
+      const durationMs = press ? performance.now() - press.startedAtMs : 0;
+      const isDeliberate = isReleased && press && durationMs >= holdDurationMs;
+      if (isDeliberate && targetIndex >= 0) scheduleOnRN(reportDrop, targetIndex, durationMs);
       else liftProgress.set(animateValue(0, DURATION_MS.fade, isMotionReduced));
     });
 }
