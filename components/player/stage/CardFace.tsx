@@ -81,5 +81,11 @@ const useStyles = createStyles((colors) => ({
     padding: SPACING.md,
   },
   invisible: { opacity: 0, pointerEvents: 'none' },
-  image: { borderRadius: RADIUS.card, flexGrow: 1, minHeight: SIZES.studentTouchTarget },
+  // A stored image is an opaque JPEG. A white frame around it would glare on a dark card.
+  image: {
+    backgroundColor: 'transparent',
+    borderRadius: RADIUS.card,
+    flexGrow: 1,
+    minHeight: SIZES.studentTouchTarget,
+  },
 }));
