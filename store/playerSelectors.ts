@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { isDraftLesson } from '@/lib/library/validateLesson';
+import { isLessonAssigned } from '@/lib/students/isLessonAssigned';
 
 import { selectResolvedLessons } from './librarySelectors';
 import { selectActiveStudent } from './selectors';
@@ -12,6 +13,5 @@ export const selectPlayableLessons = createSelector([selectResolvedLessons], (le
 /** The playable lessons of the active student. */
 export const selectAssignedLessons = createSelector(
   [selectPlayableLessons, selectActiveStudent],
-  (lessons, student) =>
-    lessons.filter((lesson) => student?.assignedLessonIds?.includes(lesson.id) ?? true),
+  (lessons, student) => lessons.filter((lesson) => isLessonAssigned(student, lesson.id)),
 );

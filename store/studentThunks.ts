@@ -1,3 +1,5 @@
+import xor from 'lodash/xor';
+
 import type { AppData } from '@/lib/storage/appData';
 import type { Student } from '@/lib/students/schemas';
 import { isSameName } from '@/lib/students/studentIdentity';
@@ -12,10 +14,14 @@ import { updateData } from './updateData';
 
 type StudentChanges = Partial<Omit<Student, 'id' | 'updatedAt'>>;
 
-function applyStudentChanges(data: AppData, studentId: string, changes: StudentChanges): AppData {
+function applyStudentChanges(
+  data: AppData,
+  studentId: string,
+  getChanges: (student: Student) => StudentChanges,
+): AppData {
   const updatedAt = new Date().toISOString();
   const students = data.students.map((student) =>
-    student.id === studentId ? { ...student, ...changes, updatedAt } : student,
+    student.id === studentId ? { ...student, ...getChanges(student), updatedAt } : student,
   );
   return { ...data, students };
 }
@@ -51,12 +57,28 @@ export function ensureActiveStudent(): AppThunk<Promise<Student>> {
   };
 }
 
-/** A name is changed with `renameStudent`, which also updates the sessions. */
+/**
+ * `getChanges` receives the latest stored student, so that quick successive changes all apply.
+ * A name is changed with `renameStudent`, which also updates the sessions.
+ */
 export function updateStudent(
   studentId: string,
-  changes: Omit<StudentChanges, 'name'>,
+  getChanges: (student: Student) => Omit<StudentChanges, 'name'>,
 ): AppThunk<Promise<void>> {
-  return updateData((data) => applyStudentChanges(data, studentId, changes));
+  return updateData((data) => applyStudentChanges(data, studentId, getChanges));
+}
+
+/** A student who had every lesson keeps the other existing ones. */
+export function toggleLessonAssignment(
+  studentId: string,
+  lessonId: string,
+): AppThunk<Promise<void>> {
+  return updateData((data) =>
+    applyStudentChanges(data, studentId, (student) => {
+      const lessonIds = student.assignedLessonIds ?? data.lessons.map(({ id }) => id);
+      return { assignedLessonIds: xor(lessonIds, [lessonId]) };
+    }),
+  );
 }
 
 /** Sets the name on the student and on all of the student's sessions, in one transaction. */
@@ -71,7 +93,7 @@ export function renameStudent(studentId: string, name: string): AppThunk<Promise
         const sessions = await dispatch(readUpdatedSessions(outdatedIds, { studentName: name }));
         await dispatch(
           commitEdit(writer, {
-            update: (data) => applyStudentChanges(data, studentId, { name }),
+            update: (data) => applyStudentChanges(data, studentId, () => ({ name })),
             sessions,
           }),
         );

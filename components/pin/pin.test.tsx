@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { DAY_MS } from '@/constants/time';
+import { captureWarnings } from '@/test/captureWarnings';
 import { listRouteUrls } from '@/test/listRouteUrls';
 import { createTestPinLock, enterPin, TEST_PIN } from '@/test/pin';
 import { advanceTime, renderApp, restartApp } from '@/test/renderApp';
 import { readStoredData } from '@/test/seedStorage';
 import { enterText, pressButton } from '@/test/userActions';
-
-const DAY_MS = 86_400_000;
 
 async function openPinPrompt(lockFields) {
   const pinLock = await createTestPinLock(lockFields);
@@ -38,6 +38,14 @@ describe('Student mode', () => {
     act(() => router.push('/settings'));
     await advanceTime(0);
     expect(getPathname()).toBe('/student');
+  });
+
+  it('opens Author mode without a PIN although writes fail', async () => {
+    captureWarnings();
+    const app = await renderApp({ url: '/student', settings: { mode: 'student' } });
+    app.services.disk.failWrites();
+    await pressButton('Author mode');
+    expect(app.getPathname()).toBe('/');
   });
 
   it('opens Author mode at once when no PIN is set', async () => {

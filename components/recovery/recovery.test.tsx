@@ -162,15 +162,24 @@ describe('a render error', () => {
   });
   afterEach(() => consoleError.mockRestore());
 
-  it('shows a recovery screen that leads back to Home', async () => {
+  async function causeRenderError() {
     const library = createLibrary();
     library.cards.push(createCard({ id: 'malformed', label: null }));
     await renderApp({ data: library });
-
     await pressButton('Cards');
+  }
+
+  it('shows a recovery screen', async () => {
+    await causeRenderError();
+
     expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
+  });
+
+  it('offers a way back to Home', async () => {
+    await causeRenderError();
 
     await pressButton('Back to Home');
+
     expect(screen.getByText(LESSON_TITLE)).toBeOnTheScreen();
   });
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DeleteDialog } from '@/components/forms/DeleteDialog';
 import { formatStudentName } from '@/components/students/formatStudentName';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { useNavigateBack } from '@/hooks/useNavigateBack';
 import type { SessionSummary } from '@/lib/results/summarizeSession';
 import { formatDate } from '@/locales/formatDate';
@@ -39,7 +40,15 @@ export function DeleteSessionButton({ summary }: { summary: SessionSummary }): R
             navigateBack();
           }}
           onCancel={() => setIsOpen(false)}
-        />
+        >
+          {summary.source === 'imported' && (
+            <Notice
+              tone="info"
+              title={t('results.session.deleteImportedTitle')}
+              message={t('results.session.deleteImportedMessage')}
+            />
+          )}
+        </DeleteDialog>
       )}
     </>
   );

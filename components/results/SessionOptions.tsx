@@ -3,23 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import { useWriteAction } from '@/components/forms/useWriteAction';
 import { formatStudentName } from '@/components/students/formatStudentName';
+import { useSortedStudents } from '@/components/students/useSortedStudents';
 import { FieldError } from '@/components/ui/FieldError';
 import { ListRow } from '@/components/ui/ListRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { RowContent } from '@/components/ui/RowContent';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useAppSelector } from '@/hooks/useAppStore';
 import type { SessionSummary } from '@/lib/results/summarizeSession';
 import { updateSession } from '@/store/resultThunks';
-import { selectStudents } from '@/store/selectors';
 
 import { SessionNoteDialog } from './SessionNoteDialog';
 
 /** What an author can change about a session: its student, its note and whether it counts. */
 export function SessionOptions({ summary }: { summary: SessionSummary }): ReactNode {
   const { t } = useTranslation();
-  const students = useAppSelector(selectStudents);
+  const students = useSortedStudents();
   const { runWrite, errorMessage } = useWriteAction();
   const [openDialog, setOpenDialog] = useState<'student' | 'note'>();
   const closeDialog = (): void => setOpenDialog(undefined);

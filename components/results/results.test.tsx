@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { captureWarnings } from '@/test/captureWarnings';
 import { createLibrary, createSession, createStudent } from '@/test/records';
 import { renderApp } from '@/test/renderApp';
 import { createSessionWithAttempts, WRONG_CHOICE } from '@/test/resultRecords';
@@ -141,6 +142,12 @@ describe('a session', () => {
     expect(await readStoredSessions(services)).toEqual([]);
   });
 
+  it('points to "Leave out of progress" before an imported one is deleted', async () => {
+    await openUrl('/session/session', [createSession({ source: 'imported' })]);
+    await pressButton('Delete session');
+    expect(screen.getByText(/use “Leave out of progress” instead/)).toBeOnTheScreen();
+  });
+
   it('can be reassigned', async () => {
     const { services } = await openUrl('/session/session', [createSession()]);
     await chooseOption('Student, Sam', 'Noor');
@@ -236,6 +243,16 @@ describe('progress', () => {
     expect(screen.getByText('Towards the goal: 1 of 3 sessions')).toBeOnTheScreen();
   });
 
+  it('applies both of two quick steps to the goal', async () => {
+    await openLessonProgress();
+    await pressButton('Goal, 80% in 3 sessions in a row');
+    const increaseButton = screen.getByRole('button', { name: 'Increase: Sessions in a row' });
+    fireEvent.press(increaseButton);
+    fireEvent.press(increaseButton);
+    await pressButton('Done');
+    expect(screen.getByText('80% in 5 sessions in a row')).toBeOnTheScreen();
+  });
+
   it('ignores a session that is left out', async () => {
     await openLessonProgress();
     await pressButton(/6 of 6 correct$/);
@@ -266,6 +283,23 @@ describe('Report', () => {
     expect(printer.sharedPdfs[0].html).not.toContain('Colours');
   });
 
+  it('prints the notes on request', async () => {
+    const sessions = [createSession({ note: 'Tired today' })];
+    const { services } = await renderApp({ url: '/results', sessions });
+    await pressButton('Report');
+    await setSwitch('Include my notes', true);
+    await pressButton(/^Progress report/);
+    expect(services.printer.sharedPdfs[0].html).toContain('Tired today');
+  });
+
+  it('is shown again after a CSV file', async () => {
+    await openReportForSam();
+    await pressButton(/^Sessions \(CSV\)/);
+    await pressButton('Save to a folder');
+    await pressButton('Done');
+    expect(screen.getByRole('heading', { name: 'Report' })).toBeOnTheScreen();
+  });
+
   it('opens the print dialog where no PDF can be shared', async () => {
     const { printer } = await openReportForSam();
     printer.sharePdf = undefined;
@@ -274,6 +308,7 @@ describe('Report', () => {
   });
 
   it('says so when the PDF fails', async () => {
+    captureWarnings();
     const { printer } = await openReportForSam();
     printer.sharePdf = () => Promise.reject(new Error('Injected failure'));
     await pressButton(/^Progress report/);

@@ -10,6 +10,7 @@ import {
   type StudentGroup,
 } from '@/lib/results/sessionGroups';
 import type { SessionSummary } from '@/lib/results/summarizeSession';
+import { sortByName } from '@/lib/students/sortByName';
 import { selectLessonsByOrigin } from '@/store/resultSelectors';
 import { selectStudents } from '@/store/selectors';
 
@@ -34,12 +35,10 @@ export function useFilteredResults(allSummaries: SessionSummary[]): FilteredResu
   const lessonsByKey = useAppSelector(selectLessonsByOrigin);
   const [requestedFilter, setFilter] = useState<SessionFilter>({});
 
-  const students = useMemo(() => {
-    const collator = new Intl.Collator(language);
-    return groupByStudent(allSummaries, studentRecords).sort((first, second) =>
-      collator.compare(first.name, second.name),
-    );
-  }, [allSummaries, language, studentRecords]);
+  const students = useMemo(
+    () => sortByName(groupByStudent(allSummaries, studentRecords), language),
+    [allSummaries, language, studentRecords],
+  );
   const lessons = useMemo(
     () => groupByLesson(allSummaries, lessonsByKey),
     [allSummaries, lessonsByKey],

@@ -11,6 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { Surface } from '@/components/ui/Surface';
 import { SPACING } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { selectResolvedLessons } from '@/store/librarySelectors';
 import { selectLibrary } from '@/store/selectors';
 
@@ -18,15 +19,22 @@ import { ExportSheet } from './ExportSheet';
 import { LessonChoiceRow } from './LessonChoiceRow';
 import { useLessonSelection } from './useLessonSelection';
 
-/** The `lessonId` parameter preselects a lesson. */
+/** The `lessonId` parameter skips the choice: it opens that lesson's preview at once. */
 export function ExportLessonsScreen(): ReactNode {
   const { t } = useTranslation();
   const { lessonId } = useLocalSearchParams<{ lessonId?: string }>();
   const library = useAppSelector(selectLibrary);
   const lessons = useAppSelector(selectResolvedLessons);
   const selection = useLessonSelection(library, lessonId ? [lessonId] : []);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const navigateBack = useNavigateBack();
+  const isPreselected = lessons.some(({ id }) => id === lessonId);
+  const [isSheetOpen, setIsSheetOpen] = useState(isPreselected);
   const title = t('share.lessons.title');
+
+  function closeSheet(): void {
+    setIsSheetOpen(false);
+    if (isPreselected) navigateBack();
+  }
 
   if (library.cards.length + library.categories.length === 0) return <EmptyLibraryPage />;
   return (
@@ -68,11 +76,7 @@ export function ExportLessonsScreen(): ReactNode {
         }}
       />
       {isSheetOpen && (
-        <ExportSheet
-          title={title}
-          content={selection.content}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <ExportSheet title={title} content={selection.content} onClose={closeSheet} />
       )}
     </>
   );

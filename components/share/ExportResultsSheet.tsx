@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +9,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { buildResultsExport } from '@/lib/packages/exportContent';
 import { filterSessions } from '@/lib/results/sessionFilter';
 import { groupByStudent } from '@/lib/results/sessionGroups';
-import { foldText } from '@/lib/text/foldText';
+import { sortByName } from '@/lib/students/sortByName';
 import { selectSessionSummaries, selectStudents } from '@/store/selectors';
 
 import { ExportSheet } from './ExportSheet';
@@ -18,7 +17,7 @@ import { NoResultsDialog } from './NoResultsDialog';
 
 /** Must be inside a `SummariesGate`. */
 export function ExportResultsSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const students = useAppSelector(selectStudents);
   const summaries = useAppSelector(selectSessionSummaries);
   const [studentKey, setStudentKey] = useState<string>();
@@ -28,9 +27,9 @@ export function ExportResultsSheet({ onClose }: { onClose: () => void }): ReactN
     const selectedSummaries = filterSessions(summaries, { studentKey });
     return buildResultsExport(selectedSummaries, students, { hasNotes });
   }, [hasNotes, studentKey, students, summaries]);
-  const studentOptions = sortBy(groupByStudent(summaries, students), ({ name }) =>
-    foldText(name),
-  ).map(({ key, name }) => ({ value: key, label: formatStudentName(name, t) }));
+  const studentOptions = sortByName(groupByStudent(summaries, students), i18n.language).map(
+    ({ key, name }) => ({ value: key, label: formatStudentName(name, t) }),
+  );
 
   if (summaries.length === 0) return <NoResultsDialog onClose={onClose} />;
   return (

@@ -1,39 +1,20 @@
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useWriteAction } from '@/components/forms/useWriteAction';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { joinLabelParts, RowContent } from '@/components/ui/RowContent';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { SIZES } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import {
-  countChanges,
-  hasChanges,
-  hasSettingsChanges,
-  type ImportPlan,
-} from '@/lib/packages/importPlan';
+import { hasChanges, hasSettingsChanges } from '@/lib/packages/importPlan';
+import { selectSettings } from '@/store/selectors';
 import { undoLastEdit } from '@/store/undoLastEdit';
 
-import { formatRecordCounts } from './formatRecordCounts';
+import { ImportChangeList, type ImportOutcome } from './ImportChangeList';
 
-const CHANGE_ROWS = [
-  { change: 'added', icon: CirclePlus },
-  { change: 'updated', icon: RefreshCw },
-  { change: 'skipped', icon: CheckCheck },
-] as const;
-
-interface ImportReportProps {
+interface ImportReportProps extends ImportOutcome {
   title: string;
-  plan: ImportPlan;
   hasNextPackage: boolean;
   onClose: () => void;
   children: ReactNode;
@@ -41,6 +22,7 @@ interface ImportReportProps {
 
 export function ImportReport({
   title,
+  packageType,
   plan,
   hasNextPackage,
   onClose,
@@ -49,7 +31,8 @@ export function ImportReport({
   const { t } = useTranslation();
   const { screenReader } = useServices();
   const { runWrite, errorMessage } = useWriteAction();
-  const canUndo = useAppSelector((state) => state.undo !== null);
+  const canUndo = useAppSelector((state) => state.undo !== null) && hasChanges(plan);
+  const { pinLock } = useAppSelector(selectSettings);
 
   function undoImport(): void {
     runWrite(undoLastEdit(), () => {
@@ -75,38 +58,18 @@ export function ImportReport({
         </>
       }
     >
-      <ChangeList plan={plan} />
+      <ImportChangeList packageType={packageType} plan={plan} />
       {hasSettingsChanges(plan) && (
         <Notice tone="info" title={t('share.import.settingsRestored')} />
       )}
+      {packageType === 'backup' && !pinLock && (
+        <Notice
+          tone="info"
+          title={t('share.import.pinNotRestored')}
+          message={t('share.import.pinNotRestoredAdvice')}
+        />
+      )}
       {children}
     </Sheet>
-  );
-}
-
-function ChangeList({ plan }: { plan: ImportPlan }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <RowGroup>
-      {CHANGE_ROWS.map(({ change, icon }) => {
-        const title = t(`share.import.changes.${change}`);
-        const description = formatRecordCounts(countChanges(plan, change), t);
-        if (!description) return null;
-        return (
-          <View
-            key={change}
-            accessible
-            role="group"
-            aria-label={joinLabelParts(title, description)}
-          >
-            <RowContent
-              title={title}
-              description={description}
-              leading={<Icon icon={icon} color="primary" size={SIZES.iconLarge} />}
-            />
-          </View>
-        );
-      })}
-    </RowGroup>
   );
 }

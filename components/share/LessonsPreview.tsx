@@ -2,16 +2,20 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RadioGroup } from '@/components/ui/RadioGroup';
+import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { planLessonsImport, type MergeChoice } from '@/lib/packages/mergeLessons';
 import type { LessonsContent } from '@/lib/packages/packageContent';
 import { previewImport } from '@/lib/packages/previewImport';
+import { formatList } from '@/locales/formatList';
 import { importLessons } from '@/store/importThunks';
 
 import { describeImportPlan } from './describeImportPlan';
 import { listImportWarnings } from './listWarnings';
 import { PreviewSheet, type PreviewProps } from './PreviewSheet';
 import { WarningList } from './WarningList';
+
+const MAX_TITLE_COUNT = 5;
 
 export function LessonsPreview({
   content,
@@ -21,14 +25,21 @@ export function LessonsPreview({
   const data = useAppSelector((state) => state.data);
   const [preview] = useState(() => previewImport(data, planLessonsImport(data, content)));
   const [mergeChoice, setMergeChoice] = useState<MergeChoice>('replace');
+  const { hasMatches } = preview;
+  const titles = content.lessons.map(({ title }) => t('share.import.lessonTitle', { title }));
   return (
     <PreviewSheet
       {...props}
       content={content}
       createThunk={(options) => importLessons(content, mergeChoice, options)}
     >
+      {titles.length > 0 && (
+        <Text variant="bodyStrong" isCentered>
+          {formatList(titles, t, MAX_TITLE_COUNT)}
+        </Text>
+      )}
       <WarningList
-        title={t('share.import.replaceWarning')}
+        title={t(hasMatches ? 'share.import.replaceWarning' : 'share.import.addWarning')}
         warnings={listImportWarnings(preview, t)}
       />
       <RadioGroup<MergeChoice>
@@ -38,13 +49,13 @@ export function LessonsPreview({
         options={[
           {
             value: 'replace',
-            label: t('share.import.replace'),
+            label: t(hasMatches ? 'share.import.replace' : 'share.import.add'),
             description: describeImportPlan(preview.plan, t),
           },
           {
             value: 'copy',
             label: t('share.import.copy'),
-            description: t('share.import.copyEffect'),
+            description: t(hasMatches ? 'share.import.copyEffect' : 'share.import.firstCopyEffect'),
           },
         ]}
       />

@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppSelector } from '@/hooks/useAppStore';
+import { planRedundantImport } from '@/lib/packages/mergeResults';
 import type { StagedPackage } from '@/lib/packages/stagedPackage';
 import type { ImportTransaction } from '@/store/importTransaction';
+import { selectSessionSummaries } from '@/store/selectors';
 
 import { BackupPreview } from './BackupPreview';
 import { ImportReport } from './ImportReport';
@@ -22,7 +25,7 @@ interface PackageImportProps {
   onClose: () => void;
 }
 
-/** The preview of one package, followed by the report of its import. */
+/** The preview of one package, then its report. Results with nothing new skip the preview. */
 export function PackageImport({
   staged,
   transaction,
@@ -34,18 +37,27 @@ export function PackageImport({
   const { content } = staged;
   const reportTitle = t(`share.import.reportTitles.${content.packageType}`);
   const commit = usePackageCommit({ transaction, undoMessage: reportTitle });
+  const summaries = useAppSelector(selectSessionSummaries);
+  const [redundantPlan] = useState(() =>
+    content.packageType === 'results'
+      ? planRedundantImport(summaries, content.sessions)
+      : undefined,
+  );
   const omissionsNotice = (
     <WarningList title={t('share.omissions.title')} warnings={listImportOmissions(staged, t)} />
   );
 
-  if (commit.plan) {
+  const plan = commit.plan ?? redundantPlan;
+  if (plan) {
     return (
       <ImportReport
         title={reportTitle}
-        plan={commit.plan}
+        packageType={content.packageType}
+        plan={plan}
         hasNextPackage={hasNextPackage}
         onClose={onClose}
       >
+        {redundantPlan && notices}
         {omissionsNotice}
       </ImportReport>
     );

@@ -40,5 +40,6 @@ function ActiveStudentExport({ onClose }: { onClose: () => void }): ReactNode {
       />
     </StudentNameGate>
   );
-  return students.length > 1 ? <PinGate onCancel={onClose}>{nameGate}</PinGate> : nameGate;
+  const isSharedDevice = students.length > 1 || student?.isImported;
+  return isSharedDevice ? <PinGate onCancel={onClose}>{nameGate}</PinGate> : nameGate;
 }

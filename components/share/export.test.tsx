@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { DAY_MS } from '@/constants/time';
 import { getImagePath } from '@/lib/storage/filePaths';
+import { captureWarnings } from '@/test/captureWarnings';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { assignImageHashes, getLastExportText, storeCardImages } from '@/test/packages';
 import { createTestPinLock } from '@/test/pin';
@@ -10,7 +12,6 @@ import { readStoredData } from '@/test/seedStorage';
 import { shareExport } from '@/test/shareActions';
 import { pressButton, pressControl, setSwitch } from '@/test/userActions';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const LIBRARY = assignImageHashes({
   ...createLibrary(),
   cards: [...createLibrary().cards, createCard({ id: 'mum', label: 'Mum' })],
@@ -33,7 +34,6 @@ describe('Export lessons', () => {
   async function openExportSheet(services = createFakeServices()) {
     storeCardImages(services, LIBRARY);
     await renderApp({ url: '/export/lessons?lessonId=lesson', data: LIBRARY, services });
-    await pressButton('Continue');
     return services;
   }
 
@@ -55,6 +55,17 @@ describe('Export lessons', () => {
     expect(await screen.findByText('File size: about 4 MB')).toBeOnTheScreen();
     expect(screen.getByLabelText('Banana')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Mum')).toBeNull();
+  });
+
+  it("returns to the lessons from the preview that a lesson's menu opened", async () => {
+    const { getPathname } = await renderApp({
+      url: '/export/lessons?lessonId=lesson',
+      data: LIBRARY,
+    });
+
+    await pressButton('Cancel');
+
+    expect(getPathname()).toBe('/');
   });
 
   it('includes cards outside any lesson with "Everything"', async () => {
@@ -101,6 +112,7 @@ describe('Export lessons', () => {
   });
 
   it('reports a failed write and discards the file', async () => {
+    captureWarnings();
     const services = await openExportSheet();
     services.fileExporter.isFailing = true;
 
@@ -188,6 +200,14 @@ describe('Send results', () => {
 
   it('asks for the PIN on a device with several students', async () => {
     await pressSendResults({ pinLock: await createTestPinLock() });
+
+    expect(await screen.findByRole('heading', { name: 'Enter the author PIN' })).toBeOnTheScreen();
+  });
+
+  it('asks for the PIN when the only student came from an import', async () => {
+    const students = [createStudent({ isImported: true })];
+
+    await pressSendResults({ students, pinLock: await createTestPinLock() });
 
     expect(await screen.findByRole('heading', { name: 'Enter the author PIN' })).toBeOnTheScreen();
   });

@@ -45,6 +45,7 @@ export function useExportTask(runExport: ExportRunner): ExportTask {
       if (status === 'canceled') setState({ status: 'idle' });
       else setState({ status: 'delivered', destination, fileName, omissions });
     } catch (error) {
+      if (!signal.aborted) console.warn(`Export to "${destination}" failed`, error);
       setState(signal.aborted ? { status: 'idle' } : { status: 'failed', error });
     } finally {
       controllerRef.current = null;

@@ -1,4 +1,3 @@
-import xor from 'lodash/xor';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,12 +11,14 @@ import { selectLessons } from '@/store/selectors';
 interface AssignedLessonsSectionProps {
   /** Absent when every lesson is assigned. */
   assignedLessonIds: string[] | undefined;
-  onChange: (assignedLessonIds: string[] | undefined) => void;
+  onChangeAll: (isAll: boolean) => void;
+  onToggleLesson: (lessonId: string) => void;
 }
 
 export function AssignedLessonsSection({
   assignedLessonIds,
-  onChange,
+  onChangeAll,
+  onToggleLesson,
 }: AssignedLessonsSectionProps): ReactNode {
   const { t } = useTranslation();
   const lessons = useAppSelector(selectLessons);
@@ -28,7 +29,7 @@ export function AssignedLessonsSection({
           title={t('students.lessons.all')}
           description={t('students.lessons.allDescription')}
           value={!assignedLessonIds}
-          onChange={(isAll) => onChange(isAll ? undefined : [])}
+          onChange={onChangeAll}
         />
         {assignedLessonIds &&
           lessons.map(({ id, title }) => (
@@ -37,7 +38,7 @@ export function AssignedLessonsSection({
               role="checkbox"
               title={title}
               isSelected={assignedLessonIds.includes(id)}
-              onPress={() => onChange(xor(assignedLessonIds, [id]))}
+              onPress={() => onToggleLesson(id)}
             />
           ))}
       </RowGroup>

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,8 +39,23 @@ function GoalSheet({ student, onClose }: { student: Student; onClose: () => void
   const { t } = useTranslation();
   const { runWrite, errorMessage } = useWriteAction();
   const goal = getMasteryGoal(student);
-  const saveGoal = (changes: Partial<MasteryGoal>): void =>
-    runWrite(updateStudent(student.id, { masteryGoal: { ...goal, ...changes } }));
+
+  function updateGoal(getChanges: (storedGoal: MasteryGoal) => Partial<MasteryGoal>): void {
+    runWrite(
+      updateStudent(student.id, (storedStudent) => {
+        const storedGoal = getMasteryGoal(storedStudent);
+        return { masteryGoal: { ...storedGoal, ...getChanges(storedGoal) } };
+      }),
+    );
+  }
+
+  /** Applies the step to the stored value, which is ahead of the rendered one after a quick tap. */
+  function stepGoal(field: keyof typeof GOAL_RANGES, value: number): void {
+    const { min, max } = GOAL_RANGES[field];
+    const step = value - goal[field];
+    updateGoal((storedGoal) => ({ [field]: clamp(storedGoal[field] + step, min, max) }));
+  }
+
   return (
     <Sheet
       title={t('progress.goal.title')}
@@ -55,20 +71,20 @@ function GoalSheet({ student, onClose }: { student: Student; onClose: () => void
           value={goal.accuracyPercent}
           range={GOAL_RANGES.accuracyPercent}
           formatValue={(percent) => t('results.percent', { percent })}
-          onChange={(accuracyPercent) => saveGoal({ accuracyPercent })}
+          onChange={(value) => stepGoal('accuracyPercent', value)}
         />
         <StepperRow
           title={t('progress.goal.sessionCount')}
           value={goal.sessionCount}
           range={GOAL_RANGES.sessionCount}
           formatValue={String}
-          onChange={(sessionCount) => saveGoal({ sessionCount })}
+          onChange={(value) => stepGoal('sessionCount', value)}
         />
         <SwitchRow
           title={t('progress.goal.differentDays')}
           description={t('progress.goal.differentDaysDescription')}
           value={goal.isOnDifferentDays}
-          onChange={(isOnDifferentDays) => saveGoal({ isOnDifferentDays })}
+          onChange={(isOnDifferentDays) => updateGoal(() => ({ isOnDifferentDays }))}
         />
       </RowGroup>
       <FieldError message={errorMessage} />

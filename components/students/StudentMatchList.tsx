@@ -4,22 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import { Section } from '@/components/ui/Section';
-import { useAppSelector } from '@/hooks/useAppStore';
+import { Text } from '@/components/ui/Text';
 import type { StudentMatch } from '@/lib/students/matchStudents';
 import type { Student } from '@/lib/students/schemas';
-import { findStudentsByName } from '@/lib/students/studentIdentity';
-import { selectStudents } from '@/store/selectors';
+import { findSimilarStudents } from '@/lib/students/studentIdentity';
 
 import { formatStudentName } from './formatStudentName';
+import { useSortedStudents } from './useSortedStudents';
 
 interface StudentMatchListProps {
   matches: StudentMatch[];
   onChange: (matches: StudentMatch[]) => void;
 }
 
-/** Lets the author confirm or change each uncertain match of a results import. */
+/** Asks about each uncertain match of a results import. An earlier answer is stated, and can be changed. */
 export function StudentMatchList({ matches, onChange }: StudentMatchListProps): ReactNode {
-  const students = useAppSelector(selectStudents);
+  const students = useSortedStudents();
   if (students.length === 0) return null;
   return matches
     .filter((match) => match.basis !== 'idAndName')
@@ -44,10 +44,35 @@ interface MatchQuestionProps {
 function MatchQuestion({ match, students, onSelect }: MatchQuestionProps): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const title = t('students.match.question', { name: formatStudentName(match.importedName, t) });
-  const namesakes = findStudentsByName(students, match.importedName);
+  const importedName = formatStudentName(match.importedName, t);
+  const expandButton = (
+    <Button
+      label={t('students.match.showAll')}
+      variant="plain"
+      size="compact"
+      onPress={() => setIsExpanded(true)}
+    />
+  );
+
+  const idOwner = students.find(({ id }) => id === match.idOwnerId);
+  if (idOwner && match.basis === 'aliasAndName' && !isExpanded) {
+    return (
+      <>
+        <Text color="secondaryText" isCentered>
+          {t('students.match.confirmed', {
+            importedName,
+            name: formatStudentName(idOwner.name, t),
+          })}
+        </Text>
+        {expandButton}
+      </>
+    );
+  }
+
+  const title = t('students.match.question', { name: importedName });
+  const similarStudents = findSimilarStudents(students, match.importedName);
   const candidates = students.filter(
-    (student) => isExpanded || student.id === match.idOwnerId || namesakes.includes(student),
+    (student) => isExpanded || student === idOwner || similarStudents.includes(student),
   );
   const options = [
     ...candidates.map((student) => ({
@@ -59,14 +84,7 @@ function MatchQuestion({ match, students, onSelect }: MatchQuestionProps): React
   return (
     <Section title={title}>
       <RadioGroup label={title} options={options} value={match.studentId} onChange={onSelect} />
-      {candidates.length < students.length && (
-        <Button
-          label={t('students.match.showAll')}
-          variant="plain"
-          size="compact"
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
+      {candidates.length < students.length && expandButton}
     </Section>
   );
 }

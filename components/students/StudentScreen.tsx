@@ -12,7 +12,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useLastDefined } from '@/hooks/useLastDefined';
 import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { selectStudents } from '@/store/selectors';
-import { countStudentSessions, updateStudent } from '@/store/studentThunks';
+import { countStudentSessions, toggleLessonAssignment, updateStudent } from '@/store/studentThunks';
 
 import { AccessSettingsRow } from './AccessSettingsRow';
 import { AssignedLessonsSection } from './AssignedLessonsSection';
@@ -40,7 +40,7 @@ export function StudentScreen(): ReactNode {
       <StudentNameField student={student} />
       <StudentPhotoField
         student={student}
-        onChange={(imageHash) => runWrite(updateStudent(id, { imageHash }))}
+        onChange={(imageHash) => runWrite(updateStudent(id, () => ({ imageHash })))}
       />
       <RowGroup>
         <AccessSettingsRow onPress={() => router.navigate(`/access/${id}`)} />
@@ -48,7 +48,10 @@ export function StudentScreen(): ReactNode {
       </RowGroup>
       <AssignedLessonsSection
         assignedLessonIds={student.assignedLessonIds}
-        onChange={(assignedLessonIds) => runWrite(updateStudent(id, { assignedLessonIds }))}
+        onChangeAll={(isAll) =>
+          runWrite(updateStudent(id, () => ({ assignedLessonIds: isAll ? undefined : [] })))
+        }
+        onToggleLesson={(lessonId) => runWrite(toggleLessonAssignment(id, lessonId))}
       />
       <Button
         label={t('students.delete.action')}

@@ -3,28 +3,31 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWriteAction } from '@/components/forms/useWriteAction';
+import { useAuthorModeRequest } from '@/components/pin/useAuthorModeRequest';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { joinLabelParts, RowContent } from '@/components/ui/RowContent';
 import { Surface } from '@/components/ui/Surface';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { selectActiveStudent, selectSettings, selectStudents } from '@/store/selectors';
+import { selectActiveStudent, selectSettings } from '@/store/selectors';
 import { updateSettings } from '@/store/settingsThunks';
 import { addStudent } from '@/store/studentThunks';
 
 import { formatStudentName } from './formatStudentName';
 import { StudentAvatar } from './StudentAvatar';
 import { StudentPicker } from './StudentPicker';
+import { useSortedStudents } from './useSortedStudents';
 
 /** With several students, shows who is playing, and asks on entering Student mode. */
 export function StudentSwitcher(): ReactNode {
   const { t } = useTranslation();
-  const students = useAppSelector(selectStudents);
+  const students = useSortedStudents();
   const activeStudent = useAppSelector(selectActiveStudent);
   const { activeStudentId: chosenStudentId, isStudentChoicePending = false } =
     useAppSelector(selectSettings);
   const { runWrite, errorMessage } = useWriteAction();
+  const authorMode = useAuthorModeRequest();
   // A child whose results were imported is not necessarily the one who uses this device.
   const hasLocalStudent = students.some(
     ({ id, isImported }) => !isImported || id === chosenStudentId,
@@ -38,6 +41,12 @@ export function StudentSwitcher(): ReactNode {
     runWrite(updateSettings({ activeStudentId, isStudentChoicePending: false }), () =>
       setIsOpen(false),
     );
+  }
+
+  function closePicker(): void {
+    // Without a choice, the next child would play under the previous child's name.
+    if (isStudentChoicePending) authorMode.requestAuthorMode();
+    else setIsOpen(false);
   }
 
   const title = t('students.playing', { name: formatStudentName(activeStudent.name, t) });
@@ -56,7 +65,8 @@ export function StudentSwitcher(): ReactNode {
           trailing={<Icon icon={ArrowLeftRight} color="primary" />}
         />
       </Touchable>
-      {isOpen && (
+      {authorMode.dialog}
+      {isOpen && !authorMode.isRequested && (
         <StudentPicker
           students={students}
           errorMessage={errorMessage}
@@ -71,7 +81,7 @@ export function StudentSwitcher(): ReactNode {
               />
             )
           }
-          onClose={() => setIsOpen(false)}
+          onClose={closePicker}
         />
       )}
     </Surface>

@@ -9,18 +9,21 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { joinDetails } from '@/lib/results/joinDetails';
 import type { Student } from '@/lib/students/schemas';
-import { selectStudents } from '@/store/selectors';
+import { selectLessons } from '@/store/selectors';
 import { addStudent, ensureActiveStudent } from '@/store/studentThunks';
 
 import { AccessSettingsRow } from './AccessSettingsRow';
+import { describeAssignedLessons } from './describeAssignedLessons';
 import { formatStudentName } from './formatStudentName';
 import { StudentAvatar } from './StudentAvatar';
 import { StudentNameDialog } from './StudentNameDialog';
 import { StudentNameField } from './StudentNameField';
+import { useSortedStudents } from './useSortedStudents';
 
 export function StudentsSection(): ReactNode {
-  const students = useAppSelector(selectStudents);
+  const students = useSortedStudents();
   const [student] = students;
   // The last student of a class may keep a photo or assigned lessons, which must stay editable.
   const isListNeeded = students.length > 1 || student?.imageHash || student?.assignedLessonIds;
@@ -49,6 +52,16 @@ function SingleStudent({ student }: { student: Student | undefined }): ReactNode
 function StudentList({ students }: { students: Student[] }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
+  const lessons = useAppSelector(selectLessons);
+
+  function describeStudent(student: Student): string {
+    const scanMode = student.accessSettings?.scanMode ?? 'off';
+    return joinDetails(
+      describeAssignedLessons(student, lessons, t),
+      scanMode !== 'off' && t(`access.scanning.modes.${scanMode}`),
+    );
+  }
+
   return (
     <Section title={t('students.title')}>
       <RowGroup>
@@ -57,9 +70,7 @@ function StudentList({ students }: { students: Student[] }): ReactNode {
             key={student.id}
             leading={<StudentAvatar student={student} />}
             title={formatStudentName(student.name, t)}
-            description={t(
-              student.assignedLessonIds ? 'students.lessons.some' : 'students.lessons.all',
-            )}
+            description={describeStudent(student)}
             hasChevron
             onPress={() => router.navigate(`/students/${student.id}`)}
           />

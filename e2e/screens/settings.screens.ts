@@ -12,6 +12,15 @@ defineScreens([
     runSteps: (page) => pressButton(page, 'Student mode'),
   },
   {
+    name: 'assign-lesson',
+    url: '/',
+    states: ['classroom'],
+    async runSteps(page) {
+      await pressButton(page, 'More options for Fruit or vegetable?');
+      await pressButton(page, 'Assign to students…');
+    },
+  },
+  {
     name: 'pin',
     url: '/student',
     states: ['studentMode', 'pin'],

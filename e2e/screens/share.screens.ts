@@ -28,11 +28,11 @@ async function openExportSheet(page: Page, buttonName: string | RegExp): Promise
 
 defineScreens([
   { name: 'share', url: '/share', states: ['results', 'classroom'] },
-  { name: 'share-choose-lessons', url: '/export/lessons?lessonId=habitats' },
+  { name: 'share-choose-lessons', url: '/export/lessons' },
   {
     name: 'share-export-lessons',
     url: '/export/lessons?lessonId=habitats',
-    runSteps: (page) => openExportSheet(page, 'Continue'),
+    runSteps: (page) => page.getByText('File size').waitFor(),
   },
   {
     name: 'share-export-results',

@@ -18,6 +18,15 @@ export function classifySessions(
   return classifyRecords(summaries, sessions, () => false);
 }
 
+/** Returns the plan that skips all of `sessions`, or undefined if any of them is new. */
+export function planRedundantImport(
+  summaries: readonly SessionSummary[],
+  sessions: readonly Session[],
+): ImportPlan | undefined {
+  const changes = classifySessions(summaries, sessions);
+  return changes.added.length === 0 ? { sessions: changes } : undefined;
+}
+
 /** `matches` must cover the students of the sessions that are not stored yet. */
 export function planResultsImport(
   stored: StoredResults,

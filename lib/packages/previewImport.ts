@@ -9,12 +9,15 @@ import type { AppData } from '@/lib/storage/appData';
 import {
   applyImportPlan,
   isOlderRecord,
+  RECORD_TYPES,
   type ImportPlan,
   type VersionedRecord,
 } from './importPlan';
 
 export interface ImportPreview {
   plan: ImportPlan;
+  /** Whether any incoming record has the id of a stored one. */
+  hasMatches: boolean;
   /** Overwritten records whose stored version was edited later than the incoming one. */
   newerStoredCount: number;
   newDraftLessons: Lesson[];
@@ -41,6 +44,9 @@ function findCopiedLessons(storedLessons: Lesson[], addedLessons: Lesson[]): Les
 export function previewImport(data: AppData, plan: ImportPlan): ImportPreview {
   return {
     plan,
+    hasMatches: RECORD_TYPES.some(
+      (type) => plan[type]?.updated.length || plan[type]?.skipped.length,
+    ),
     newerStoredCount: countNewerStoredRecords(data, plan),
     newDraftLessons: findNewDraftLessons(data, applyImportPlan(data, plan)),
     copiedLessons: findCopiedLessons(data.lessons, plan.lessons?.added ?? []),

@@ -140,14 +140,14 @@ describe('hardest cards', () => {
     ]);
   });
 
-  it('count a prompted answer as a miss, and a retry as nothing', () => {
+  it('count a prompted answer apart from misses, and a retry as nothing', () => {
     const { hardestCards } = analyzeAttempts([
       {},
       { isPrompted: true },
       { ...WRONG_CHOICE, isRetry: true },
     ]);
     expect(hardestCards).toEqual([
-      { key: 'banana', label: 'Banana', attemptCount: 2, missCount: 1 },
+      { key: 'banana', label: 'Banana', attemptCount: 2, missCount: 0, promptedCount: 1 },
     ]);
   });
 

@@ -8,6 +8,7 @@ import { getChanceLevel } from './accuracy';
 import type { ChartSeries } from './chartStyles';
 import type { ConfusionMatrix } from './confusionMatrix';
 import type { GoalProgress } from './evaluateGoal';
+import type { CardDifficulty } from './findHardestCards';
 import type { PositionBias } from './findPositionBias';
 import { getDayStartMs } from './localDay';
 import type { MasteryGoal } from './masteryGoal';
@@ -101,7 +102,10 @@ export function describeLessonFigures(
   if (!latest) return [];
   return [
     { value: describeScore(latest, t).value, label: t('progress.figures.latest') },
-    { value: String(summaries.length), label: t('progress.figures.sessions') },
+    {
+      value: String(summaries.length),
+      label: t('progress.figures.sessions', { count: summaries.length }),
+    },
     ...describeResponseTimes(responseTimes, translator),
   ];
 }
@@ -181,6 +185,15 @@ export function describeCommonestError(
     chosen: formatCategoryName(commonestError.chosen, t),
     count: commonestError.count,
   });
+}
+
+export function describeCardDifficulty(
+  { missCount, promptedCount, attemptCount }: CardDifficulty,
+  t: TFunction,
+): string {
+  if (promptedCount === 0) return t('progress.hardestCards.missed', { missCount, attemptCount });
+  if (missCount === 0) return t('progress.hardestCards.prompted', { promptedCount, attemptCount });
+  return t('progress.hardestCards.missedAndPrompted', { missCount, promptedCount, attemptCount });
 }
 
 export function describePositionBias(

@@ -12,6 +12,15 @@ export function meetsGoalCriterion(summary: SessionSummary, goal: MasteryGoal): 
   return reachesPercent(summary, goal.accuracyPercent) && !summary.isSinglePosition;
 }
 
+/** True when only its single position keeps a session from extending the run. */
+export function isDisqualifiedByPosition(summary: SessionSummary, goal: MasteryGoal): boolean {
+  return (
+    summary.isSinglePosition &&
+    isCountedInProgress(summary) &&
+    reachesPercent(summary, goal.accuracyPercent)
+  );
+}
+
 /** `summaries` are one student's sessions of one lesson, newest first. */
 export function evaluateGoal(
   summaries: readonly SessionSummary[],

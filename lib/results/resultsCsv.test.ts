@@ -38,7 +38,7 @@ it('writes a session under the right headings, in local time', () => {
     Student: 'Sam',
     Lesson: 'Fruit or vehicle?',
     Started: '2027-01-04 23:05',
-    Finished: '1',
+    Completed: '1',
     Correct: '5',
     'With help': '2',
     Answered: '8',
@@ -73,7 +73,7 @@ it('writes an attempt under the right headings', () => {
     'Chosen position': '2',
     'Correct position': '1',
     Input: 'Touch',
-    Finished: '1',
+    Completed: '1',
     'Left out': '0',
     'Session ID': 'session',
   });

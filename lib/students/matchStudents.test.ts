@@ -42,6 +42,16 @@ describe('matchStudents', () => {
     });
   });
 
+  it.each([
+    ['Zoe', ['Zoë Miller', 'Zoey'], 'Zoë Miller'],
+    ['Zoe', ['Zoë Miller', 'Zoe'], 'Zoe'],
+    ['Zoe', ['Zoë Miller', 'Zoe Smith'], undefined],
+    ['Ben Miller', ['Zoë Miller'], undefined],
+  ])('for %s among %j proposes %s', (studentName, names, expectedId) => {
+    const students = names.map((name) => createStudent({ id: name, name }));
+    expect(matchSession({ studentId: 'remote', studentName }, students).studentId).toBe(expectedId);
+  });
+
   it('proposes neither of two students with the same name', () => {
     const match = matchSession({ studentId: 'remote' }, [sam, createStudent({ id: 'other-sam' })]);
     expect(match).toMatchObject({ basis: 'name', studentId: undefined });
@@ -73,6 +83,11 @@ describe('applyStudentMatches', () => {
       basis: 'aliasAndName',
       studentId: 'sam',
     });
+  });
+
+  it('asks again when a confirmed device sends another name', () => {
+    const { students } = importSession({ studentId: 'remote' });
+    expect(matchSession({ studentId: 'remote', studentName: 'Leo' }, students).basis).toBe('id');
   });
 
   it('adds a student when the author rejects the match', () => {

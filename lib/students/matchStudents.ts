@@ -1,13 +1,18 @@
 import countBy from 'lodash/countBy';
 import isEqual from 'lodash/isEqual';
 import uniqBy from 'lodash/uniqBy';
-import xor from 'lodash/xor';
 
 import { indexById } from '@/lib/library/indexById';
 import type { Session } from '@/lib/results/schemas';
 
 import type { Student } from './schemas';
-import { findStudentsByName, isSameName } from './studentIdentity';
+import { addAlias, removeAlias } from './studentAliases';
+import {
+  findSimilarStudents,
+  findStudentsByName,
+  includesName,
+  isSameName,
+} from './studentIdentity';
 
 /** One student of an imported file, and the local student who receives those sessions. */
 export interface StudentMatch {
@@ -15,7 +20,7 @@ export interface StudentMatch {
   importedId?: string;
   importedName: string;
   sessionCount: number;
-  /** What agrees with a local student. Only `idAndName` is certain; an alias may be a mistake. */
+  /** What agrees with a local student. `idAndName` is certain; `aliasAndName` was confirmed earlier. */
   basis: 'idAndName' | 'aliasAndName' | 'id' | 'name' | 'none';
   /** The local student who has `importedId`, as an id or as an alias. */
   idOwnerId?: string;
@@ -33,6 +38,13 @@ function getMatchKey({ studentId = '', studentName }: Session): string {
   return `${studentId}:${studentName.toLowerCase()}`;
 }
 
+/** Prefers students with exactly `name` to those whose longer or accented name includes it. */
+function findNameCandidates(students: readonly Student[], name: string): Student[] {
+  const namesakes = findStudentsByName(students, name);
+  if (namesakes.length > 0) return namesakes;
+  return findSimilarStudents(students, name).filter((student) => includesName(student.name, name));
+}
+
 function findMatch(
   { studentId: importedId = '', studentName }: Session,
   students: readonly Student[],
@@ -40,19 +52,22 @@ function findMatch(
   const idOwners = students.filter(
     ({ id, aliasIds }) => id === importedId || aliasIds?.includes(importedId),
   );
-  const namesake = idOwners.find(({ name }) => isSameName(name, studentName));
+  const namesake = idOwners.find(({ name, aliasNames = [] }) =>
+    [name, ...aliasNames].some((knownName) => isSameName(knownName, studentName)),
+  );
   if (namesake) {
-    const basis = namesake.id === importedId ? 'idAndName' : 'aliasAndName';
+    const isIdentical = namesake.id === importedId && isSameName(namesake.name, studentName);
+    const basis = isIdentical ? 'idAndName' : 'aliasAndName';
     return { basis, idOwnerId: namesake.id, studentId: namesake.id };
   }
   const [idOwner] = idOwners;
   if (idOwner) return { basis: 'id', idOwnerId: idOwner.id, studentId: idOwner.id };
-  const [candidate, ...otherCandidates] = findStudentsByName(students, studentName);
+  const [candidate, ...otherCandidates] = findNameCandidates(students, studentName);
   if (!candidate) return { basis: 'none' };
   return { basis: 'name', studentId: otherCandidates.length === 0 ? candidate.id : undefined };
 }
 
-/** Proposes a local student for each student in `sessions`: by id, then by name ignoring case. */
+/** Proposes a local student for each student in `sessions`: by id, then by name. */
 export function matchStudents(
   sessions: readonly Session[],
   students: readonly Student[],
@@ -77,7 +92,7 @@ export function matchStudents(
 
 /**
  * Assigns each session to the student of its match. Adds the new students, and moves each imported
- * id to the aliases of its student, so that the next file from that device proposes the same one.
+ * id and name to the aliases of its student, so that the next file from that device matches.
  */
 export function applyStudentMatches(
   { sessions, students }: StudentRecords,
@@ -93,20 +108,23 @@ export function applyStudentMatches(
     return id;
   }
 
-  function setAlias(studentId: string, aliasId: string, isOwned: boolean): void {
+  function updateStudent(studentId: string, update: (student: Student) => Student): void {
     const student = studentsById.get(studentId);
-    if (!student || studentId === aliasId) return;
-    const { aliasIds = [] } = student;
-    if (aliasIds.includes(aliasId) === isOwned) return;
-    studentsById.set(studentId, { ...student, aliasIds: xor(aliasIds, [aliasId]), updatedAt });
+    if (!student) return;
+    const updatedStudent = update(student);
+    if (!isEqual(updatedStudent, student))
+      studentsById.set(studentId, { ...updatedStudent, updatedAt });
   }
 
   for (const match of matches) {
-    const { importedId, idOwnerId } = match;
+    const { importedId, importedName, idOwnerId } = match;
     const studentId = match.studentId ?? addStudent(match);
-    if (importedId && idOwnerId !== studentId) {
-      if (idOwnerId) setAlias(idOwnerId, importedId, false);
-      setAlias(studentId, importedId, true);
+    if (importedId) {
+      const alias = { id: importedId, name: importedName };
+      if (idOwnerId && idOwnerId !== studentId) {
+        updateStudent(idOwnerId, (student) => removeAlias(student, alias));
+      }
+      updateStudent(studentId, (student) => addAlias(student, alias));
     }
     studentsByKey.set(match.key, studentsById.get(studentId));
   }

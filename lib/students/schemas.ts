@@ -31,6 +31,8 @@ export const studentSchema = object({
   isImported: boolean(),
   /** Ids that the same student has on other devices, learned from imported results. */
   aliasIds: array(idSchema.required()),
+  /** Other names under which the author confirmed this student in imported results. */
+  aliasNames: array(createTextSchema(MAX_STUDENT_NAME_LENGTH).defined()),
   /** Absent when every lesson is assigned. */
   assignedLessonIds: array(idSchema.required()),
   accessSettings: accessSettingsSchema.optional().default(undefined),

@@ -4,6 +4,7 @@ export const player = {
     greetingWithName: 'Hello, {{name}}',
     play: 'Play {{title}}',
     emptyTitle: 'No lessons yet',
+    unassignedMessage: 'Ask an adult to assign a lesson to you.',
     emptyMessage: 'Add a lesson file from your teacher, or ask an adult to make a lesson.',
   },
   exit: {

@@ -57,6 +57,9 @@ export const results = {
     delete: 'Delete session',
     deleteTitle: 'Delete this session?',
     deleteMessage: '“{{lesson}}”, played by {{name}} on {{time}}.',
+    deleteImportedTitle: "It will come back with the family's next file",
+    deleteImportedMessage:
+      'To keep it out of the figures for good, use “Leave out of progress” instead.',
     deleted: 'Session deleted',
   },
   attempt: {

@@ -39,8 +39,14 @@ export const students = {
   lessons: {
     title: 'Assigned lessons',
     all: 'All lessons',
-    some: 'Chosen lessons',
+    none: 'No lessons assigned',
     allDescription: 'Includes lessons that you add later',
+  },
+  assign: {
+    action: 'Assign to students…',
+    title: 'Assign “{{lesson}}”',
+    explanation:
+      'If you untick a student who has “All lessons”, they no longer get new lessons automatically.',
   },
   delete: {
     action: 'Delete student',
@@ -57,6 +63,7 @@ export const students = {
     question: 'Who is “{{name}}”?',
     existing: '{{name}}, already on this device',
     new: 'A new student',
+    confirmed: '“{{importedName}}” is filed under {{name}}, as before.',
     showAll: 'Choose another student',
   },
 } as const;

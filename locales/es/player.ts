@@ -6,6 +6,7 @@ export const player: Translation['player'] = {
     greetingWithName: 'Hola, {{name}}',
     play: 'Jugar a {{title}}',
     emptyTitle: 'Aún no hay lecciones',
+    unassignedMessage: 'Pide a un adulto que te asigne una lección.',
     emptyMessage: 'Añade un archivo de tu profe o pide a un adulto que cree una lección.',
   },
   exit: {

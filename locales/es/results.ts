@@ -60,6 +60,8 @@ export const results: Translation['results'] = {
     delete: 'Eliminar sesión',
     deleteTitle: '¿Eliminar esta sesión?',
     deleteMessage: '«{{lesson}}», jugada por {{name}} el {{time}}.',
+    deleteImportedTitle: 'Volverá con el próximo archivo de la familia',
+    deleteImportedMessage: 'Para que no cuente nunca, usa «Excluir del progreso».',
     deleted: 'Sesión eliminada',
   },
   attempt: {

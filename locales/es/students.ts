@@ -41,8 +41,14 @@ export const students: Translation['students'] = {
   lessons: {
     title: 'Lecciones asignadas',
     all: 'Todas las lecciones',
-    some: 'Lecciones elegidas',
+    none: 'Sin lecciones asignadas',
     allDescription: 'Incluye las que añadas más adelante',
+  },
+  assign: {
+    action: 'Asignar a estudiantes…',
+    title: 'Asignar «{{lesson}}»',
+    explanation:
+      'Si desmarcas a quien tiene «Todas las lecciones», ya no recibirá las nuevas automáticamente.',
   },
   delete: {
     action: 'Eliminar estudiante',
@@ -59,6 +65,7 @@ export const students: Translation['students'] = {
     question: '¿Quién es «{{name}}»?',
     existing: '{{name}}, que ya está en este dispositivo',
     new: 'Un estudiante nuevo',
+    confirmed: '«{{importedName}}» se guarda a nombre de {{name}}, como antes.',
     showAll: 'Elegir otro estudiante',
   },
 };

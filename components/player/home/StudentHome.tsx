@@ -19,7 +19,7 @@ import { VirtualGrid } from '@/components/ui/VirtualGrid';
 import { BAR_MAX_TEXT_SCALE, SIZES, SPACING } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import type { ResolvedLesson } from '@/lib/library/resolveLesson';
-import { selectAssignedLessons } from '@/store/playerSelectors';
+import { selectAssignedLessons, selectPlayableLessons } from '@/store/playerSelectors';
 
 import { GuardedView } from '../input/GuardedView';
 import { StudentFrame } from '../StudentFrame';
@@ -40,6 +40,7 @@ const FOOTER_BUTTON_PROPS = {
 export function StudentHome({ studentName: name }: { studentName: string }): ReactNode {
   const { t } = useTranslation();
   const lessons = useAppSelector(selectAssignedLessons);
+  const hasPlayableLessons = useAppSelector(selectPlayableLessons).length > 0;
   const canSendResults = useCanSendResults();
   const column = usePageColumn(SIZES.gridMaxWidth);
   const { paddingLeft, paddingRight } = usePageColumn(SIZES.dialogWidth);
@@ -92,7 +93,9 @@ export function StudentHome({ studentName: name }: { studentName: string }): Rea
             <EmptyState
               illustration="sorting"
               title={t('player.home.emptyTitle')}
-              message={t('player.home.emptyMessage')}
+              message={t(
+                hasPlayableLessons ? 'player.home.unassignedMessage' : 'player.home.emptyMessage',
+              )}
             />
           </View>
         }

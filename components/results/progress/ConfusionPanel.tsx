@@ -77,8 +77,14 @@ function MatrixGrid({ matrix }: MatrixProps): ReactNode {
   return (
     <View style={styles.grid}>
       <View aria-hidden style={styles.row}>
-        <Text variant="micro" color="secondaryText" style={rowHeaderSize}>
-          {t('progress.mixUps.chose')}
+        <View style={rowHeaderSize} />
+        <Text variant="micro" isCentered style={styles.column}>
+          {t('progress.mixUps.chosenAxis')}
+        </Text>
+      </View>
+      <View aria-hidden style={styles.row}>
+        <Text variant="micro" style={rowHeaderSize}>
+          {t('progress.mixUps.correctAxis')}
         </Text>
         {matrix.rows.map(({ category }) => (
           <Text

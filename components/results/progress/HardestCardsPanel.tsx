@@ -9,6 +9,7 @@ import { useTheme } from '@/components/ui/theme';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { SPACING } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { describeCardDifficulty } from '@/lib/results/describeResults';
 import type { CardDifficulty } from '@/lib/results/findHardestCards';
 import { selectCardsByOrigin } from '@/store/resultSelectors';
 
@@ -24,14 +25,14 @@ export function HardestCardsPanel({ cards }: { cards: CardDifficulty[] }): React
     <Surface isPadded>
       <Heading>{t('progress.hardestCards.title')}</Heading>
       <View style={styles.grid}>
-        {cards.map(({ key, label, missCount, attemptCount }) => (
-          <View key={key} accessible style={[styles.tile, { width: TILE_WIDTH * textScale }]}>
-            <Thumbnail imageHash={cardsByKey.get(key)?.imageHash} size={IMAGE_SIZE} />
+        {cards.map((card) => (
+          <View key={card.key} accessible style={[styles.tile, { width: TILE_WIDTH * textScale }]}>
+            <Thumbnail imageHash={cardsByKey.get(card.key)?.imageHash} size={IMAGE_SIZE} />
             <Text variant="captionStrong" isCentered style={styles.label}>
-              {label}
+              {card.label}
             </Text>
             <Text variant="micro" color="secondaryText" isCentered>
-              {t('progress.hardestCards.missed', { missCount, attemptCount })}
+              {describeCardDifficulty(card, t)}
             </Text>
           </View>
         ))}

@@ -10,7 +10,7 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { joinDetails } from '@/lib/results/joinDetails';
 import type { CsvType } from '@/lib/results/resultsCsv';
 import type { SessionSummary } from '@/lib/results/summarizeSession';
-import { exportCsv } from '@/store/reportThunks';
+import { exportCsv } from '@/store/exportCsv';
 
 interface CsvSheetProps {
   type: CsvType;

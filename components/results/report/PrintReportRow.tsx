@@ -8,7 +8,7 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { usePaperSize } from '@/hooks/usePaperSize';
 import { useServices } from '@/hooks/useServices';
 import type { ReportRequest } from '@/lib/results/report/buildReport';
-import { exportReport } from '@/store/reportThunks';
+import { exportReport } from '@/store/exportReport';
 
 /** `request` is absent until one student is chosen. */
 export function PrintReportRow({ request }: { request: ReportRequest | undefined }): ReactNode {
@@ -23,7 +23,10 @@ export function PrintReportRow({ request }: { request: ReportRequest | undefined
     setStatus('preparing');
     dispatch(exportReport(request, paperSize, i18n)).then(
       () => setStatus('idle'),
-      () => setStatus('failed'),
+      (error: unknown) => {
+        console.warn('exportReport failed', error);
+        setStatus('failed');
+      },
     );
   }
 

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { getMasteryGoal } from '@/lib/results/masteryGoal';
 import type { CsvType } from '@/lib/results/resultsCsv';
 import { filterByPeriod, type Period } from '@/lib/results/sessionFilter';
@@ -37,6 +38,7 @@ export function ReportSheet({
 }: ReportSheetProps): ReactNode {
   const { t } = useTranslation();
   const [csvType, setCsvType] = useState<CsvType>();
+  const [hasNotes, setHasNotes] = useState(false);
   const { studentGroup, summaries } = results;
   const periodSummaries = filterByPeriod(summaries, period, todayMs);
   const request = studentGroup && {
@@ -44,6 +46,7 @@ export function ReportSheet({
     goal: getMasteryGoal(studentGroup.student),
     summaries,
     periodSummaries,
+    hasNotes,
   };
 
   if (csvType) {
@@ -52,7 +55,7 @@ export function ReportSheet({
         type={csvType}
         studentName={request?.studentName}
         summaries={periodSummaries}
-        onClose={onClose}
+        onClose={() => setCsvType(undefined)}
       />
     );
   }
@@ -67,6 +70,14 @@ export function ReportSheet({
       <Section title={t('progress.report.sessionCount', { count: periodSummaries.length })}>
         <RowGroup>
           <PrintReportRow request={request} />
+          {request && periodSummaries.some(({ note }) => note) && (
+            <SwitchRow
+              title={t('share.results.includeNotes')}
+              description={t('progress.report.notesDescription')}
+              value={hasNotes}
+              onChange={setHasNotes}
+            />
+          )}
           {CSV_TYPES.map((type) => (
             <ListRow
               key={type}

@@ -17,6 +17,8 @@ export interface ReportRequest {
   summaries: SessionSummary[];
   /** Those of `summaries` that are in the report's period. */
   periodSummaries: SessionSummary[];
+  /** Whether the author's notes are printed with their sessions. */
+  hasNotes: boolean;
 }
 
 interface ReportRecords {

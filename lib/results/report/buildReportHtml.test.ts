@@ -13,9 +13,10 @@ function renderReport({
   periodSummaries = summaries,
   sessions = [],
   studentName = 'Sam',
+  hasNotes = false,
 }) {
   const report = buildReport(
-    { studentName, goal: DEFAULT_MASTERY_GOAL, summaries, periodSummaries },
+    { studentName, goal: DEFAULT_MASTERY_GOAL, summaries, periodSummaries, hasNotes },
     { sessions, cardsByKey: new Map(), categoriesByKey: new Map(), lessonsByKey: new Map() },
   );
   return buildReportHtml(
@@ -25,10 +26,11 @@ function renderReport({
   );
 }
 
-it('escapes every name', () => {
+it('escapes every name and note', () => {
   const markup = '<script>alert(1)</script>';
   const session = createSessionWithAttempts([{ ...WRONG_CHOICE, cardLabel: markup }], {
     lessonTitle: markup,
+    note: markup,
     categorySnapshots: [
       { id: 'fruit', name: markup },
       { id: 'vehicles', name: markup },
@@ -38,6 +40,7 @@ it('escapes every name', () => {
     summaries: [summarizeSession(session)],
     sessions: [session],
     studentName: markup,
+    hasNotes: true,
   });
   expect(html).toContain('&lt;script&gt;');
   expect(html).not.toContain('<script>');
@@ -64,5 +67,39 @@ it('says how many lessons it does not show', () => {
 it('says how many sessions could not be read', () => {
   expect(renderReport({ summaries: createHistory(5, 5), sessions: [] })).toContain(
     'The answers of 2 sessions couldn&#39;t be read.',
+  );
+});
+
+it.each([
+  ['Needed help on 1 of 2', [{}, { isPrompted: true }]],
+  ['Missed 1 of 2, needed help on 1', [WRONG_CHOICE, { isPrompted: true }]],
+])('describes a hard card as "%s"', (expectedText, attempts) => {
+  const session = createSessionWithAttempts(attempts);
+  expect(renderReport({ summaries: [summarizeSession(session)], sessions: [session] })).toContain(
+    expectedText,
+  );
+});
+
+it('flags a single position that keeps a session from the goal', () => {
+  const summaries = createHistory({ correct: 8, isSinglePosition: true });
+  expect(renderReport({ summaries })).toContain('All in one position');
+});
+
+it.each([{ status: 'abandoned' }, { isExcludedFromProgress: true }, { correct: 5 }])(
+  'does not flag a single position in a session with %j',
+  (fields) => {
+    const summaries = createHistory({ correct: 8, isSinglePosition: true, ...fields });
+    expect(renderReport({ summaries })).not.toContain('All in one position');
+  },
+);
+
+it('omits the notes unless they are requested', () => {
+  expect(renderReport({ summaries: createHistory({ note: 'Tired' }) })).not.toContain('Tired');
+});
+
+it('lists fewer sessions to make room for their notes', () => {
+  const summaries = createHistory(...times(12, () => ({ note: 'Tired' })));
+  expect(renderReport({ summaries, hasNotes: true })).toContain(
+    '2 earlier sessions are not listed.',
   );
 });

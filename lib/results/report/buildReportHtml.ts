@@ -6,50 +6,30 @@ import { formatDate } from '@/locales/formatDate';
 import type { PaperSize } from '@/services/printer';
 
 import {
+  describeCardDifficulty,
   describeCommonestError,
   describeGoal,
   describeGoalProgress,
   describeLessonFigures,
   describePositionBias,
-  describeScore,
   type Translator,
 } from '../describeResults';
 import { joinDetails } from '../joinDetails';
 import type { MasteryGoal } from '../masteryGoal';
 import { buildChartHtml } from './buildChartHtml';
 import type { LessonReport, Report } from './buildReport';
+import { buildSessionsSection } from './buildSessionsSection';
 import { REPORT_CSS } from './reportCss';
+import { buildRow, buildSection, buildTable, buildTextElement } from './reportElements';
 
-// These limits keep any report within two pages of A4 or Letter.
+// With the row limit of the sessions section, these keep any report within two pages of A4 or Letter.
 const MAX_CHART_COUNT = 2;
 const MAX_LESSON_ROW_COUNT = 8;
-const MAX_SESSION_ROW_COUNT = 20;
 
 interface ReportOptions {
   imageUris: ReadonlyMap<string, string>;
   paperSize: PaperSize;
   createdAtMs: number;
-}
-
-/** Escapes `text`, and isolates its direction from that of its surroundings. */
-function buildTextElement(tag: string, text: string, className = ''): string {
-  return `<${tag} class="${className}"><bdi>${escape(text)}</bdi></${tag}>`;
-}
-
-function buildTable(className: string, headings: string[], rows: string[][]): string {
-  const buildRow = (cells: string[], tag: string): string =>
-    `<tr>${cells.map((cell) => buildTextElement(tag, cell)).join('')}</tr>`;
-  const rowsHtml = rows.map((row) => buildRow(row, 'td')).join('');
-  return `<table class="${className}">${buildRow(headings, 'th')}${rowsHtml}</table>`;
-}
-
-function buildSection(
-  title: string,
-  parts: (string | false | undefined)[],
-  className = '',
-): string {
-  const content = parts.filter(Boolean).join('');
-  return `<section class="${className}">${buildTextElement('h2', title)}${content}</section>`;
 }
 
 function buildSubtitle({ periodSummaries, goal }: Report, { t, language }: Translator): string {
@@ -96,11 +76,12 @@ function buildCardsSection(
   t: TFunction,
 ): string {
   if (hardestCards.length === 0) return '';
-  const figures = hardestCards.map(({ label, imageHash = '', missCount, attemptCount }) => {
+  const figures = hardestCards.map((card) => {
+    const { label, imageHash = '' } = card;
     const uri = imageUris.get(imageHash);
     const image = uri ? `<img alt="" src="${uri}">` : '<div class="placeholder"></div>';
-    const misses = t('progress.hardestCards.missed', { missCount, attemptCount });
-    return `<figure>${image}${buildTextElement('b', label)}${buildTextElement('p', misses, 'muted')}</figure>`;
+    const caption = describeCardDifficulty(card, t);
+    return `<figure>${image}${buildTextElement('b', label)}${buildTextElement('p', caption, 'muted')}</figure>`;
   });
   return buildSection(t('progress.hardestCards.title'), [
     `<div class="cards">${figures.join('')}</div>`,
@@ -113,43 +94,13 @@ function buildOtherLessonsSection({ lessons, goal }: Report, translator: Transla
   if (otherLessons.length === 0) return '';
   const rows = otherLessons
     .slice(0, MAX_LESSON_ROW_COUNT)
-    .map(({ title, goalProgress }) => [
-      title,
-      describeGoalProgress(goalProgress, goal, translator),
-    ]);
+    .map(({ title, goalProgress }) =>
+      buildRow([title, describeGoalProgress(goalProgress, goal, translator)]),
+    );
   const count = otherLessons.length - rows.length;
   return buildSection(t('progress.report.otherLessons'), [
     buildTable('lessons', [t('results.lesson'), t('progress.goal.title')], rows),
     count > 0 && buildTextElement('p', t('progress.report.moreLessons', { count }), 'muted'),
-  ]);
-}
-
-function buildSessionsSection({ periodSummaries }: Report, { t, language }: Translator): string {
-  const rows = periodSummaries.slice(0, MAX_SESSION_ROW_COUNT).map((summary) => {
-    const score = describeScore(summary, t);
-    const details = joinDetails(
-      score.label,
-      summary.promptedCount > 0 && t('progress.report.prompted', { total: summary.promptedCount }),
-      summary.isExcludedFromProgress && t('results.excluded'),
-      summary.isSinglePosition && t('progress.chart.singlePosition'),
-    );
-    return [
-      formatDate(summary.startedAt, 'dateAndTime', language),
-      summary.lessonTitle,
-      score.value,
-      details,
-    ];
-  });
-  const headings = [
-    t('progress.columns.started'),
-    t('results.lesson'),
-    t('results.session.score'),
-    t('results.session.attempts'),
-  ];
-  const count = periodSummaries.length - rows.length;
-  return buildSection(t('results.sessions'), [
-    buildTable('sessions', headings, rows),
-    count > 0 && buildTextElement('p', t('progress.report.earlierSessions', { count }), 'muted'),
   ]);
 }
 

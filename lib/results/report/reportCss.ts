@@ -34,6 +34,8 @@ th, td {
   text-overflow: ellipsis;
   white-space: nowrap;
 }
+.note { overflow-wrap: anywhere; padding-left: 12px; white-space: normal; }
+tr:has(+ tr .note) td { border-bottom: 0; }
 .sessions th:nth-child(1) { width: 20%; }
 .sessions th:nth-child(2) { width: 38%; }
 .sessions th:nth-child(3) { width: 10%; }

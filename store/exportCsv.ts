@@ -1,13 +1,7 @@
 import type { TFunction } from 'i18next';
 import chunk from 'lodash/chunk';
 
-import { createFileName } from '@/lib/packages/createFileName';
 import type { ProgressReporter } from '@/lib/packages/packageContent';
-import { readImageDataUris } from '@/lib/print/readImageDataUris';
-import { isCountedInProgress } from '@/lib/results/accuracy';
-import type { Translator } from '@/lib/results/describeResults';
-import { buildReport, type ReportRequest } from '@/lib/results/report/buildReport';
-import { buildReportHtml } from '@/lib/results/report/buildReportHtml';
 import {
   formatAttemptRows,
   formatCsvHeader,
@@ -16,14 +10,9 @@ import {
 } from '@/lib/results/resultsCsv';
 import type { SessionSummary } from '@/lib/results/summarizeSession';
 import type { ExportDestination } from '@/services/fileTransfer';
-import type { PaperSize } from '@/services/printer';
 
 import { exportFile, type FileDelivery } from './exportFile';
-import {
-  selectCardsByOrigin,
-  selectCategoriesByOrigin,
-  selectLessonsByOrigin,
-} from './resultSelectors';
+import { selectCategoriesByOrigin } from './resultSelectors';
 import { readSessions } from './sessionThunks';
 import type { AppThunk } from './types';
 
@@ -67,32 +56,5 @@ export function exportCsv(
       exportFile({ ...file, extension: 'csv', mimeType: 'text/csv', writeContent }),
     );
     return { ...delivery, unreadableCount };
-  };
-}
-
-/** Shares the report as a PDF on a phone, and opens the print dialog on desktop. */
-export function exportReport(
-  request: ReportRequest,
-  paperSize: PaperSize,
-  translator: Translator,
-): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { fileStore, printer }) => {
-    const countedIds = request.periodSummaries.filter(isCountedInProgress).map(({ id }) => id);
-    const { sessions } = await dispatch(readSessions(countedIds));
-    const report = buildReport(request, {
-      sessions,
-      cardsByKey: selectCardsByOrigin(getState()),
-      categoriesByKey: selectCategoriesByOrigin(getState()),
-      lessonsByKey: selectLessonsByOrigin(getState()),
-    });
-    const imageUris = await readImageDataUris(fileStore, report.hardestCards);
-    const html = buildReportHtml(
-      report,
-      { imageUris, paperSize, createdAtMs: Date.now() },
-      translator,
-    );
-    if (!printer.sharePdf) return printer.printDocument({ html, paperSize });
-    const subject = translator.t('progress.report.heading', { name: request.studentName });
-    return printer.sharePdf({ html, paperSize }, createFileName(subject, new Date(), 'pdf'));
   };
 }

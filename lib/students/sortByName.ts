@@ -1,0 +1,8 @@
+/** Returns `records` in the alphabetical order of `language`. */
+export function sortByName<T extends { name: string }>(
+  records: readonly T[],
+  language: string,
+): T[] {
+  const collator = new Intl.Collator(language);
+  return [...records].sort((first, second) => collator.compare(first.name, second.name));
+}
