@@ -16,3 +16,4 @@ export { ImportFlow } from '@/components/share/ImportFlow';
 export { SendResultsFlow } from '@/components/share/SendResultsFlow';
 export { ShareScreen } from '@/components/share/ShareScreen';
 export { StudentScreen } from '@/components/students/StudentScreen';
+export { preloadAuthorMode } from './preloadAuthorMode';

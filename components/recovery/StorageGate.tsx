@@ -2,24 +2,18 @@ import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import { openStorage } from '@/store/startupThunks';
 
 import { OpenElsewhereScreen } from './OpenElsewhereScreen';
 import { RecoveryScreen } from './RecoveryScreen';
 import { UnreadableDataScreen } from './UnreadableDataScreen';
 
-/** Loads the stored data, then renders `children`, or a recovery screen if it cannot be used. */
+/** Renders `children` once the stored data has loaded, or a recovery screen if it cannot be used. */
 export function StorageGate({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const { device } = useServices();
   const status = useAppSelector((state) => state.storage.status);
-
-  useEffect(() => {
-    void dispatch(openStorage());
-  }, [dispatch]);
 
   useEffect(() => {
     if (status === 'ready') device.hideSplashScreen();

@@ -56,6 +56,8 @@ function ImageContent({
       contentFit={fit}
       // The file is already on disk, so a disk cache would only store a second copy.
       cachePolicy="memory"
+      // Lists are virtualized, so a browser's lazy loading would only add a frame of delay.
+      loading="eager"
       onLoad={(event) => onLoad?.(event.source)}
       onError={() => setFailedUri(uri)}
       style={StyleSheet.absoluteFill}

@@ -1,5 +1,11 @@
+import memoize from 'lodash/memoize';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { TYPOGRAPHY, type ColorRole, type TextVariant } from '@/constants/theme';
 
@@ -13,6 +19,24 @@ export interface TextProps extends NativeTextProps {
   maxScale?: number;
 }
 
+// A shared style needs no comparison on a phone, and becomes CSS classes on desktop.
+const getTextStyle = memoize(
+  (variant: TextVariant, scale: number, color: string, isCentered: boolean): TextStyle => {
+    const { fontFamily, fontSize, lineHeight } = TYPOGRAPHY[variant];
+    return StyleSheet.create({
+      text: {
+        color,
+        fontFamily,
+        fontSize: fontSize * scale,
+        lineHeight: lineHeight * scale,
+        maxWidth: '100%',
+        textAlign: isCentered ? 'center' : 'left',
+      },
+    }).text;
+  },
+  (...parameters) => parameters.join(),
+);
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -22,23 +46,12 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const { colors, textScale } = useTheme();
-  const { fontFamily, fontSize, lineHeight } = TYPOGRAPHY[variant];
   const scale = Math.min(textScale, maxScale);
   return (
     <NativeText
       // The theme's textScale already includes the system's font scale.
       allowFontScaling={false}
-      style={[
-        {
-          color: colors[color],
-          fontFamily,
-          fontSize: fontSize * scale,
-          lineHeight: lineHeight * scale,
-          maxWidth: '100%',
-          textAlign: isCentered ? 'center' : 'left',
-        },
-        style,
-      ]}
+      style={[getTextStyle(variant, scale, colors[color], isCentered), style]}
       {...props}
     />
   );

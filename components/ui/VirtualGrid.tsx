@@ -6,7 +6,11 @@ import { SPACING } from '@/constants/theme';
 import { countGridColumns } from '@/lib/layout/countGridColumns';
 
 import { useTheme } from './theme';
+import { useDesktopListProps } from './useDesktopListProps';
 import type { PageColumn } from './usePageColumn';
+
+/** By default FlashList fills the screen two rows at a time, with a layout pass after each. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
 
 export interface VirtualGridOptions<T> extends Pick<FlashListProps<T>, 'getItemType'> {
   items: readonly T[];
@@ -40,6 +44,7 @@ export function VirtualGrid<T>({
   scrollProps,
 }: VirtualGridProps<T>): ReactNode {
   const { textScale } = useTheme();
+  const desktopProps = useDesktopListProps(scrollProps?.onScroll);
   const columnCount = countGridColumns(column.width, minItemWidth * textScale, gap);
   // FlashList has no column gap, so each cell carries half of it on both sides.
   const cellInset = gap / 2;
@@ -50,6 +55,8 @@ export function VirtualGrid<T>({
       ref={listRef}
       keyboardShouldPersistTaps="handled"
       {...scrollProps}
+      {...desktopProps}
+      overrideProps={OVERRIDE_PROPS}
       style={styles.list}
       data={items}
       numColumns={columnCount}

@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize';
 import { ArraySchema, ObjectSchema, type Schema } from 'yup';
 
 import { isObject } from '@/lib/storage/storedValue';
@@ -20,7 +19,7 @@ function createObjectValidator(schema: Schema, fields: Record<string, Schema>): 
       const value = validateField(input[name] ?? undefined);
       if (value !== undefined) record[name] = value;
     }
-    return schema.validateSync(record, SHALLOW_OPTIONS);
+    return schema.tests.length > 0 ? schema.validateSync(record, SHALLOW_OPTIONS) : record;
   };
 }
 
@@ -28,6 +27,15 @@ function createArrayValidator(schema: Schema, itemSchema: Schema): Validator<unk
   const validateItem = createValidator(itemSchema);
   return (input = schema.getDefault()) =>
     schema.validateSync(Array.isArray(input) ? input.map(validateItem) : input, SHALLOW_OPTIONS);
+}
+
+/** Uses a plain Map, because lodash's `memoize` costs several calls per lookup without a JIT. */
+function createScalarValidator<Value>(schema: Schema<Value>): Validator<Value> {
+  const valuesByInput = new Map<unknown, unknown>();
+  return (input) => {
+    if (!valuesByInput.has(input)) valuesByInput.set(input, schema.validateSync(input));
+    return valuesByInput.get(input) as Value;
+  };
 }
 
 /**
@@ -45,5 +53,5 @@ export function createValidator<Value>(schema: Schema<Value>): Validator<Value> 
   if (schema instanceof ArraySchema) {
     return createArrayValidator(schema, schema.innerType as Schema) as Validator<Value>;
   }
-  return memoize((input: unknown) => schema.validateSync(input) as Value);
+  return createScalarValidator(schema);
 }

@@ -1,5 +1,5 @@
-import { toByteArray } from 'base64-js';
 import { imageDimensionsFromData } from 'image-dimensions';
+import attempt from 'lodash/attempt';
 
 import { detectAudioFormat } from '@/lib/audio/detectAudioFormat';
 import { detectImageFormat } from '@/lib/images/detectImageFormat';
@@ -7,7 +7,6 @@ import { detectImageFormat } from '@/lib/images/detectImageFormat';
 import { MAX_PACKAGE_IMAGE_EDGE_PX } from './packageLimits';
 import type { MediaField } from './packageMedia';
 
-const BASE64_BLOCK_LENGTH = 4;
 const JPEG_SIGNATURE_BYTES = 3;
 
 function isSupportedImage(bytes: Uint8Array): boolean {
@@ -16,10 +15,20 @@ function isSupportedImage(bytes: Uint8Array): boolean {
   return Math.max(width, height) <= MAX_PACKAGE_IMAGE_EDGE_PX;
 }
 
+/** Returns undefined for invalid base64. Hermes has `atob`, but not `Uint8Array.fromBase64`. */
+function decodeBase64(base64: string): Uint8Array | undefined {
+  const binaryText = attempt(() => atob(base64));
+  if (typeof binaryText !== 'string') return undefined;
+  const { length } = binaryText;
+  const bytes = new Uint8Array(length);
+  for (let index = 0; index < length; index += 1) bytes[index] = binaryText.charCodeAt(index);
+  return bytes;
+}
+
 /** Returns undefined unless `value` is the base64 of a file in a format that `field` allows. */
 export function decodeMedia(field: MediaField, value: unknown): Uint8Array | undefined {
-  if (typeof value !== 'string' || value.length % BASE64_BLOCK_LENGTH !== 0) return undefined;
-  const bytes = toByteArray(value);
+  const bytes = typeof value === 'string' ? decodeBase64(value) : undefined;
+  if (!bytes) return undefined;
   const isSupported =
     field === 'images' ? isSupportedImage(bytes) : detectAudioFormat(bytes) !== undefined;
   return isSupported ? bytes : undefined;
