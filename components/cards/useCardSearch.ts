@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useAppSelector } from '@/hooks/useAppStore';
 import type { Card } from '@/lib/library/schemas';
@@ -43,6 +43,7 @@ export function useCardSearch(): CardSearch {
     [allCards, categories, activeFilter],
   );
   const cards = useMemo(() => searchCards(filteredCards, query), [filteredCards, query]);
+  const setFilter = useCallback((filter: CardFilter) => setFilterKey(getFilterKey(filter)), []);
 
   return {
     cards,
@@ -51,7 +52,7 @@ export function useCardSearch(): CardSearch {
     filters,
     activeFilter,
     setQuery,
-    setFilter: (filter) => setFilterKey(getFilterKey(filter)),
+    setFilter,
     resetSearch: () => {
       setQuery('');
       setFilterKey(undefined);

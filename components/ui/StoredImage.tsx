@@ -1,11 +1,11 @@
-import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SIZES } from '@/constants/theme';
 import { useImageUri } from '@/hooks/useImageUri';
 
+import { FileImage } from './FileImage';
 import { Icon } from './Icon';
 import { createStyles } from './theme';
 
@@ -19,12 +19,7 @@ interface StoredImageProps {
 }
 
 /** A decorative image on white, or a placeholder when its file is missing. */
-export function StoredImage({
-  imageHash,
-  fit = 'cover',
-  onLoad,
-  style,
-}: StoredImageProps): ReactNode {
+export function StoredImage({ imageHash, fit, onLoad, style }: StoredImageProps): ReactNode {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.frame, style]}>
@@ -39,30 +34,14 @@ export function StoredImage({
 
 function ImageContent({
   imageHash,
-  fit,
+  fit = 'cover',
   onLoad,
 }: StoredImageProps & { imageHash: string }): ReactNode {
   const uri = useImageUri(imageHash);
   const [failedUri, setFailedUri] = useState<string>();
   if (uri === undefined) return null;
   if (uri === null || uri === failedUri) return <Placeholder fit={fit} />;
-  return (
-    <Image
-      testID="stored-image"
-      accessibilityLabel=""
-      accessibilityIgnoresInvertColors
-      source={{ uri }}
-      recyclingKey={imageHash}
-      contentFit={fit}
-      // The file is already on disk, so a disk cache would only store a second copy.
-      cachePolicy="memory"
-      // Lists are virtualized, so a browser's lazy loading would only add a frame of delay.
-      loading="eager"
-      onLoad={(event) => onLoad?.(event.source)}
-      onError={() => setFailedUri(uri)}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <FileImage uri={uri} fit={fit} onLoad={onLoad} onError={() => setFailedUri(uri)} />;
 }
 
 function Placeholder({ fit }: Pick<StoredImageProps, 'fit'>): ReactNode {

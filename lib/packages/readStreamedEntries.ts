@@ -5,6 +5,12 @@ import { PackageError, wrapParseErrors } from './PackageError';
 import { assertEntryLength, assertJsonDepth, assertRecordCount } from './packageLimits';
 
 const CHUNK_SIZE_BYTES = 256 * 1024;
+const DEPTH_CHANGES: Partial<Record<TokenType, number>> = {
+  [TokenType.LEFT_BRACE]: 1,
+  [TokenType.LEFT_BRACKET]: 1,
+  [TokenType.RIGHT_BRACE]: -1,
+  [TokenType.RIGHT_BRACKET]: -1,
+};
 
 function createEntryParser(emitEntry: (entry: PackageEntry) => void): JSONParser {
   const parser = new JSONParser({ paths: ['$.*', '$.*.*'] });
@@ -12,8 +18,9 @@ function createEntryParser(emitEntry: (entry: PackageEntry) => void): JSONParser
   let memberCount = 0;
 
   parser.onToken = ({ token }) => {
-    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) depth += 1;
-    if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) depth -= 1;
+    const depthChange = DEPTH_CHANGES[token];
+    if (!depthChange) return;
+    depth += depthChange;
     assertJsonDepth(depth);
   };
 
