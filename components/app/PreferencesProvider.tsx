@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { Appearance, Platform } from 'react-native';
 
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -9,6 +10,13 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
   const settings = useAppSelector(selectSettings);
   const student = useAppSelector(selectActiveStudent);
   const overrides = settings.mode === 'student' ? student?.accessSettings : undefined;
+
+  // Makes the system's pickers, share sheet and navigation bar follow the chosen theme.
+  useEffect(() => {
+    if (Platform.OS === 'web') return;
+    Appearance.setColorScheme(settings.theme === 'system' ? 'unspecified' : settings.theme);
+  }, [settings.theme]);
+
   return (
     <ThemeProvider
       theme={settings.theme}

@@ -1,12 +1,6 @@
 import { StyledProvider } from '@gluestack-style/react';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import {
-  AccessibilityInfo,
-  Appearance,
-  Platform,
-  useColorScheme,
-  useWindowDimensions,
-} from 'react-native';
+import { AccessibilityInfo, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { MAX_TEXT_SCALE } from '@/constants/limits';
 import { DARK_COLORS, LIGHT_COLORS } from '@/constants/theme';
@@ -42,12 +36,6 @@ export function ThemeProvider({ children, ...preferences }: ThemeProviderProps):
     () => ({ colors: isDark ? DARK_COLORS : LIGHT_COLORS, isDark, textScale, isMotionReduced }),
     [isDark, textScale, isMotionReduced],
   );
-
-  // Makes the system's pickers, share sheet and navigation bar follow the chosen theme.
-  useEffect(() => {
-    if (Platform.OS === 'web') return;
-    Appearance.setColorScheme(preferences.theme === 'system' ? 'unspecified' : preferences.theme);
-  }, [preferences.theme]);
 
   return (
     <ThemeContext value={theme}>
