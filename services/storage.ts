@@ -13,7 +13,6 @@ export interface KeyValueStore {
  */
 export interface FileStore {
   readText(path: string): Promise<string | null>;
-  readBytes(path: string): Promise<Uint8Array | null>;
   readBase64(path: string): Promise<string | null>;
   writeText(path: string, text: string): Promise<void>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;

@@ -48,7 +48,10 @@ export function beginImport(): AppThunk<ImportTransaction> {
             if (isNewFile) createdPaths.add(path);
           });
         }),
-      );
+      ).finally(() => {
+        // A task that the queue refuses never runs.
+        if (queuedBatch?.bytesByPath === bytesByPath) queuedBatch = undefined;
+      });
       return { bytesByPath, completion };
     }
 

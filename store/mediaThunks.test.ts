@@ -5,6 +5,7 @@ import { restartStore, runBackgroundTasks, startStore } from '@/test/startStore'
 
 import { beginImport } from './importTransaction';
 import { saveImage } from './mediaThunks';
+import { setStorageStatus } from './storageSlice';
 import { updateData } from './updateData';
 
 jest.useFakeTimers();
@@ -32,7 +33,7 @@ describe('saveImage', () => {
     const hash = await store.dispatch(saveImage(BYTES));
 
     expect(hash).toBe(await services.crypto.hashBytes(BYTES));
-    expect(await services.fileStore.readBytes(getImagePath(hash))).toEqual(BYTES);
+    expect(services.fileStore.files.get(getImagePath(hash))).toEqual(BYTES);
     expect(services.disk.getCounters().writeCount).toBe(1);
   });
 });
@@ -163,6 +164,18 @@ describe('closeImport', () => {
     await transaction.closeImport();
 
     expect(hasFile()).toBe(true);
+  });
+
+  it('writes a file after an earlier write was refused', async () => {
+    const { services, store } = await startStore();
+    const transaction = store.dispatch(beginImport());
+    store.dispatch(setStorageStatus('openElsewhere'));
+    await expect(transaction.writeImage(HASH, BYTES)).rejects.toMatchObject({ reason: 'lockLost' });
+    store.dispatch(setStorageStatus('ready'));
+
+    await transaction.writeImage(HASH, BYTES);
+
+    expect(services.fileStore.files.has(IMAGE_PATH)).toBe(true);
   });
 
   it('keeps a file that another open import needs', async () => {

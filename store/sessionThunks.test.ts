@@ -4,6 +4,7 @@ import { createAttempt, createSession } from '@/test/records';
 import { readStoredSessions } from '@/test/seedStorage';
 import { restartStore, startStore } from '@/test/startStore';
 
+import { beginImport } from './importTransaction';
 import { selectSessionSummaries } from './selectors';
 import {
   deleteSessions,
@@ -11,7 +12,6 @@ import {
   loadSessionSummaries,
   readSessions,
   saveActiveSession,
-  saveSessions,
 } from './sessionThunks';
 
 jest.useFakeTimers();
@@ -114,7 +114,7 @@ describe('finishSession', () => {
     const { services, store } = await startStore();
     const sessions = range(350).map((index) => createFullSession(`session-${index}`));
     expect(Buffer.byteLength(JSON.stringify(sessions))).toBeGreaterThan(2 * 1024 * 1024);
-    await store.dispatch(saveSessions(sessions));
+    await store.dispatch(beginImport()).commitImport({ sessions });
 
     await (await restartStore(services)).dispatch(finishSession(createFullSession('last')));
 
@@ -131,7 +131,7 @@ describe('the session index', () => {
   it('holds a month that exceeds the value limit', async () => {
     const { services, store } = await startStore();
 
-    await store.dispatch(saveSessions(createOversizedMonth()));
+    await store.dispatch(beginImport()).commitImport({ sessions: createOversizedMonth() });
 
     expect(services.keyValueStore.values.has('sessions:2027-01:1')).toBe(true);
     expect(await listIdsAfterRestart(services)).toHaveLength(1300);
@@ -149,7 +149,9 @@ describe('the session index', () => {
   it('lists a session once when its replacement is in another month', async () => {
     const { services, store } = await startStore({ sessions: [createSession()] });
 
-    await store.dispatch(saveSessions([createSession({ startedAt: '2027-05-01T09:00:00Z' })]));
+    await store
+      .dispatch(beginImport())
+      .commitImport({ sessions: [createSession({ startedAt: '2027-05-01T09:00:00Z' })] });
 
     expect(await listIdsAfterRestart(services)).toEqual(['session']);
   });

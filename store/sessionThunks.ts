@@ -82,18 +82,10 @@ export function readSessions(ids: readonly string[]): AppThunk<Promise<SessionRe
     partitionSessionFiles(await readSessionFiles(persistence.stores, ids));
 }
 
-function enqueueEdit(edit: Edit): AppThunk<Promise<void>> {
-  return (dispatch) => dispatch(enqueueWrite((writer) => dispatch(commitEdit(writer, edit))));
-}
-
-/** Adds `sessions`, or replaces them by id, all or nothing. */
-export function saveSessions(sessions: readonly Session[]): AppThunk<Promise<void>> {
-  return enqueueEdit({ sessions });
-}
-
 export function deleteSessions(
   ids: readonly string[],
   options: UndoOptions = {},
 ): AppThunk<Promise<void>> {
-  return enqueueEdit({ deletedSessionIds: ids, ...options });
+  const edit: Edit = { deletedSessionIds: ids, ...options };
+  return (dispatch) => dispatch(enqueueWrite((writer) => dispatch(commitEdit(writer, edit))));
 }

@@ -60,7 +60,7 @@ describe('stored data of version 1', () => {
     const hash = (await restartStore(services)).getState().data.cards[0][field];
     await runBackgroundTasks();
 
-    const bytes = await services.fileStore.readBytes(getPath(hash));
+    const bytes = services.fileStore.files.get(getPath(hash));
 
     expect(bytes).toEqual(Buffer.from(fixture.base64Files[getPath(hash)], 'base64'));
   });

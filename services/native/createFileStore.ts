@@ -72,7 +72,6 @@ export function createFileStore(): FileStore {
 
   return {
     readText: (path) => readFile(path, (file) => file.text()),
-    readBytes: (path) => readFile(path, (file) => file.bytes()),
     readBase64: (path) => readFile(path, (file) => file.base64()),
     getSizeBytes: (path) => readFile(path, (file) => file.size),
     loadUri: (path) => readFile(path, () => documentUri + path),

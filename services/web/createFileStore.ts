@@ -6,7 +6,7 @@ import { detectAudioFormat } from '@/lib/audio/detectAudioFormat';
 import { createFailureLogger } from '../shared/createFailureLogger';
 import type { FileStore } from '../storage';
 import { batchCalls } from './batchCalls';
-import { createBlob, readBlobBase64, readBlobBytes } from './blobs';
+import { createBlob, readBlobBase64 } from './blobs';
 import { createObjectUrlCache } from './createObjectUrlCache';
 
 /** Several times the number of thumbnails that fit on a large display. */
@@ -59,7 +59,6 @@ export function createFileStore(): FileStore {
       const file = await readFile(path);
       return file instanceof Blob ? file.text() : (file ?? null);
     },
-    readBytes: (path) => readBlob(path, readBlobBytes),
     readBase64: (path) => readBlob(path, readBlobBase64),
     getSizeBytes: (path) => readBlob(path, (blob) => blob.size),
     writeText: writeFile,

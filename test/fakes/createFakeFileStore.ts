@@ -36,7 +36,6 @@ export function createFakeFileStore(disk = createFakeDisk()): FakeFileStore {
     files,
     baseUri: 'file:///documents/',
     readText: (path) => readFile(path, decodeContent),
-    readBytes: (path) => readFile(path, encodeContent),
     readBase64: (path) => readFile(path, (content) => fromByteArray(encodeContent(content))),
     writeText: writeFile,
     writeBytes: (path, bytes) => writeFile(path, new Uint8Array(bytes)),
