@@ -14,7 +14,11 @@ import { VIEWPORTS } from './e2e/support/viewports';
 const PRODUCTION_PORT = FIRST_PORT;
 const DEPLOYMENT_PORT = FIRST_PORT + 2;
 
-const SCREENS_PROJECT = { testMatch: '*.screens.ts', use: { baseURL: SAMPLE_APP_URL } };
+// The sample app stores nothing, so its tests can share a context, which starts much sooner.
+const SCREENS_PROJECT = {
+  testMatch: '*.screens.ts',
+  use: { baseURL: SAMPLE_APP_URL, reuseContext: true, contextOptions: { reducedMotion: 'reduce' } },
+} as const;
 
 export default defineConfig({
   testDir: 'e2e',
