@@ -97,10 +97,15 @@ describe('start-up', () => {
     expect(screen.queryByText('Your work was restored')).toBeNull();
   });
 
-  it('does not let a student dismiss a notice', async () => {
+  it('shows the notice in Student mode too', async () => {
     await restartAfterWipe({ mode: 'student' });
 
     expect(screen.getByText('Your work was restored')).toBeOnTheScreen();
+  });
+
+  it('does not let a student dismiss a notice', async () => {
+    await restartAfterWipe({ mode: 'student' });
+
     expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
   });
 
