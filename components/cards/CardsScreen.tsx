@@ -8,7 +8,6 @@ import { TabPage } from '@/components/navigation/TabPage';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { BAR_MAX_TEXT_SCALE } from '@/constants/theme';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
 import type { Card } from '@/lib/library/schemas';
 
 import { AddImagesButton } from './AddImagesButton';
@@ -42,8 +41,6 @@ export function CardsScreen(): ReactNode {
     setIsSelecting(false);
     selection.clearSelection();
   }
-
-  useAndroidBack(isSelecting, stopSelecting);
 
   return (
     <TabPage

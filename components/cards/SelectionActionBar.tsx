@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import type { Card } from '@/lib/library/schemas';
 
 import { AddToCategorySheet } from './AddToCategorySheet';
@@ -33,6 +34,8 @@ export function SelectionActionBar({
     isDisabled: cardIds.length === 0,
   } as const;
   const closeDialog = (): void => setDialog(undefined);
+
+  useAndroidBack(true, onFinish);
 
   return (
     <View>

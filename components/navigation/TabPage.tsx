@@ -18,17 +18,25 @@ export function TabPage<T>(
   props: Omit<ListPageProps<T>, 'variant' | 'leading' | 'actions'>,
 ): ReactNode {
   const { hasSidebar } = useLayout();
+  return (
+    <>
+      <ListPage
+        variant="tab"
+        maxWidth={SIZES.gridMaxWidth}
+        leading={!hasSidebar && <StudentModeButton />}
+        actions={!hasSidebar && <HeaderLinks />}
+        {...props}
+      />
+      <ImageDropListener />
+    </>
+  );
+}
+
+/** A separate component, so that a sheet or a change of focus does not render every tab again. */
+function ImageDropListener(): ReactNode {
   const openEditor = useOpenEditor();
   useImageDrop((files) => openEditor('/add-pictures', { files }), 'packages');
-  return (
-    <ListPage
-      variant="tab"
-      maxWidth={SIZES.gridMaxWidth}
-      leading={!hasSidebar && <StudentModeButton />}
-      actions={!hasSidebar && <HeaderLinks />}
-      {...props}
-    />
-  );
+  return null;
 }
 
 function HeaderLinks(): ReactNode {

@@ -1,10 +1,16 @@
 import sortBy from 'lodash/sortBy';
 import { useLayoutEffect, type ReactNode, type RefObject } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 
-interface OrderedCellProps extends ViewProps {
+interface OrderedCellProps extends Omit<ViewProps, 'onLayout'> {
   index: number;
   ref: RefObject<View | null>;
+  onLayout: (event: Pick<LayoutChangeEvent, 'nativeEvent'>) => void;
+}
+
+/** In react-native-web a view's ref is its DOM element. */
+function getElement(ref: RefObject<View | null>): Element {
+  return ref.current as unknown as Element;
 }
 
 function getCellIndex(cell: Element): number {
@@ -44,15 +50,23 @@ function sortCells(container: Element): void {
  * A FlashList cell for desktop that keeps the DOM in list order, which Tab and screen readers
  * follow. FlashList only repositions a recycled cell. Phones traverse views by screen position.
  */
-export function OrderedCell({ index, ref, ...props }: OrderedCellProps): ReactNode {
+export function OrderedCell({ index, ref, onLayout, ...props }: OrderedCellProps): ReactNode {
   useLayoutEffect(() => {
-    // In react-native-web a view's ref is its DOM element.
-    const cell = ref.current as unknown as Element;
+    const cell = getElement(ref);
     const isMisplaced =
       isOutOfOrder(cell.previousElementSibling, cell) ||
       isOutOfOrder(cell, cell.nextElementSibling);
     if (isMisplaced && cell.parentElement) sortCells(cell.parentElement);
   }, [index, ref]);
+
+  // FlashList needs only the size. A View's own `onLayout` also measures all of its ancestors.
+  useLayoutEffect(() => {
+    const observer = new ResizeObserver(([entry]) => {
+      if (entry) onLayout({ nativeEvent: { layout: entry.contentRect } });
+    });
+    observer.observe(getElement(ref));
+    return () => observer.disconnect();
+  }, [onLayout, ref]);
 
   const webProps = { dataSet: { index } };
   return <View ref={ref} {...props} {...webProps} />;

@@ -1,13 +1,11 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
-import { useServices } from '@/hooks/useServices';
-import { useWindowTitle } from '@/hooks/useWindowTitle';
 
 import { Heading } from './Heading';
+import { PageFocusEffects } from './PageFocusEffects';
 import { PageHeader, type PageHeaderOptions } from './PageHeader';
 import { createStyles } from './theme';
 import { usePageColumn, type PageColumn } from './usePageColumn';
@@ -45,18 +43,10 @@ export function PageFrame({
   ...header
 }: PageFrameProps): ReactNode {
   const styles = useStyles();
-  const { screenReader } = useServices();
   const insets = useSafeAreaInsets();
   const column = usePageColumn(maxWidth);
   const titleRef = useRef<View>(null);
   const [isCollapsed, setIsCollapsed] = useState(false);
-
-  useWindowTitle(header.title);
-  useFocusEffect(
-    useCallback(() => {
-      if (titleRef.current) screenReader.focusView(titleRef.current);
-    }, [screenReader]),
-  );
 
   const largeTitle = header.variant !== 'form' && (
     <View style={styles.titleRow}>
@@ -103,6 +93,7 @@ export function PageFrame({
       {footer ? (
         <View style={[styles.footer, { paddingLeft, paddingRight, paddingBottom }]}>{footer}</View>
       ) : null}
+      <PageFocusEffects title={header.title} titleRef={titleRef} />
     </KeyboardAvoidingView>
   );
 }
