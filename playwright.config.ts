@@ -1,4 +1,4 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type Project } from '@playwright/test';
 
 import { DEPLOYMENT_DIRECTORY } from './e2e/support/deployment';
 import { findChromium } from './e2e/support/findChromium';
@@ -15,10 +15,15 @@ const PRODUCTION_PORT = FIRST_PORT;
 const DEPLOYMENT_PORT = FIRST_PORT + 2;
 
 // The sample app stores nothing, so its tests can share a context, which starts much sooner.
-const SCREENS_PROJECT = {
+const SCREENS_PROJECT: Project = {
   testMatch: '*.screens.ts',
-  use: { baseURL: SAMPLE_APP_URL, reuseContext: true, contextOptions: { reducedMotion: 'reduce' } },
-} as const;
+  use: {
+    baseURL: SAMPLE_APP_URL,
+    reuseContext: true,
+    permissions: ['microphone'],
+    contextOptions: { reducedMotion: 'reduce' },
+  },
+};
 
 export default defineConfig({
   testDir: 'e2e',
@@ -30,7 +35,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     actionTimeout: 15_000,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream'] },
     locale: 'en-GB',
     // Precaching the whole app in every test is slow. The deployment project covers it.
     serviceWorkers: 'block',

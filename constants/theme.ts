@@ -106,7 +106,7 @@ export const SIZES = {
   gridMaxWidth: 1280,
 } as const;
 
-export const BREAKPOINTS = { dialog: 720, sidebar: 960, shortHeight: 500 } as const;
+export const BREAKPOINTS = { narrow: 360, dialog: 720, sidebar: 960, shortHeight: 500 } as const;
 
 export const SHADOWS = {
   resting: '0 1px 2px rgba(0, 0, 0, 0.05)',

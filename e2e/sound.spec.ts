@@ -1,10 +1,5 @@
-import { findChromium } from './support/findChromium';
 import { expect, test } from './support/fixtures';
 import { pressButton } from './support/pageActions';
-
-test.use({
-  launchOptions: { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream'] },
-});
 
 test('records a voice clip as a WAV file that plays to its end', async ({ page, context }) => {
   await context.grantPermissions(['microphone']);

@@ -31,10 +31,9 @@ export function CardPickerSheet({ initialIds, onClose }: CardPickerSheetProps): 
       isFullHeight
       onClose={closeSheet}
       footer={
-        <>
-          <SelectionSummary selection={selection} matchingCards={search.cards} />
+        <SelectionSummary selection={selection} matchingCards={search.cards}>
           <Button label={t('common.done')} onPress={closeSheet} />
-        </>
+        </SelectionSummary>
       }
     >
       <SheetGrid

@@ -2,7 +2,6 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -38,8 +37,7 @@ export function SelectionActionBar({
   useAndroidBack(true, onFinish);
 
   return (
-    <View>
-      <SelectionSummary selection={selection} matchingCards={matchingCards} />
+    <SelectionSummary selection={selection} matchingCards={matchingCards}>
       <ButtonRow>
         <Button
           {...buttonProps}
@@ -61,6 +59,6 @@ export function SelectionActionBar({
       {dialog === 'delete' && (
         <DeleteCardsDialog cardIds={cardIds} onDeleted={onFinish} onCancel={closeDialog} />
       )}
-    </View>
+    </SelectionSummary>
   );
 }

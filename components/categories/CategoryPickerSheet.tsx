@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { useLayout } from '@/components/ui/useLayout';
 
 import { CategoryListSheet } from './CategoryListSheet';
 import { CategoryThumbnail } from './CategoryThumbnail';
@@ -22,6 +23,7 @@ export function CategoryPickerSheet({
   onClose,
 }: CategoryPickerSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { isStacked } = useLayout();
   return (
     <CategoryListSheet
       title={t('categories.choose')}
@@ -34,7 +36,7 @@ export function CategoryPickerSheet({
             role="checkbox"
             title={category.name}
             description={t('common.cardCount', { count: category.cardIds.length })}
-            trailing={<CategoryThumbnail category={category} />}
+            trailing={!isStacked && <CategoryThumbnail category={category} />}
             isSelected={isSelected}
             isDisabled={!isSelected && selectedIds.length >= maxCount}
             onPress={() => onChange(xor(selectedIds, [category.id]))}

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
+import { useLayout } from '@/components/ui/useLayout';
 import { BAR_MAX_TEXT_SCALE } from '@/constants/theme';
 import type { ExitGuard } from '@/hooks/useExitGuard';
 
@@ -34,6 +35,7 @@ export function EditorPage({
   ...pageProps
 }: EditorPageProps): ReactNode {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   return (
     // On Android a drag can only suspend a scroll view that is inside the gesture root.
     <GestureHandlerRootView>
@@ -42,7 +44,7 @@ export function EditorPage({
         variant="form"
         actions={
           <>
-            {secondaryAction}
+            {!isNarrow && secondaryAction}
             <Button
               label={t('common.save')}
               size="compact"
@@ -54,6 +56,7 @@ export function EditorPage({
         }
         banner={errorMessage && <Notice tone="error" title={errorMessage} />}
       >
+        {isNarrow && secondaryAction}
         {children}
         <DiscardDialog exitGuard={exitGuard} />
       </Page>

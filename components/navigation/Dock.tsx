@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLayout } from '@/components/ui/useLayout';
 import { RADIUS, SHADOWS, SIZES, SPACING } from '@/constants/theme';
 
 import { BarItem } from './BarItem';
@@ -22,6 +23,7 @@ export function Dock({ activeTab, onSelectTab }: TabBarProps): ReactNode {
   const router = useRouter();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const { isNarrow } = useLayout();
 
   function renderTab(tab: Tab): ReactNode {
     return (
@@ -36,7 +38,13 @@ export function Dock({ activeTab, onSelectTab }: TabBarProps): ReactNode {
   }
 
   return (
-    <View style={[styles.container, { bottom: Math.max(insets.bottom, SIZES.dockInset) }]}>
+    <View
+      style={[
+        styles.container,
+        isNarrow && styles.narrowContainer,
+        { bottom: Math.max(insets.bottom, SIZES.dockInset) },
+      ]}
+    >
       <View role="navigation" aria-label={t('navigation.sections')} style={styles.dock}>
         <View style={styles.background} />
         <View style={styles.tabGroup}>{TABS.slice(0, LEADING_TAB_COUNT).map(renderTab)}</View>
@@ -66,6 +74,7 @@ const useStyles = createStyles((colors) => ({
     position: 'absolute',
     right: SIZES.dockInset,
   },
+  narrowContainer: { left: SPACING.xs, right: SPACING.xs },
   // Includes the overhang, because Android delivers no touch outside a parent's bounds.
   dock: {
     alignItems: 'flex-end',

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLayout } from '@/components/ui/useLayout';
 import { BAR_MAX_TEXT_SCALE, RADIUS, SHADOWS, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { PIN_LENGTH } from '@/lib/pin/pinLock';
 
@@ -15,7 +16,7 @@ import { usePinInput } from './usePinInput';
 
 const DIGITS = [...'1234567890'];
 const KEY_SIZE = 76;
-const COLUMN_COUNT = 3;
+const COLUMN_COUNTS = { portrait: 3, landscape: 6 };
 const MIN_WINDOW_HEIGHT_FOR_ROUND_KEYS = 700;
 
 interface PinKeypadProps {
@@ -34,6 +35,8 @@ export function PinKeypad({
   const styles = useStyles();
   const { digitCount, appendDigit, deleteDigit } = usePinInput(onComplete, isDisabled);
   const isShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_ROUND_KEYS;
+  const columnCount = useLayout().isShort ? COLUMN_COUNTS.landscape : COLUMN_COUNTS.portrait;
+  const maxWidth = columnCount * KEY_SIZE + (columnCount - 1) * SPACING.xl;
   const keyStyle = [styles.key, isShort && styles.shortKey];
   return (
     <>
@@ -50,7 +53,7 @@ export function PinKeypad({
       <Text variant="bodyStrong" color="error" isCentered style={styles.message}>
         {errorMessage}
       </Text>
-      <View style={[styles.keys, isShort && styles.shortKeys]}>
+      <View style={[styles.keys, isShort && styles.shortKeys, { maxWidth }]}>
         {DIGITS.map((digit) => (
           <Touchable
             key={digit}
@@ -95,7 +98,6 @@ const useStyles = createStyles((colors) => ({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     rowGap: SPACING.lg,
-    width: COLUMN_COUNT * KEY_SIZE + (COLUMN_COUNT - 1) * SPACING.xl,
   },
   key: {
     alignItems: 'center',

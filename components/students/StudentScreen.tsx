@@ -1,4 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -56,6 +57,7 @@ export function StudentScreen(): ReactNode {
       <Button
         label={t('students.delete.action')}
         variant="plainDestructive"
+        icon={Trash}
         onPress={() =>
           runWrite(countStudentSessions(id), (sessionCount) => setDeletion({ sessionCount }))
         }

@@ -6,6 +6,7 @@ import { SPACING } from '@/constants/theme';
 import { Heading } from './Heading';
 import { Illustration, type IllustrationName } from './Illustration';
 import { Text } from './Text';
+import { useLayout } from './useLayout';
 
 const MAX_WIDTH = 420;
 
@@ -18,10 +19,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps): ReactNode {
+  const { isShort, isStacked } = useLayout();
   return (
     <View style={styles.container}>
       <View style={styles.summary}>
-        <Illustration name={illustration} />
+        {!isShort && !isStacked && <Illustration name={illustration} />}
         <Heading variant="title" isCentered>
           {title}
         </Heading>

@@ -12,6 +12,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { ModalWindow } from './ModalWindow';
 import { createStyles } from './theme';
+import { useLayout } from './useLayout';
 
 const TITLE_MAX_TEXT_SCALE = 1.4;
 
@@ -34,6 +35,7 @@ export function FullScreenModal({
 }: FullScreenModalProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isShort } = useLayout();
   const insets = useSafeAreaInsets();
   const titleRef = useRef<View>(null);
   const safeAreaPadding = {
@@ -54,7 +56,7 @@ export function FullScreenModal({
           contentContainerStyle={styles.scrollContent}
         >
           <View style={styles.content}>
-            <Icon icon={icon} color="primary" size={SIZES.iconHero} />
+            {!isShort && <Icon icon={icon} color="primary" size={SIZES.iconHero} />}
             <Heading
               ref={titleRef}
               level={1}

@@ -13,6 +13,8 @@ interface Layout {
   /** Sheets become dialogs. */
   isWide: boolean;
   hasSidebar: boolean;
+  /** The smallest phones. */
+  isNarrow: boolean;
   /** A phone in landscape, or a window as short. */
   isShort: boolean;
   /** The text is so large for the window that rows must stack their parts. */
@@ -28,6 +30,7 @@ export function useLayout(): Layout {
     gutter: isWide ? SPACING.xxl : SPACING.lg,
     isWide,
     hasSidebar: width >= BREAKPOINTS.sidebar,
+    isNarrow: width < BREAKPOINTS.narrow,
     isShort: height < BREAKPOINTS.shortHeight,
     isStacked: width / textScale < MIN_ROW_LAYOUT_WIDTH,
   };

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createImageFile } from '../support/createImageFile';
 import { defineScreens } from '../support/defineScreens';
-import { chooseFiles, getButton, pressButton } from '../support/pageActions';
+import { chooseFiles, getButton, pressButton, pressInOrder } from '../support/pageActions';
 
 async function addImages(page: Page): Promise<void> {
   const files = await Promise.all(['crab', 'dolphin', 'tropical-fish'].map(createImageFile));
@@ -32,31 +32,29 @@ defineScreens([
   {
     name: 'cards-add-to-category',
     url: '/cards',
-    async runSteps(page) {
-      for (const name of ['Select', 'Select all', 'Add to category']) await pressButton(page, name);
-    },
+    runSteps: pressInOrder('Select', 'Select all', 'Add to category'),
   },
   { name: 'add-pictures', url: '/cards', runSteps: addImages },
   { name: 'add-pictures-empty', url: '/add-pictures' },
   { name: 'card-editor', url: '/card/banana' },
-  { name: 'card-editor-invalid', url: '/card/new', runSteps: (page) => pressButton(page, 'Save') },
+  { name: 'card-editor-invalid', url: '/card/new', runSteps: pressInOrder('Save') },
   {
     name: 'card-editor-denied',
     url: '/card/new',
     states: ['deniedPermissions'],
-    runSteps: (page) => pressButton(page, 'Add image'),
+    runSteps: pressInOrder('Add image'),
   },
   {
     name: 'card-editor-write-failure',
     url: '/card/banana',
     states: ['failingWrites'],
-    runSteps: (page) => pressButton(page, 'Save'),
+    runSteps: pressInOrder('Save'),
   },
-  { name: 'card-crop', url: '/card/banana', runSteps: (page) => pressButton(page, 'Crop') },
+  { name: 'card-crop', url: '/card/banana', runSteps: pressInOrder('Crop') },
   {
     name: 'card-delete',
     url: '/card/banana',
-    runSteps: (page) => pressButton(page, 'Delete card'),
+    runSteps: pressInOrder('Delete card'),
   },
   {
     name: 'card-discard',
@@ -67,4 +65,33 @@ defineScreens([
     },
   },
   { name: 'not-found', url: '/card/unknown' },
+  {
+    name: 'card-recording',
+    url: '/card/banana',
+    runSteps: async (page) => {
+      await pressButton(page, 'Record your own voice');
+      await page.getByText('seconds left').waitFor();
+    },
+  },
+  {
+    name: 'card-recorded',
+    url: '/card/banana',
+    runSteps: async (page) => {
+      await pressButton(page, 'Record your own voice');
+      await page.getByText(/^1[0-4] seconds left/).waitFor();
+      await pressButton(page, 'Stop recording');
+      await getButton(page, 'Redo').waitFor();
+    },
+  },
+  {
+    name: 'card-microphone-denied',
+    url: '/card/banana',
+    states: ['deniedPermissions'],
+    runSteps: pressInOrder('Record your own voice'),
+  },
+  {
+    name: 'cards-draft-warning',
+    url: '/cards',
+    runSteps: pressInOrder('Select', 'Select all', 'Add to category', /^Clothes, /),
+  },
 ]);

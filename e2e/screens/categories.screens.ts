@@ -1,5 +1,5 @@
 import { defineScreens } from '../support/defineScreens';
-import { pressButton } from '../support/pageActions';
+import { pressInOrder } from '../support/pageActions';
 
 defineScreens([
   { name: 'categories', url: '/categories' },
@@ -9,16 +9,22 @@ defineScreens([
   {
     name: 'category-choose-cards',
     url: '/category/fruit',
-    runSteps: (page) => pressButton(page, 'Choose cards'),
+    runSteps: pressInOrder('Choose cards'),
   },
   {
     name: 'category-card-menu',
     url: '/category/fruit',
-    runSteps: (page) => pressButton(page, 'Banana'),
+    runSteps: pressInOrder('Banana'),
   },
   {
     name: 'category-delete-blocked',
     url: '/category/fruit',
-    runSteps: (page) => pressButton(page, 'Delete category'),
+    runSteps: pressInOrder('Delete category'),
+  },
+  { name: 'category-menu', url: '/categories', runSteps: pressInOrder('More options for Clothes') },
+  {
+    name: 'category-image-menu',
+    url: '/category/fruit',
+    runSteps: pressInOrder('Category picture'),
   },
 ]);

@@ -1,5 +1,5 @@
 import { defineScreens } from '../support/defineScreens';
-import { pressButton } from '../support/pageActions';
+import { pressButton, pressInOrder } from '../support/pageActions';
 
 const MENU_BUTTON_NAME = 'More options for Fruit or vegetable?';
 
@@ -8,20 +8,20 @@ defineScreens([
   {
     name: 'lesson-editor-excluded',
     url: '/lesson/colors',
-    runSteps: (page) => pressButton(page, /^Leave Banana out/),
+    runSteps: pressInOrder(/^Leave Banana out/),
   },
   {
     name: 'lesson-editor-invalid',
     url: '/lesson/new',
-    runSteps: (page) => pressButton(page, 'Save'),
+    runSteps: pressInOrder('Save'),
   },
   { name: 'lesson-editor-long-content', url: '/lesson/empty-category', states: ['longContent'] },
   {
     name: 'lesson-choose-categories',
     url: '/lesson/colors',
-    runSteps: (page) => pressButton(page, 'Choose categories'),
+    runSteps: pressInOrder('Choose categories'),
   },
-  { name: 'lesson-menu', url: '/', runSteps: (page) => pressButton(page, MENU_BUTTON_NAME) },
+  { name: 'lesson-menu', url: '/', runSteps: pressInOrder(MENU_BUTTON_NAME) },
   {
     name: 'lesson-print',
     url: '/',
@@ -30,4 +30,6 @@ defineScreens([
       await pressButton(page, 'Print');
     },
   },
+  { name: 'lesson-delete', url: '/', runSteps: pressInOrder(MENU_BUTTON_NAME, 'Delete lesson') },
+  { name: 'lesson-editor-image-hint', url: '/lesson/road-or-sky' },
 ]);

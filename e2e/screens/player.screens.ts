@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { defineScreens } from '../support/defineScreens';
-import { getButton, pressButton } from '../support/pageActions';
+import { getButton, pressButton, pressInOrder } from '../support/pageActions';
 import { answerSampleCard, playRoadOrSky } from '../support/sampleLessons';
 
 const LASTING_FEEDBACK = { advanceDelayMs: 600_000 };
@@ -67,12 +67,18 @@ defineScreens([
     name: 'access-switches',
     url: '/access/sam',
     accessSettings: { scanMode: 'twoSwitches' },
-    runSteps: (page) => pressButton(page, /^Switch to move/),
+    runSteps: pressInOrder(/^Switch to move/),
   },
   {
     name: 'access-display',
     url: '/access/sam',
     accessSettings: { background: 'black', highlightColor: 'yellow' },
     runSteps: (page) => getButton(page, /^Background/).scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'player-exit',
+    url: '/play/house',
+    states: ['studentMode'],
+    runSteps: pressInOrder('Stop the lesson'),
   },
 ]);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { defineScreens } from '../support/defineScreens';
-import { pressButton } from '../support/pageActions';
+import { pressButton, pressInOrder } from '../support/pageActions';
 
 async function openProgress(page: Page, ...rowNames: RegExp[]): Promise<void> {
   await page.getByRole('radio', { name: 'Progress' }).click();
@@ -20,7 +20,7 @@ defineScreens([
     name: 'results-report',
     url: '/results',
     states: ['results'],
-    runSteps: (page) => pressButton(page, 'Report'),
+    runSteps: pressInOrder('Report'),
   },
   { name: 'progress-students', url: '/results', states: ['classroom'], runSteps: openProgress },
   {
@@ -40,5 +40,35 @@ defineScreens([
       await openProgress(page, /^Leo/, /^Around the house/);
       await scrollToText(page, 'Mix-ups');
     },
+  },
+  {
+    name: 'results-filter',
+    url: '/results',
+    states: ['results'],
+    runSteps: pressInOrder(/All lessons/),
+  },
+  {
+    name: 'results-csv',
+    url: '/results',
+    states: ['results'],
+    runSteps: pressInOrder('Report', /^Sessions \(CSV\)/),
+  },
+  {
+    name: 'session-note',
+    url: '/session/sam-habitats-11',
+    states: ['classroom'],
+    runSteps: pressInOrder('Add a note'),
+  },
+  {
+    name: 'session-reassign',
+    url: '/session/sam-habitats-11',
+    states: ['classroom'],
+    runSteps: pressInOrder(/^Student, /),
+  },
+  {
+    name: 'session-delete',
+    url: '/session/sam-habitats-11',
+    states: ['classroom'],
+    runSteps: pressInOrder('Delete session'),
   },
 ]);

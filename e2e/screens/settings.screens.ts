@@ -1,5 +1,7 @@
+import { SAMPLE_PIN } from '@/dev/devStates';
+
 import { defineScreens } from '../support/defineScreens';
-import { pressButton } from '../support/pageActions';
+import { pressButton, pressInOrder } from '../support/pageActions';
 
 defineScreens([
   { name: 'settings', url: '/settings', states: ['pin'] },
@@ -9,7 +11,7 @@ defineScreens([
     name: 'who-is-playing',
     url: '/',
     states: ['classroom'],
-    runSteps: (page) => pressButton(page, 'Student mode'),
+    runSteps: pressInOrder('Student mode'),
   },
   {
     name: 'assign-lesson',
@@ -24,16 +26,48 @@ defineScreens([
     name: 'pin',
     url: '/student',
     states: ['studentMode', 'pin'],
-    async runSteps(page) {
-      for (const name of ['Author mode', '2', '4']) await pressButton(page, name);
-    },
+    runSteps: pressInOrder('Author mode', '2', '4'),
   },
   {
     name: 'pin-forgotten',
     url: '/student',
     states: ['studentMode', 'pin'],
+    runSteps: pressInOrder('Author mode', 'Forgot the PIN?'),
+  },
+  { name: 'settings-language', url: '/settings', runSteps: pressInOrder(/^Language/) },
+  { name: 'student-add', url: '/settings', runSteps: pressInOrder(/^Add a student/) },
+  {
+    name: 'student-rename',
+    url: '/settings',
+    states: ['results'],
     async runSteps(page) {
-      for (const name of ['Author mode', 'Forgot the PIN?']) await pressButton(page, name);
+      await page.getByRole('textbox').fill('Noor');
+      await pressButton(page, 'Save name');
     },
+  },
+  {
+    name: 'student-goal',
+    url: '/students/noor',
+    states: ['classroom'],
+    runSteps: pressInOrder(/^Goal/),
+  },
+  {
+    name: 'student-delete',
+    url: '/students/noor',
+    states: ['classroom'],
+    runSteps: pressInOrder('Delete student'),
+  },
+  { name: 'pin-new', url: '/settings', runSteps: pressInOrder('Set a PIN') },
+  {
+    name: 'pin-wrong',
+    url: '/settings',
+    states: ['pin'],
+    runSteps: pressInOrder('Change the PIN', ...'0000'),
+  },
+  {
+    name: 'pin-remove',
+    url: '/settings',
+    states: ['pin'],
+    runSteps: pressInOrder('Remove the PIN', ...SAMPLE_PIN),
   },
 ]);

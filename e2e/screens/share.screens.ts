@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { SAMPLE_PIN } from '@/dev/devStates';
 import { createSession, createStudent } from '@/test/records';
 
 import { defineScreens } from '../support/defineScreens';
 import { createJsonFile, renderLessonsJson } from '../support/packageFiles';
-import { chooseFiles, getButton, pressButton } from '../support/pageActions';
+import { chooseFiles, getButton, pressButton, pressInOrder } from '../support/pageActions';
 
 const SESSIONS = [
   createSession({ id: 'sam-at-home' }),
@@ -78,5 +79,19 @@ defineScreens([
     name: 'share-import-rejected',
     url: '/share',
     runSteps: (page) => openImport(page, { formatVersion: 2 }),
+  },
+  { name: 'share-no-results', url: '/share', runSteps: pressInOrder(/^Export results/) },
+  { name: 'share-no-lessons', url: '/export/lessons', states: ['empty'] },
+  {
+    name: 'share-send-results',
+    url: '/student',
+    states: ['studentMode', 'results'],
+    runSteps: (page) => openExportSheet(page, 'Send results'),
+  },
+  {
+    name: 'share-choose-file',
+    url: '/share',
+    states: ['pin'],
+    runSteps: pressInOrder(/^Import a file/, ...SAMPLE_PIN),
   },
 ]);

@@ -27,7 +27,7 @@ async function openScreen(page: Page, screen: ScreenState, viewport: ViewportNam
   const query = formatDevOptions({ states: [...states, ...viewportStates], accessSettings });
   await page.setViewportSize(VIEWPORTS[viewport]);
   await page.goto(`${url}${url.includes('?') ? '&' : '?'}${query}`);
-  await page.getByRole('button').or(page.getByRole('heading')).first().waitFor();
+  await page.getByRole('heading').or(page.getByTestId('player-card')).first().waitFor();
   await runSteps?.(page);
   // The pointer would leave a hover style on the control that it last clicked.
   await page.mouse.move(0, 0);

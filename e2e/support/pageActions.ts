@@ -8,6 +8,13 @@ export async function pressButton(scope: Page | Locator, name: string | RegExp):
   await getButton(scope, name).click();
 }
 
+/** Returns a `runSteps` function that presses the named buttons in order. */
+export function pressInOrder(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
+  return async (page) => {
+    for (const name of names) await pressButton(page, name);
+  };
+}
+
 /** Clicks `trigger` and answers the file chooser that it opens. */
 export async function chooseFiles(
   trigger: Locator,
