@@ -71,7 +71,7 @@ function defineScreenshot(screen: ScreenState, viewport: ViewportName): void {
   });
 }
 
-/** Adds states of the sample app to `npm run screenshots` and to the axe scan of `npm test`. */
+/** Adds states of the sample app to `npm run screenshots` and `npm run test:axe`. */
 export function defineScreens(screens: ScreenState[]): void {
   for (const screen of screens) {
     const viewports = screen.viewports ?? ALL_VIEWPORTS;
