@@ -61,10 +61,10 @@ async function readStateAfterRestart(services) {
 }
 
 /** Runs `operation` once without a fault, then once for each of its writes with a fault at it. */
-async function runWithEachFault(operation, injectFault, createDevice = startDevice) {
+async function runWithEachFault(runOperation, injectFault, createDevice = startDevice) {
   const reference = await createDevice();
   reference.services.disk.resetCounters();
-  await operation(reference);
+  await runOperation(reference);
   const { writeCount } = reference.services.disk.getCounters();
   expect(writeCount).toBeGreaterThan(1);
 
@@ -72,7 +72,7 @@ async function runWithEachFault(operation, injectFault, createDevice = startDevi
   for (const writeIndex of range(writeCount)) {
     const { services, store } = await createDevice();
     injectFault(services.disk, writeIndex);
-    const [{ status }] = await Promise.allSettled([operation({ services, store })]);
+    const [{ status }] = await Promise.allSettled([runOperation({ services, store })]);
     const visibleData = store.getState().data;
     runs.push({ status, visibleData, state: await readStateAfterRestart(services) });
   }
@@ -146,8 +146,8 @@ const TRANSACTIONS = [
 describe('when each write fails in turn', () => {
   it.each([...EDITS, ...TRANSACTIONS])(
     '%s rejects and changes nothing',
-    async (_name, operation) => {
-      const { runs, initialState } = await runWithEachFault(operation, failOneWrite);
+    async (_name, runOperation) => {
+      const { runs, initialState } = await runWithEachFault(runOperation, failOneWrite);
 
       const expectedRun = {
         status: 'rejected',
@@ -160,16 +160,16 @@ describe('when each write fails in turn', () => {
 });
 
 describe('when the app stops after each write', () => {
-  it.each(TRANSACTIONS)('%s is rolled back at the next start', async (_name, operation) => {
-    const { runs, initialState } = await runWithEachFault(operation, stopBeforeWrite);
+  it.each(TRANSACTIONS)('%s is rolled back at the next start', async (_name, runOperation) => {
+    const { runs, initialState } = await runWithEachFault(runOperation, stopBeforeWrite);
 
     for (const { state } of runs) expect(state).toEqual(initialState);
   });
 
-  it.each(EDITS)('%s affects nothing but that card', async (_name, operation, cardId) => {
+  it.each(EDITS)('%s affects nothing but that card', async (_name, runOperation, cardId) => {
     const omitCard = (library) => deleteCards(library, [cardId], createCard().updatedAt);
 
-    const { runs, initialState } = await runWithEachFault(operation, stopBeforeWrite);
+    const { runs, initialState } = await runWithEachFault(runOperation, stopBeforeWrite);
 
     for (const { state } of runs) expect(omitCard(state.data)).toEqual(omitCard(initialState.data));
   });
@@ -185,10 +185,10 @@ describe('finishing a session', () => {
   }
 
   it.each(FAULTS)('loses no attempt when %s', async (_name, injectFault) => {
-    const operation = ({ store }) => store.dispatch(finishSession(finishedSession));
+    const runOperation = ({ store }) => store.dispatch(finishSession(finishedSession));
 
     const { runs, initialState } = await runWithEachFault(
-      operation,
+      runOperation,
       injectFault,
       startDeviceInLesson,
     );
@@ -206,12 +206,12 @@ describe.each([
   ['an invalid value', (values) => values.set('cards', '{')],
 ])('recovering from %s', (_name, damageValues) => {
   it.each(FAULTS)('finishes at the next start when %s', async (_name, injectFault) => {
-    const operation = ({ services }) => {
+    const runOperation = ({ services }) => {
       damageValues(services.keyValueStore.values);
       return restartStore(services);
     };
 
-    const { runs, initialState } = await runWithEachFault(operation, injectFault);
+    const { runs, initialState } = await runWithEachFault(runOperation, injectFault);
 
     for (const { state } of runs) expect(state).toEqual(initialState);
   });
