@@ -17,7 +17,7 @@ function formatNotice(packageDirectory: string): string {
   return [`${name} ${version} (${license})`, ...texts].join('\n\n');
 }
 
-/** Writes the licence of every package in the bundles of `outputDirectory` to one text file there. */
+/** Writes the license of every package in the bundles of `outputDirectory` to one text file there. */
 export function writeLicenseNotices(outputDirectory: string): void {
   const packageDirectories = uniq(
     listBundledSources(outputDirectory).flatMap(

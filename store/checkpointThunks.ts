@@ -27,7 +27,7 @@ export function saveCheckpoints(checkpoints: EditorCheckpoint[]): AppThunk<Promi
 }
 
 /** Reads and deletes the checkpoints that the previous launch left. */
-export function takeCheckpoints(): AppThunk<Promise<EditorCheckpoint[]>> {
+export function consumeCheckpoints(): AppThunk<Promise<EditorCheckpoint[]>> {
   return async (_dispatch, _getState, { fileStore, persistence }) => {
     const json = await fileStore.readText(CHECKPOINT_PATH);
     if (json === null) return [];

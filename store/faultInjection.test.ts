@@ -103,7 +103,7 @@ function deleteBananaCard({ store }) {
   return store.dispatch(updateLibrary((library) => deleteCards(library, ['banana'], updatedAt)));
 }
 
-/** Adds a card with a picture, and changes a stored category and the stored lesson. */
+/** Adds a card with an image, and changes a stored category and the stored lesson. */
 function createUpdatedLessonsJson() {
   const library = createLibrary({ title: 'Updated', updatedAt: NOW });
   const card = createCard({ id: 'pear', updatedAt: NOW });

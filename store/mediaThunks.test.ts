@@ -26,7 +26,7 @@ async function startWithFile(data, path = IMAGE_PATH) {
 }
 
 describe('saveImage', () => {
-  it('stores equal pictures once, under their hash', async () => {
+  it('stores equal images once, under their hash', async () => {
     const { services, store } = await startStore();
 
     await store.dispatch(saveImage(BYTES));
@@ -60,7 +60,7 @@ describe('media clean-up', () => {
     expect(hasFile()).toBe(true);
   });
 
-  it('keeps a picture that only a snapshot refers to', async () => {
+  it('keeps an image that only a snapshot refers to', async () => {
     const { services, store, hasFile } = await startWithFile({ cards: [CARD] });
     await runBackgroundTasks();
     await store.dispatch(deleteAllCards());
@@ -71,7 +71,7 @@ describe('media clean-up', () => {
     expect(hasFile()).toBe(true);
   });
 
-  it('keeps the picture of an undoable deletion', async () => {
+  it('keeps the image of an undoable deletion', async () => {
     const { store, hasFile } = await startWithFile({ cards: [CARD] });
     await store.dispatch(deleteAllCards({ undoMessage: 'Banana deleted' }));
 
@@ -80,7 +80,7 @@ describe('media clean-up', () => {
     expect(hasFile()).toBe(true);
   });
 
-  it('keeps a picture that an open editor has saved', async () => {
+  it('keeps an image that an open editor has saved', async () => {
     const { services, store } = await startStore({ data: {} });
     const hash = await store.dispatch(saveImage(BYTES));
 
@@ -89,7 +89,7 @@ describe('media clean-up', () => {
     expect(services.fileStore.files.has(getImagePath(hash))).toBe(true);
   });
 
-  it('keeps a picture of an open import', async () => {
+  it('keeps an image of an open import', async () => {
     const { store, hasFile } = await startWithFile({});
     await store.dispatch(beginImport()).writeImage(HASH, BYTES);
 

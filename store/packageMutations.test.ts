@@ -106,7 +106,7 @@ function countChildrenPerRecord(json, content) {
 }
 
 describe('a mutated package', () => {
-  it('is imported whole, imported with a stated omission, or rejected without a trace', async () => {
+  it('is imported whole, imported with a stated omission, or rejected with storage unchanged', async () => {
     const outcomes = new Set();
     const property = fc.asyncProperty(mutatedPackageArbitrary, async (text) => {
       const { result, services } = await importOnEmptyDevice(text);

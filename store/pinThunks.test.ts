@@ -56,7 +56,7 @@ it('clears the failure count on the right PIN', async () => {
   expect(getLock(store).failureCount).toBe(0);
 });
 
-it.each(['2468', '0000'])('gives no verdict on %s while attempts cannot be stored', async (pin) => {
+it.each(['2468', '0000'])('throws for the PIN %s while attempts cannot be stored', async (pin) => {
   const { store, services } = await startWithPin();
   services.disk.failWrites();
   await expect(store.dispatch(verifyPin(pin))).rejects.toThrow();

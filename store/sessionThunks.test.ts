@@ -103,7 +103,7 @@ describe('finishSession', () => {
     expect(await listIdsAfterRestart(services)).toEqual([]);
   });
 
-  it('field case: keeps 7,000 attempts through a restart, a lesson and another restart', async () => {
+  it('keeps 7,000 attempts through a restart, a lesson and another restart', async () => {
     const createFullSession = (id) =>
       createSession({
         id,

@@ -76,7 +76,7 @@ describe('snapshots', () => {
     expect(await services.fileStore.listFiles('snapshots')).toEqual(expectedPaths);
   });
 
-  it('brings everything back after the store is wiped', async () => {
+  it('restores all data after the store is wiped', async () => {
     const { services } = await startWithSnapshot();
     services.keyValueStore.values.clear();
 

@@ -42,7 +42,7 @@ import { undoLastEdit } from './undoLastEdit';
 
 jest.useFakeTimers();
 
-const UNDOABLE = { undoMessage: 'Deleted' };
+const UNDO_OPTIONS = { undoMessage: 'Deleted' };
 
 /** The model reduces each collection to a map from a record's id to one of its fields. */
 function mapField(records, getField) {
@@ -99,7 +99,7 @@ const COMMANDS = {
     if (!id) return;
     const updatedAt = new Date().toISOString();
     await store.dispatch(
-      updateLibrary((library) => deleteCards(library, [id], updatedAt), UNDOABLE),
+      updateLibrary((library) => deleteCards(library, [id], updatedAt), UNDO_OPTIONS),
     );
     recordUndo(model);
     delete model.library.cards[id];
@@ -115,7 +115,7 @@ const COMMANDS = {
   async deleteCategory(model, { store }, index) {
     const id = pickId(model.library.categories, index);
     if (!id || Object.values(model.library.lessons).flat().includes(id)) return;
-    await store.dispatch(updateLibrary((library) => deleteCategory(library, id), UNDOABLE));
+    await store.dispatch(updateLibrary((library) => deleteCategory(library, id), UNDO_OPTIONS));
     recordUndo(model);
     delete model.library.categories[id];
   },
@@ -130,7 +130,7 @@ const COMMANDS = {
   async deleteLesson(model, { store }, index) {
     const id = pickId(model.library.lessons, index);
     if (!id) return;
-    await store.dispatch(deleteLesson(id, UNDOABLE));
+    await store.dispatch(deleteLesson(id, UNDO_OPTIONS));
     recordUndo(model);
     delete model.library.lessons[id];
   },
@@ -150,7 +150,7 @@ const COMMANDS = {
   async deleteSession(model, { store }, index) {
     const id = pickId(model.sessions, index);
     if (!id) return;
-    await store.dispatch(deleteSessions([id], UNDOABLE));
+    await store.dispatch(deleteSessions([id], UNDO_OPTIONS));
     recordUndo(model, { deletedSessions: { [id]: model.sessions[id] } });
     delete model.sessions[id];
   },

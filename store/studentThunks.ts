@@ -143,9 +143,9 @@ export function countStudentSessions(studentId: string): AppThunk<Promise<number
 
 /**
  * Resolves to false, and changes nothing, when results exist under another name: `name` may then
- * be a different child's. Without a `student`, it names the active one.
+ * be a different student's. Without a `student`, it names the active one.
  */
-export function renameUnlessAmbiguous(
+export function renameStudentIfUnambiguous(
   student: Student | undefined,
   name: string,
 ): AppThunk<Promise<boolean>> {

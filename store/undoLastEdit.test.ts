@@ -19,7 +19,7 @@ async function startWithDeletedLesson() {
 }
 
 describe('undoLastEdit', () => {
-  it('brings a deleted lesson back', async () => {
+  it('restores a deleted lesson', async () => {
     const { services, store } = await startWithDeletedLesson();
 
     await store.dispatch(undoLastEdit());
@@ -27,7 +27,7 @@ describe('undoLastEdit', () => {
     expect(await readStoredData(services)).toMatchObject(createLibrary());
   });
 
-  it('brings a deleted session back with its attempts', async () => {
+  it('restores a deleted session with its attempts', async () => {
     const { services, store } = await startStore({ sessions: [createSession()] });
     await store.dispatch(deleteSessions(['session'], { undoMessage: 'Session deleted' }));
 

@@ -11,9 +11,9 @@ import { createStyles, useTheme } from '@/components/ui/theme';
 import { usePageColumn } from '@/components/ui/usePageColumn';
 import { CATEGORY_COLORS } from '@/constants/categoryColors';
 import { SIZES, SPACING } from '@/constants/theme';
-import { calculatePlayerLayout, TARGET_GAP } from '@/lib/player/calculatePlayerLayout';
+import { calculatePlayerLayout, TARGET_GAP_PT } from '@/lib/player/calculatePlayerLayout';
 
-const MAX_STAGE_WIDTH = 380;
+const MAX_STAGE_WIDTH_PT = 380;
 
 /** A small lesson screen, drawn with the settings of the enclosing AccessProvider. */
 export function DisplayPreview(): ReactNode {
@@ -21,7 +21,7 @@ export function DisplayPreview(): ReactNode {
   const styles = useStyles();
   const { textScale } = useTheme();
   const { background } = useAccess();
-  const width = usePageColumn(MAX_STAGE_WIDTH).width - 2 * (SPACING.lg + SIZES.border);
+  const width = usePageColumn(MAX_STAGE_WIDTH_PT).width - 2 * (SPACING.lg + SIZES.border);
   const targets = [
     { id: 'first', name: t('access.display.sample.firstCategory'), color: CATEGORY_COLORS.purple },
     { id: 'second', name: t('access.display.sample.secondCategory'), color: CATEGORY_COLORS.cyan },
@@ -74,5 +74,5 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.xxl,
     paddingVertical: SPACING.md,
   },
-  targets: { flexDirection: 'row', flexWrap: 'wrap', gap: TARGET_GAP },
+  targets: { flexDirection: 'row', flexWrap: 'wrap', gap: TARGET_GAP_PT },
 }));

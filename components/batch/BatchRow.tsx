@@ -15,7 +15,7 @@ import { SPACING } from '@/constants/theme';
 
 import type { BatchItem } from './useBatchItems';
 
-const THUMBNAIL_SIZE = 64;
+const THUMBNAIL_SIZE_PT = 64;
 
 interface BatchRowProps {
   item: BatchItem;
@@ -58,7 +58,7 @@ export function BatchRow({
         <Heading style={styles.heading}>{item.categoryName || t('batch.otherImages')}</Heading>
       )}
       <Surface style={styles.row}>
-        <Thumbnail imageHash={item.imageHash} size={THUMBNAIL_SIZE} />
+        <Thumbnail imageHash={item.imageHash} size={THUMBNAIL_SIZE_PT} />
         <View style={styles.content}>
           {existingCard ? (
             <>

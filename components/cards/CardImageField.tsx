@@ -23,7 +23,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import type { InputFile } from '@/services/fileTransfer';
 
-const IMAGE_HEIGHT = 208;
+const IMAGE_HEIGHT_PT = 208;
 
 interface CardImageFieldProps {
   /** Empty until an image is added. */
@@ -120,9 +120,9 @@ const useStyles = createStyles((colors) => ({
     borderStyle: 'dashed',
     borderWidth: 2 * SIZES.border,
     gap: SPACING.sm,
-    height: IMAGE_HEIGHT + SPACING.xl,
+    height: IMAGE_HEIGHT_PT + SPACING.xl,
     justifyContent: 'center',
   },
   invalid: { borderColor: colors.error },
-  image: { height: IMAGE_HEIGHT },
+  image: { height: IMAGE_HEIGHT_PT },
 }));

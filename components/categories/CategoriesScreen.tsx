@@ -14,7 +14,7 @@ import { CategorySearchField } from './CategorySearchField';
 import { CategoryTile } from './CategoryTile';
 import { useCategorySearch } from './useCategorySearch';
 
-const MIN_TILE_WIDTH = 300;
+const MIN_TILE_WIDTH_PT = 300;
 
 export function CategoriesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function CategoriesScreen(): ReactNode {
           renderItem: (category) => (
             <CategoryTile category={category} onOpenMenu={setMenuCategory} />
           ),
-          minItemWidth: MIN_TILE_WIDTH,
+          minItemWidth: MIN_TILE_WIDTH_PT,
           header: <CategorySearchField search={search} />,
           emptyState: !search.isSearchable && (
             <EmptyState

@@ -21,7 +21,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useLayout } from '@/components/ui/useLayout';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 
-const IMAGE_SIZE = 68;
+const IMAGE_SIZE_PT = 68;
 
 interface CategoryImageFieldProps {
   imageHash: string | undefined;
@@ -60,7 +60,7 @@ export function CategoryImageField({
           ]}
         >
           {imageHash ? (
-            <Thumbnail imageHash={imageHash} size={IMAGE_SIZE} />
+            <Thumbnail imageHash={imageHash} size={IMAGE_SIZE_PT} />
           ) : (
             <Icon icon={ImagePlus} color="secondaryText" size={SIZES.iconHero} />
           )}

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { CATEGORY_COLORS, type CategoryColorName } from '@/constants/categoryColors';
 import { RADIUS, SIZES } from '@/constants/theme';
 
-const RING_WIDTH = 2;
+const RING_WIDTH_PT = 2;
 const COLOR_NAMES = Object.keys(CATEGORY_COLORS) as CategoryColorName[];
 
 interface ColorFieldProps {
@@ -49,9 +49,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   ring: {
     borderRadius: RADIUS.pill,
-    borderWidth: RING_WIDTH,
+    borderWidth: RING_WIDTH_PT,
     height: SIZES.touchTarget,
-    padding: RING_WIDTH,
+    padding: RING_WIDTH_PT,
     width: SIZES.touchTarget,
   },
   swatch: { alignItems: 'center', borderRadius: RADIUS.pill, flex: 1, justifyContent: 'center' },

@@ -5,7 +5,7 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { releaseFiles } from '@/lib/releaseFiles';
 import { createFailureLogger } from '@/services/shared/createFailureLogger';
-import { saveCheckpoints, takeCheckpoints } from '@/store/checkpointThunks';
+import { saveCheckpoints, consumeCheckpoints } from '@/store/checkpointThunks';
 
 import { useOpenEditor } from './editorInput';
 import { listCheckpoints } from './openEditors';
@@ -24,7 +24,7 @@ export function useEditorRecovery(): void {
     if (Platform.OS === 'web') return;
 
     async function reopenEditors(): Promise<void> {
-      const checkpoints = await dispatch(takeCheckpoints());
+      const checkpoints = await dispatch(consumeCheckpoints());
       const pendingFiles =
         (await imagePicker.getPendingImages().catch(createFailureLogger('getPendingImages'))) ?? [];
       if (checkpoints.length === 0) return releaseFiles(pendingFiles);

@@ -6,7 +6,7 @@ import { createStyles } from '@/components/ui/theme';
 import { RADIUS, SIZES } from '@/constants/theme';
 import { moveCrop, resizeCrop, type CropInsets } from '@/lib/crop/cropInsets';
 
-const HANDLE_RADIUS = SIZES.touchTarget / 2;
+const HANDLE_RADIUS_PT = SIZES.touchTarget / 2;
 const CORNERS = [
   ['top', 'left'],
   ['top', 'right'],
@@ -121,7 +121,7 @@ const useStyles = createStyles((colors) => ({
     touchAction: 'none',
     userSelect: 'none',
   },
-  image: { margin: HANDLE_RADIUS },
+  image: { margin: HANDLE_RADIUS_PT },
   mask: { borderColor: colors.scrim },
   frame: { borderColor: colors.primary, borderWidth: SIZES.thickBorder, position: 'absolute' },
   handle: {

@@ -10,7 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { StepperRow } from '@/components/ui/StepperRow';
 import { useLayout } from '@/components/ui/useLayout';
 import { SPACING } from '@/constants/theme';
-import { CROP_EDGES, getMaxInset, NO_CROP, type CropInsets } from '@/lib/crop/cropInsets';
+import { CROP_EDGES, getMaxInsetPercent, NO_CROP, type CropInsets } from '@/lib/crop/cropInsets';
 
 import { CropFrame } from './CropFrame';
 
@@ -54,7 +54,7 @@ export function CropSheet({ imageHash, onCrop, onClose }: CropSheetProps): React
                 key={edge}
                 title={t(`images.cropEdges.${edge}`)}
                 value={insets[edge]}
-                range={{ min: 0, max: getMaxInset(insets, edge), step: STEP_PERCENT }}
+                range={{ min: 0, max: getMaxInsetPercent(insets, edge), step: STEP_PERCENT }}
                 formatValue={(value) => t('images.cropPercent', { percent: Math.round(value) })}
                 onChange={(value) => setInsets({ ...insets, [edge]: value })}
               />

@@ -20,7 +20,7 @@ import { RADIUS, SIZES } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectLibrary } from '@/store/selectors';
 
-const BADGE_SIZE = 28;
+const BADGE_SIZE_PT = 28;
 const STEP_NAMES = ['cards', 'categories', 'lesson'] as const;
 
 const NEXT_ACTIONS = {
@@ -101,9 +101,9 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     backgroundColor: colors.fill,
     borderRadius: RADIUS.pill,
-    height: BADGE_SIZE,
+    height: BADGE_SIZE_PT,
     justifyContent: 'center',
-    width: BADGE_SIZE,
+    width: BADGE_SIZE_PT,
   },
   current: { backgroundColor: colors.primary },
   completed: { backgroundColor: colors.primaryContainer },

@@ -18,7 +18,7 @@ import { validateLesson } from '@/lib/library/validateLesson';
 import { LessonCover } from './LessonCover';
 import { formatLessonSize, formatValidationError } from './lessonText';
 
-const COVER_HEIGHT = 92;
+const COVER_HEIGHT_PT = 92;
 
 interface LessonTileProps {
   lesson: ResolvedLesson;
@@ -44,7 +44,7 @@ export const LessonTile = memo(function LessonTile({
         onPress={() => router.navigate(`/lesson/${lesson.id}`)}
         style={styles.fill}
       >
-        <LessonCover categories={lesson.categories} height={COVER_HEIGHT} />
+        <LessonCover categories={lesson.categories} height={COVER_HEIGHT_PT} />
         <View style={styles.texts}>
           <Text variant="heading">{lesson.title}</Text>
           <View style={styles.captionRow}>
@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
   },
   captionRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },
   caption: { flex: 1 },
-  menuButton: { position: 'absolute', right: SPACING.sm, top: COVER_HEIGHT + SPACING.md },
+  menuButton: { position: 'absolute', right: SPACING.sm, top: COVER_HEIGHT_PT + SPACING.md },
 });

@@ -14,7 +14,7 @@ import { GettingStarted } from './GettingStarted';
 import { LessonMenu } from './LessonMenu';
 import { LessonTile } from './LessonTile';
 
-const MIN_TILE_WIDTH = 300;
+const MIN_TILE_WIDTH_PT = 300;
 
 /** Author Home. */
 export function LessonsScreen(): ReactNode {
@@ -30,7 +30,7 @@ export function LessonsScreen(): ReactNode {
           items: lessons,
           getItemKey: (lesson) => lesson.id,
           renderItem: (lesson) => <LessonTile lesson={lesson} onOpenMenu={setMenuLesson} />,
-          minItemWidth: MIN_TILE_WIDTH,
+          minItemWidth: MIN_TILE_WIDTH_PT,
           header: (
             <>
               <StorageNotices />

@@ -19,7 +19,7 @@ import type { PaperSize } from '@/services/printer';
 import { LessonCover } from './LessonCover';
 
 const PAPER_SIZES: readonly PaperSize[] = ['a4', 'letter'];
-const COVER_HEIGHT = 84;
+const COVER_HEIGHT_PT = 84;
 
 interface PrintLessonSheetProps {
   lesson: ResolvedLesson;
@@ -63,7 +63,7 @@ export function PrintLessonSheet({ lesson, onClose }: PrintLessonSheetProps): Re
       }
     >
       <Surface>
-        <LessonCover categories={lesson.categories} height={COVER_HEIGHT} />
+        <LessonCover categories={lesson.categories} height={COVER_HEIGHT_PT} />
         <RowContent
           title={lesson.title}
           description={t('lessons.print.contents', { count: cards.length })}

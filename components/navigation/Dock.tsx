@@ -16,7 +16,7 @@ import { BarItem } from './BarItem';
 import { TABS, type Tab, type TabBarProps } from './tabs';
 
 const LEADING_TAB_COUNT = 2;
-const ADD_BUTTON_OVERHANG = 20;
+const ADD_BUTTON_OVERHANG_PT = 20;
 
 export function Dock({ activeTab, onSelectTab }: TabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -79,7 +79,7 @@ const useStyles = createStyles((colors) => ({
   dock: {
     alignItems: 'flex-end',
     flexDirection: 'row',
-    height: SIZES.dockHeight + ADD_BUTTON_OVERHANG,
+    height: SIZES.dockHeight + ADD_BUTTON_OVERHANG_PT,
     maxWidth: SIZES.dockMaxWidth,
     paddingHorizontal: SPACING.xs,
     pointerEvents: 'box-none',

@@ -14,7 +14,7 @@ import { getActiveItemProps, type NavigationItemProps } from './BarItem';
 import { StudentModeButton } from './StudentModeButton';
 import { LINKS, TABS, type TabBarProps } from './tabs';
 
-const LOGO_SIZE = 40;
+const LOGO_SIZE_PT = 40;
 const ITEM_MAX_TEXT_SCALE = 1.6;
 
 export function Sidebar({ activeTab, onSelectTab }: TabBarProps): ReactNode {
@@ -100,7 +100,7 @@ const useStyles = createStyles((colors) => ({
     paddingBottom: SPACING.xl,
     paddingHorizontal: SPACING.md,
   },
-  logo: { borderRadius: RADIUS.small, height: LOGO_SIZE, width: LOGO_SIZE },
+  logo: { borderRadius: RADIUS.small, height: LOGO_SIZE_PT, width: LOGO_SIZE_PT },
   item: {
     alignItems: 'center',
     borderRadius: RADIUS.control,

@@ -15,9 +15,9 @@ import { PIN_LENGTH } from '@/lib/pin/pinLock';
 import { usePinInput } from './usePinInput';
 
 const DIGITS = [...'1234567890'];
-const KEY_SIZE = 76;
+const KEY_SIZE_PT = 76;
 const COLUMN_COUNTS = { portrait: 3, landscape: 6 };
-const MIN_WINDOW_HEIGHT_FOR_ROUND_KEYS = 700;
+const ROUND_KEYS_MIN_WINDOW_HEIGHT_PT = 700;
 
 interface PinKeypadProps {
   /** Shown under the dots. The caller announces it. */
@@ -34,9 +34,9 @@ export function PinKeypad({
   const { t } = useTranslation();
   const styles = useStyles();
   const { digitCount, appendDigit, deleteDigit } = usePinInput(onComplete, isDisabled);
-  const isShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_ROUND_KEYS;
+  const isShort = useWindowDimensions().height < ROUND_KEYS_MIN_WINDOW_HEIGHT_PT;
   const columnCount = useLayout().isShort ? COLUMN_COUNTS.landscape : COLUMN_COUNTS.portrait;
-  const maxWidth = columnCount * KEY_SIZE + (columnCount - 1) * SPACING.xl;
+  const maxWidth = columnCount * KEY_SIZE_PT + (columnCount - 1) * SPACING.xl;
   const keyStyle = [styles.key, isShort && styles.shortKey];
   return (
     <>
@@ -102,9 +102,9 @@ const useStyles = createStyles((colors) => ({
   key: {
     alignItems: 'center',
     borderRadius: RADIUS.pill,
-    height: KEY_SIZE,
+    height: KEY_SIZE_PT,
     justifyContent: 'center',
-    width: KEY_SIZE,
+    width: KEY_SIZE_PT,
   },
   shortKeys: { rowGap: SPACING.sm },
   shortKey: { height: SIZES.control },

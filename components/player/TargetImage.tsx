@@ -5,7 +5,7 @@ import { StoredImage } from '@/components/ui/StoredImage';
 import { RADIUS } from '@/constants/theme';
 import type { Target } from '@/lib/player/buildDeck';
 
-/** The category's own image or its initial. A card's image would give the answer away. */
+/** The category's own image or its initial. A card's image would reveal the answer. */
 export const TargetImage = memo(function TargetImage({
   target,
   size,

@@ -414,7 +414,7 @@ describe('teaching options', () => {
     },
   );
 
-  it('shows the label of a picture-only card whose image file is missing', async () => {
+  it('shows the label of an image-only card whose image file is missing', async () => {
     await renderPlayer({ teaching: { cardContent: 'image' } });
 
     expect(screen.getByText(getCardName())).toBeOnTheScreen();
@@ -431,7 +431,7 @@ describe('teaching options', () => {
 describe('the stored session', () => {
   const isSessionWrite = (name) => /session/i.test(name);
 
-  it('carries origin ids, category snapshots, target indices and the input method', async () => {
+  it('records origin ids, category snapshots, target indices and the input method', async () => {
     const library = {
       ...createLibraryWithCardFields({ originId: 'card-origin' }),
       lessons: [createLesson({ originId: 'lesson-origin' })],

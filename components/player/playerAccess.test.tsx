@@ -140,7 +140,7 @@ describe('scanning', () => {
     });
   });
 
-  it('leaves the keys alone while a dialog is open', async () => {
+  it('does not handle keys while a dialog is open', async () => {
     const { keyboard } = await renderPlayer({ access: ONE_SWITCH });
 
     await pressButton('Stop the lesson');

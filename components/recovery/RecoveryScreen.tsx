@@ -12,7 +12,7 @@ import { usePageColumn } from '@/components/ui/usePageColumn';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 
-const MAX_WIDTH = 420;
+const MAX_WIDTH_PT = 420;
 const TITLE_MAX_TEXT_SCALE = 1.6;
 
 interface RecoveryScreenProps {
@@ -29,7 +29,7 @@ export function RecoveryScreen({ icon, title, message, children }: RecoveryScree
   const { isDark } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, ...padding } = usePageColumn(MAX_WIDTH);
+  const { width, ...padding } = usePageColumn(MAX_WIDTH_PT);
   const titleRef = useRef<View>(null);
 
   useEffect(() => {

@@ -53,7 +53,7 @@ describe('unreadable data', () => {
     expect(screen.getByText(/It still won't open/)).toBeOnTheScreen();
   });
 
-  it('field case: refuses a new card in that launch, and the next launch has the whole library', async () => {
+  it('keeps the stored library when a card is added in read-only mode', async () => {
     const services = await createSeededServices();
     services.disk.failReads((key) => key === 'cards');
     services.imagePicker.queueImages([createFakeInputFile('pear.jpg', createFakeJpeg('pear'))]);
@@ -213,7 +213,7 @@ describe('Undo', () => {
     expect(await readStoredData(services)).toMatchObject(library);
   });
 
-  it('brings a deleted session back', async () => {
+  it('restores a deleted session', async () => {
     const { services } = await deleteRecord('/session/session', 'Delete session');
 
     await pressButton('Undo');

@@ -15,7 +15,7 @@ interface FilterSheetProps extends RadioGroupProps<string | undefined> {
   onClose: () => void;
 }
 
-/** An OptionSheet that stays quick with a hundred lessons. */
+/** An OptionSheet that is virtualized above MAX_UNVIRTUALIZED_OPTION_COUNT options. */
 export function FilterSheet(props: FilterSheetProps): ReactNode {
   const { t } = useTranslation();
   const { label, options, value, onChange, onClose } = props;

@@ -6,7 +6,7 @@ import { CATEGORY_COLORS } from '@/constants/categoryColors';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectLessonImageHash } from '@/store/resultSelectors';
 
-/** A picture from the lesson, or its initial when the lesson is not on this device. */
+/** An image from the lesson, or its initial when the lesson is not on this device. */
 export function LessonThumbnail({
   lessonKey,
   title,

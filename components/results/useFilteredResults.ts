@@ -44,7 +44,7 @@ export function useFilteredResults(allSummaries: SessionSummary[]): FilteredResu
     [allSummaries, lessonsByKey],
   );
 
-  // A filter lapses when its last session is deleted or reassigned.
+  // A filter is ignored once its last session is deleted or reassigned.
   const selectedStudent = students.find(({ key }) => key === requestedFilter.studentKey);
   const studentKey = selectedStudent?.key;
   const lessonKey = lessons.find(({ key }) => key === requestedFilter.lessonKey)?.key;

@@ -26,9 +26,9 @@ export function BackupSheet({ onClose }: { onClose: () => void }): ReactNode {
   function handleDelivery(destination: ExportDestination, hasOmissions: boolean): void {
     if (isReadOnly) return;
     // A share sheet closes the same way whether or not the file was saved.
-    const isCertain = destination !== 'shareSheet' && !hasOmissions;
-    setIsUnconfirmed(!isCertain);
-    if (isCertain) runWrite(recordBackup());
+    const isDeliveryConfirmed = destination !== 'shareSheet' && !hasOmissions;
+    setIsUnconfirmed(!isDeliveryConfirmed);
+    if (isDeliveryConfirmed) runWrite(recordBackup());
   }
 
   return (

@@ -11,9 +11,9 @@ import { listMediaFiles } from '@/lib/packages/packageMedia';
 
 const INITIAL_IMAGE_COUNT = 20;
 const IMAGE_COUNT_STEP = 60;
-const THUMBNAIL_SIZE = 56;
+const THUMBNAIL_SIZE_PT = 56;
 
-/** Lets the author check every picture that is about to leave the device. */
+/** Lets the author check every image in `content` before the export. */
 export function ExportImageGrid({ content }: { content: LessonsContent }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -24,7 +24,7 @@ export function ExportImageGrid({ content }: { content: LessonsContent }): React
       <View role="group" aria-label={t('share.lessons.pictures')} style={styles.grid}>
         {images.slice(0, visibleCount).map(({ hash, ownerName }) => (
           <View key={hash} accessible role="img" aria-label={ownerName}>
-            <Thumbnail imageHash={hash} size={THUMBNAIL_SIZE} />
+            <Thumbnail imageHash={hash} size={THUMBNAIL_SIZE_PT} />
           </View>
         ))}
       </View>

@@ -13,7 +13,7 @@ import { COUNT_KEYS } from './formatRecordCounts';
 
 interface PackageSummaryProps {
   content: PackageContent<SessionIdentity>;
-  /** The pictures above the counts. */
+  /** The images above the counts. */
   children?: ReactNode;
 }
 

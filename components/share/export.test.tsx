@@ -49,7 +49,7 @@ describe('Export lessons', () => {
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   });
 
-  it("shows the preselected lesson's pictures and the file size first", async () => {
+  it("shows the preselected lesson's images and the file size first", async () => {
     await openWithImageSize(500_000);
 
     expect(await screen.findByText('File size: about 4 MB')).toBeOnTheScreen();
@@ -90,7 +90,7 @@ describe('Export lessons', () => {
     expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
   });
 
-  it('saves to a folder under the lesson, date and time', async () => {
+  it('names a file saved to a directory after the lesson, date and time', async () => {
     const services = await openExportSheet();
     jest.setSystemTime(new Date(2027, 2, 5, 14, 30));
 
@@ -101,7 +101,7 @@ describe('Export lessons', () => {
     ]);
   });
 
-  it('finishes and names the card when one picture cannot be read', async () => {
+  it('finishes and names the card when one image cannot be read', async () => {
     const services = await openExportSheet();
     services.disk.failReads((path) => path === getImagePath(LIBRARY.cards[1].imageHash));
 
@@ -285,7 +285,7 @@ describe('backup', () => {
     expect(screen.queryByText('Time for a backup')).toBeNull();
   });
 
-  it('keeps a dismissed reminder away after a restart', async () => {
+  it('keeps a dismissed reminder hidden after a restart', async () => {
     const services = await renderHomeWithChangeAge(31);
 
     await pressButton('Dismiss');

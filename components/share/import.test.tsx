@@ -137,7 +137,7 @@ describe('lessons', () => {
     ).toBeOnTheScreen();
   });
 
-  it('names the card whose picture is missing in the report', async () => {
+  it('names the card whose image is missing in the report', async () => {
     const json = createLessonsJson();
     delete json.images[json.cards[0].imageHash];
     await pickFromShare([createPackageFile(json)]);
@@ -170,7 +170,7 @@ describe('lessons', () => {
     expect(await screen.findByLabelText(`Added, ${ALL_RECORDS}`)).toBeOnTheScreen();
   });
 
-  it('leaves nothing behind after Cancel', async () => {
+  it('leaves storage unchanged after Cancel', async () => {
     const services = await pickFromShare([createLessonsFile()]);
 
     await pressButton('Cancel');
@@ -179,7 +179,7 @@ describe('lessons', () => {
     expect(listContentFiles(services)).toEqual([]);
   });
 
-  it('leaves nothing behind after Stop during a slow read', async () => {
+  it('leaves storage unchanged after Stop during a slow read', async () => {
     const services = createFakeServices();
     const { hashBytes } = services.crypto;
     services.crypto.hashBytes = (bytes) =>
@@ -406,7 +406,7 @@ describe('a file opened from another app', () => {
     expect(await screen.findByRole('heading', { name: 'Import lessons' })).toBeOnTheScreen();
   });
 
-  it('opens the preview over the Cards tab, which listens for pictures', async () => {
+  it('opens the preview over the Cards tab, which listens for images', async () => {
     const { services } = await renderApp({ url: '/cards' });
 
     await emitFiles(services, [createLessonsFile()]);
@@ -497,7 +497,7 @@ describeSamples('sample packages outside the repository', () => {
     );
   });
 
-  it('names the card without a picture in missing-image.json', async () => {
+  it('names the card without an image in missing-image.json', async () => {
     await importSample('missing-image.json');
 
     expect(screen.getByText('The picture for Apple is missing.')).toBeOnTheScreen();

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { useExitGuard } from '@/hooks/useExitGuard';
 import type { Student } from '@/lib/students/schemas';
-import { addStudent, renameStudent, renameUnlessAmbiguous } from '@/store/studentThunks';
+import { addStudent, renameStudent, renameStudentIfUnambiguous } from '@/store/studentThunks';
 
 import { StudentNameInput } from './StudentNameInput';
 import { useStudentNameForm } from './useStudentNameForm';
@@ -27,7 +27,7 @@ export function StudentNameField({ student }: { student: Student | undefined }):
   const [ambiguousName, setAmbiguousName] = useState<string>();
 
   const submitName = form.handleSubmit(({ name }) =>
-    runWrite(renameUnlessAmbiguous(student, name), (isRenamed) =>
+    runWrite(renameStudentIfUnambiguous(student, name), (isRenamed) =>
       isRenamed ? form.reset({ name }) : setAmbiguousName(name),
     ),
   );

@@ -15,9 +15,9 @@ import type { Student } from '@/lib/students/schemas';
 import { formatStudentName } from './formatStudentName';
 import { StudentAvatar } from './StudentAvatar';
 
-const MIN_TILE_WIDTH = 138;
+const MIN_TILE_WIDTH_PT = 138;
 /** A tile widens with its name, up to two columns, so that the name wraps only between words. */
-const MAX_TILE_WIDTH = 2 * MIN_TILE_WIDTH + SPACING.md;
+const MAX_TILE_WIDTH = 2 * MIN_TILE_WIDTH_PT + SPACING.md;
 
 interface StudentPickerProps {
   students: readonly Student[];
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     width: '100%',
   },
-  tile: { borderRadius: RADIUS.card, maxWidth: MAX_TILE_WIDTH, minWidth: MIN_TILE_WIDTH },
+  tile: { borderRadius: RADIUS.card, maxWidth: MAX_TILE_WIDTH, minWidth: MIN_TILE_WIDTH_PT },
   stackedTile: { maxWidth: '100%', width: '100%' },
   tileContent: { alignItems: 'center', flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

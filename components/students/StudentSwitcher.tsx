@@ -28,7 +28,7 @@ export function StudentSwitcher(): ReactNode {
     useAppSelector(selectSettings);
   const { runWrite, errorMessage } = useWriteAction();
   const authorMode = useAuthorModeRequest();
-  // A child whose results were imported is not necessarily the one who uses this device.
+  // A student whose results were imported is not necessarily the one who uses this device.
   const hasLocalStudent = students.some(
     ({ id, isImported }) => !isImported || id === chosenStudentId,
   );

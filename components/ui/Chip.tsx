@@ -9,7 +9,7 @@ import { Text } from './Text';
 import { createStyles } from './theme';
 import { Touchable } from './Touchable';
 
-const DOT_SIZE = 10;
+const DOT_SIZE_PT = 10;
 
 interface ChipProps {
   label: string;
@@ -71,6 +71,6 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: SPACING.xs,
   },
   selected: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
-  dot: { borderRadius: RADIUS.pill, height: DOT_SIZE, width: DOT_SIZE },
+  dot: { borderRadius: RADIUS.pill, height: DOT_SIZE_PT, width: DOT_SIZE_PT },
   label: { flexShrink: 1 },
 }));

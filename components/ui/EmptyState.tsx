@@ -8,7 +8,7 @@ import { Illustration, type IllustrationName } from './Illustration';
 import { Text } from './Text';
 import { useLayout } from './useLayout';
 
-const MAX_WIDTH = 420;
+const MAX_WIDTH_PT = 420;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -39,6 +39,6 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
 }
 
 const styles = StyleSheet.create({
-  container: { alignSelf: 'center', gap: SPACING.md, maxWidth: MAX_WIDTH, width: '100%' },
+  container: { alignSelf: 'center', gap: SPACING.md, maxWidth: MAX_WIDTH_PT, width: '100%' },
   summary: { alignItems: 'center', gap: SPACING.sm },
 });

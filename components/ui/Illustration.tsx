@@ -6,8 +6,8 @@ import { CATEGORY_COLORS } from '@/constants/categoryColors';
 
 import { useTheme } from './theme';
 
-const WIDTH = 240;
-const HEIGHT = 172;
+const WIDTH_PT = 240;
+const HEIGHT_PT = 172;
 const { orange, blue, purple } = CATEGORY_COLORS;
 
 const CARD_SHAPES = {
@@ -130,7 +130,7 @@ export function Illustration({ name }: { name: IllustrationName }): ReactNode {
   const Drawing = DRAWINGS[name];
   return (
     <View aria-hidden>
-      <Svg width={WIDTH} height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+      <Svg width={WIDTH_PT} height={HEIGHT_PT} viewBox={`0 0 ${WIDTH_PT} ${HEIGHT_PT}`}>
         <Ellipse cx={120} cy={161} rx={112} ry={8} fill={colors.fill} />
         <Drawing />
       </Svg>

@@ -5,7 +5,7 @@ import { RADIUS } from '@/constants/theme';
 
 import { createStyles } from './theme';
 
-const BAR_HEIGHT = 10;
+const BAR_HEIGHT_PT = 10;
 
 interface ProgressBarProps {
   label: string;
@@ -33,5 +33,5 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   track: { backgroundColor: colors.divider, borderRadius: RADIUS.pill, overflow: 'hidden' },
-  bar: { backgroundColor: colors.primary, borderRadius: RADIUS.pill, height: BAR_HEIGHT },
+  bar: { backgroundColor: colors.primary, borderRadius: RADIUS.pill, height: BAR_HEIGHT_PT },
 }));

@@ -8,7 +8,7 @@ import { createStyles } from './theme';
 import { Touchable } from './Touchable';
 import { useLayout } from './useLayout';
 
-const TRACK_PADDING = 2;
+const TRACK_PADDING_PT = 2;
 
 interface SegmentedControlProps<T extends string> {
   /** The accessible name of the group. */
@@ -50,12 +50,12 @@ export function SegmentedControl<T extends string>({
 }
 
 const useStyles = createStyles((colors) => ({
-  track: { backgroundColor: colors.fill, borderRadius: RADIUS.control, padding: TRACK_PADDING },
+  track: { backgroundColor: colors.fill, borderRadius: RADIUS.control, padding: TRACK_PADDING_PT },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
   segment: {
     borderColor: colors.fill,
-    borderRadius: RADIUS.control - TRACK_PADDING,
+    borderRadius: RADIUS.control - TRACK_PADDING_PT,
     borderWidth: SIZES.border,
     justifyContent: 'center',
     minHeight: SIZES.touchTarget,

@@ -36,10 +36,10 @@ export function Sheet({
   const { isShort, isStacked } = useLayout();
   const titleRef = useRef<View>(null);
 
-  // Above the keyboard there is no room for both a searchable list and its footer.
+  // Above the keyboard the height is too small for both a searchable list and its footer.
   const isFooterHidden = useIsKeyboardVisible() && isFullHeight;
   const footerView = footer && !isFooterHidden ? <View style={styles.footer}>{footer}</View> : null;
-  // In a short window or with very large text, a fixed footer would leave no room for content.
+  // In a short window or with very large text, a fixed footer would leave no height for content.
   const isFooterScrolled = (isShort || isStacked) && !isFullHeight;
 
   return (

@@ -9,11 +9,11 @@ import { createStyles } from './theme';
 import { useEntryProgress } from './useEntryProgress';
 import { useLayout } from './useLayout';
 
-const SHEET_ENTRY_OFFSET = 240;
-const SWIPE_START_DISTANCE = 8;
-const SWIPE_CLOSE_DISTANCE = 80;
-const DIALOG_MAX_HEIGHT = 760;
-const HANDLE_WIDTH = 40;
+const SHEET_ENTRY_OFFSET_PT = 240;
+const SWIPE_START_DISTANCE_PT = 8;
+const SWIPE_CLOSE_DISTANCE_PT = 80;
+const DIALOG_MAX_HEIGHT_PT = 760;
+const HANDLE_WIDTH_PT = 40;
 
 interface SheetPanelProps {
   header: ReactNode;
@@ -36,17 +36,18 @@ export function SheetPanel({
   const [dragOffset] = useState(() => new Animated.Value(0));
   const entryOffset = progress.interpolate({
     inputRange: [0, 1],
-    outputRange: [isWide ? SPACING.lg : SHEET_ENTRY_OFFSET, 0],
+    outputRange: [isWide ? SPACING.lg : SHEET_ENTRY_OFFSET_PT, 0],
   });
 
   const swipeResponder = useMemo(
     () =>
       PanResponder.create({
         onStartShouldSetPanResponder: () => true,
-        onPanResponderMove: (_, { dy }) => dragOffset.setValue(dy > SWIPE_START_DISTANCE ? dy : 0),
+        onPanResponderMove: (_, { dy }) =>
+          dragOffset.setValue(dy > SWIPE_START_DISTANCE_PT ? dy : 0),
         onPanResponderEnd: (_, { dy }) => {
           dragOffset.setValue(0);
-          if (dy > SWIPE_CLOSE_DISTANCE) onClose();
+          if (dy > SWIPE_CLOSE_DISTANCE_PT) onClose();
         },
       }),
     [dragOffset, onClose],
@@ -99,7 +100,7 @@ const useStyles = createStyles((colors) => ({
   },
   dialog: {
     borderRadius: RADIUS.sheet,
-    maxHeight: DIALOG_MAX_HEIGHT,
+    maxHeight: DIALOG_MAX_HEIGHT_PT,
     paddingBottom: SPACING.lg,
     paddingHorizontal: SPACING.sm,
     width: SIZES.dialogWidth,
@@ -111,7 +112,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.divider,
     borderRadius: RADIUS.pill,
     height: SPACING.xs,
-    width: HANDLE_WIDTH,
+    width: HANDLE_WIDTH_PT,
   },
   hidden: { opacity: 0 },
 }));

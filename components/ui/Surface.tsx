@@ -9,7 +9,7 @@ interface SurfaceProps extends ViewProps {
   isPadded?: boolean;
 }
 
-/** A white panel with a hairline, resting on the page. */
+/** A bordered panel in the theme's `surface` color. */
 export function Surface({ isPadded, style, ...props }: SurfaceProps): ReactNode {
   const styles = useStyles();
   return <View style={[styles.surface, isPadded && styles.padded, style]} {...props} />;

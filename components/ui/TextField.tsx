@@ -15,7 +15,7 @@ const BaseTextInput = InputField as unknown as ComponentType<
   TextInputProps & { ref?: Ref<TextInput> }
 >;
 
-const COUNTER_THRESHOLD = 0.7;
+const COUNTER_THRESHOLD_FRACTION = 0.7;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   label: string;
@@ -72,17 +72,18 @@ export function TextField({
           style={[styles.input, { fontSize: TYPOGRAPHY.input.fontSize * textScale }]}
           {...inputProps}
         />
-        {characterLimit !== undefined && characterCount > characterLimit * COUNTER_THRESHOLD && (
-          <Text
-            aria-hidden
-            variant="caption"
-            color={characterCount > characterLimit ? 'error' : 'secondaryText'}
-            maxScale={1}
-            style={styles.counter}
-          >
-            {`${characterCount}/${characterLimit}`}
-          </Text>
-        )}
+        {characterLimit !== undefined &&
+          characterCount > characterLimit * COUNTER_THRESHOLD_FRACTION && (
+            <Text
+              aria-hidden
+              variant="caption"
+              color={characterCount > characterLimit ? 'error' : 'secondaryText'}
+              maxScale={1}
+              style={styles.counter}
+            >
+              {`${characterCount}/${characterLimit}`}
+            </Text>
+          )}
         {trailing}
       </Input>
       <FieldError message={errorMessage} />

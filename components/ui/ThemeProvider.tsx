@@ -8,7 +8,7 @@ import type { Preferences } from '@/lib/settings/settings';
 
 import { ThemeContext } from './theme';
 
-/** gluestack supplies behaviour only. All styling comes from constants/theme. */
+/** gluestack supplies behavior only. All styling comes from constants/theme. */
 const GLUESTACK_CONFIG = { aliases: {}, tokens: {} };
 
 interface ThemeProviderProps extends Pick<Preferences, 'theme' | 'textScale' | 'reduceMotion'> {

@@ -5,7 +5,7 @@ import { BREAKPOINTS, SPACING } from '@/constants/theme';
 import { useTheme } from './theme';
 
 /** The window width, at 100% text size, below which a row's parts no longer fit side by side. */
-const MIN_ROW_LAYOUT_WIDTH = 280;
+const MIN_ROW_LAYOUT_WIDTH_PT = 280;
 
 interface Layout {
   windowWidth: number;
@@ -32,6 +32,6 @@ export function useLayout(): Layout {
     hasSidebar: width >= BREAKPOINTS.sidebar,
     isNarrow: width < BREAKPOINTS.narrow,
     isShort: height < BREAKPOINTS.shortHeight,
-    isStacked: width / textScale < MIN_ROW_LAYOUT_WIDTH,
+    isStacked: width / textScale < MIN_ROW_LAYOUT_WIDTH_PT,
   };
 }

@@ -4,8 +4,8 @@ import { defineScreens } from '../support/defineScreens';
 import { getButton, pressButton, pressInOrder } from '../support/pageActions';
 import { answerSampleCard, playRoadOrSky } from '../support/sampleLessons';
 
-const LASTING_FEEDBACK = { advanceDelayMs: 600_000 };
-const LASTING_SCAN = { scanMode: 'oneSwitch', scanIntervalMs: 600_000 } as const;
+const LONG_FEEDBACK_SETTINGS = { advanceDelayMs: 600_000 };
+const LONG_SCAN_SETTINGS = { scanMode: 'oneSwitch', scanIntervalMs: 600_000 } as const;
 
 async function chooseShowMe(page: Page): Promise<void> {
   await pressButton(page, /^Teaching options/);
@@ -19,14 +19,14 @@ defineScreens([
     name: 'student-home-scanning',
     url: '/student',
     states: ['studentMode', 'longContent'],
-    accessSettings: { ...LASTING_SCAN, isScreenSwitchEnabled: true },
+    accessSettings: { ...LONG_SCAN_SETTINGS, isScreenSwitchEnabled: true },
   },
   { name: 'player', url: '/play/fruit-or-vegetable', states: ['studentMode'] },
   {
     name: 'player-correct',
     url: '/play/house',
     states: ['studentMode'],
-    accessSettings: { ...LASTING_FEEDBACK, reduceMotion: true },
+    accessSettings: { ...LONG_FEEDBACK_SETTINGS, reduceMotion: true },
     runSteps: (page) => answerSampleCard(page, { position: 1, isCorrect: true }),
   },
   {
@@ -41,7 +41,7 @@ defineScreens([
     name: 'player-plain-scanning',
     url: '/play/road-or-sky',
     states: ['studentMode'],
-    accessSettings: { ...LASTING_SCAN, background: 'black', highlightColor: 'yellow' },
+    accessSettings: { ...LONG_SCAN_SETTINGS, background: 'black', highlightColor: 'yellow' },
     runSteps: (page) => page.getByTestId('scan-highlight').waitFor(),
   },
   {

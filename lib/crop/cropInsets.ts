@@ -11,7 +11,7 @@ export const NO_CROP: CropInsets = { top: 0, bottom: 0, left: 0, right: 0 };
 const MIN_SIZE_PERCENT = 15;
 const OPPOSITE_EDGES = { top: 'bottom', bottom: 'top', left: 'right', right: 'left' } as const;
 
-export function getMaxInset(insets: CropInsets, edge: CropEdge): number {
+export function getMaxInsetPercent(insets: CropInsets, edge: CropEdge): number {
   return 100 - MIN_SIZE_PERCENT - insets[OPPOSITE_EDGES[edge]];
 }
 
@@ -25,7 +25,7 @@ export function resizeCrop(
   const deltas = { top: dy, bottom: -dy, left: dx, right: -dx };
   const resized = { ...insets };
   for (const edge of edges) {
-    resized[edge] = clamp(insets[edge] + deltas[edge], 0, getMaxInset(insets, edge));
+    resized[edge] = clamp(insets[edge] + deltas[edge], 0, getMaxInsetPercent(insets, edge));
   }
   return resized;
 }

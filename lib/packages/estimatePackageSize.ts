@@ -25,6 +25,6 @@ export async function estimatePackageSize(
   content: ExportContent,
   getSizeBytes: (path: string) => Promise<number | null>,
 ): Promise<number> {
-  const mediaSizes = await mapInBatches(listMediaPaths(content), getSizeBytes);
-  return Math.round(estimateRecordBytes(content) + sum(mediaSizes) * BASE64_EXPANSION);
+  const mediaSizesBytes = await mapInBatches(listMediaPaths(content), getSizeBytes);
+  return Math.round(estimateRecordBytes(content) + sum(mediaSizesBytes) * BASE64_EXPANSION);
 }

@@ -1,10 +1,10 @@
-import { calculatePlayerLayout, TARGET_GAP } from './calculatePlayerLayout';
+import { calculatePlayerLayout, TARGET_GAP_PT } from './calculatePlayerLayout';
 
 const NAMES = ['Clothes', 'Kitchen', 'Toys', 'Instruments'];
 
 function countColumns(input) {
   const { gridWidth, target } = calculatePlayerLayout({ textScale: 1, names: NAMES, ...input });
-  return Math.floor((gridWidth + TARGET_GAP) / (target.width + TARGET_GAP));
+  return Math.floor((gridWidth + TARGET_GAP_PT) / (target.width + TARGET_GAP_PT));
 }
 
 describe('calculatePlayerLayout', () => {

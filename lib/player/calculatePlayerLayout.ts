@@ -2,23 +2,23 @@ import clamp from 'lodash/clamp';
 
 import { SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 
-export const TARGET_GAP = SPACING.md;
-export const TARGET_PADDING = SPACING.sm;
+export const TARGET_GAP_PT = SPACING.md;
+export const TARGET_PADDING_PT = SPACING.sm;
 
-const MIN_STACKED_HEIGHT = 520;
+const MIN_STACKED_HEIGHT_PT = 520;
 const SIDE_BY_SIDE_TARGET_WIDTH_FRACTION = 0.56;
 const ONE_ROW_HEIGHT_FRACTION = 0.25;
 const SEVERAL_ROWS_HEIGHT_FRACTION = 0.38;
-const MAX_TARGET_HEIGHT = 240;
-const MIN_IMAGE_SIZE = 36;
-const MAX_IMAGE_SIZE = 150;
+const MAX_TARGET_HEIGHT_PT = 240;
+const MIN_IMAGE_SIZE_PT = 36;
+const MAX_IMAGE_SIZE_PT = 150;
 const IMAGE_WIDTH_FRACTION = 0.85;
 /** The mean width of a bold Montserrat letter, as a fraction of the font size. */
 const CHARACTER_WIDTH_FRACTION = 0.66;
 const MAX_NAME_LINE_COUNT = 2;
 /** A name that is broken into shorter lines than this is hard to read. */
 const MIN_LINE_LENGTH = 10;
-const TARGET_INSET = 2 * (TARGET_PADDING + SIZES.thickBorder);
+const TARGET_INSET_PT = 2 * (TARGET_PADDING_PT + SIZES.thickBorder);
 
 /** Largest first, each with the narrowest target that it suits. */
 const NAME_STYLES = [
@@ -44,7 +44,7 @@ interface Grid {
 
 export interface TargetLayout {
   width: number;
-  /** A target grows past this when its name needs the room. */
+  /** A target grows past this when its name needs more height. */
   minHeight: number;
   imageSize: number;
   nameVariant: NameVariant;
@@ -59,14 +59,14 @@ export interface PlayerLayout {
 }
 
 function getTargetWidth(gridWidth: number, columnCount: number): number {
-  return Math.floor((gridWidth - TARGET_GAP * (columnCount - 1)) / columnCount);
+  return Math.floor((gridWidth - TARGET_GAP_PT * (columnCount - 1)) / columnCount);
 }
 
 /** Estimates how many characters of a name fit on one line. */
 function estimateLineLength({ width, textScale }: LayoutInput, grid: Grid): number {
   const characterWidth =
     TYPOGRAPHY[grid.nameVariant].fontSize * textScale * CHARACTER_WIDTH_FRACTION;
-  return Math.floor((getTargetWidth(width, grid.columnCount) - TARGET_INSET) / characterWidth);
+  return Math.floor((getTargetWidth(width, grid.columnCount) - TARGET_INSET_PT) / characterWidth);
 }
 
 function estimateLineCount(input: LayoutInput, grid: Grid): number {
@@ -81,11 +81,11 @@ function chooseGrid(input: LayoutInput, maxColumnCount: number): Grid {
   for (const columnCount of [maxColumnCount, 2]) {
     for (const { variant, minTargetWidth } of NAME_STYLES) {
       const grid = { columnCount, nameVariant: variant };
-      const isFitting =
+      const canFitNames =
         getTargetWidth(input.width, columnCount) >= minTargetWidth &&
         estimateLineLength(input, grid) >= wordLength &&
         estimateLineCount(input, grid) <= MAX_NAME_LINE_COUNT;
-      if (isFitting) return grid;
+      if (canFitNames) return grid;
     }
   }
   const grid: Grid = { columnCount: 2, nameVariant: 'bodyStrong' };
@@ -98,7 +98,7 @@ export function isShortLandscape({
   width,
   height,
 }: Pick<LayoutInput, 'width' | 'height'>): boolean {
-  return width > height && height < MIN_STACKED_HEIGHT;
+  return width > height && height < MIN_STACKED_HEIGHT_PT;
 }
 
 export function calculatePlayerLayout(input: LayoutInput): PlayerLayout {
@@ -111,8 +111,8 @@ export function calculatePlayerLayout(input: LayoutInput): PlayerLayout {
   const rowCount = Math.ceil(names.length / grid.columnCount);
   const heightFraction = rowCount === 1 ? ONE_ROW_HEIGHT_FRACTION : SEVERAL_ROWS_HEIGHT_FRACTION;
   const gridHeight = isSideBySide ? height : height * heightFraction;
-  const rowHeight = Math.floor((gridHeight - TARGET_GAP * (rowCount - 1)) / rowCount);
-  const minHeight = clamp(rowHeight, SIZES.categoryTarget, MAX_TARGET_HEIGHT);
+  const rowHeight = Math.floor((gridHeight - TARGET_GAP_PT * (rowCount - 1)) / rowCount);
+  const minHeight = clamp(rowHeight, SIZES.categoryTarget, MAX_TARGET_HEIGHT_PT);
   const targetWidth = getTargetWidth(gridWidth, grid.columnCount);
 
   const isImageBesideName = grid.columnCount === 1;
@@ -121,7 +121,11 @@ export function calculatePlayerLayout(input: LayoutInput): PlayerLayout {
   const freeSize = isImageBesideName
     ? Math.min(minHeight, targetWidth / 4)
     : Math.min(minHeight - nameHeight - SPACING.md, targetWidth * IMAGE_WIDTH_FRACTION);
-  const imageSize = clamp(Math.floor(freeSize - TARGET_INSET), MIN_IMAGE_SIZE, MAX_IMAGE_SIZE);
+  const imageSize = clamp(
+    Math.floor(freeSize - TARGET_INSET_PT),
+    MIN_IMAGE_SIZE_PT,
+    MAX_IMAGE_SIZE_PT,
+  );
 
   const { nameVariant } = grid;
   return {

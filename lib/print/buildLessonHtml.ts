@@ -64,7 +64,7 @@ export function buildLessonHtml(
     return `<section class="mat" style="border-color: ${color}"><header>${header}</header></section>`;
   }
 
-  // In category order the uncut sheet would give the answers away.
+  // In category order the uncut sheet would reveal the answers.
   const cardPages = chunk(sortCardsByLabel(listUniqueCards(lesson)), CARDS_PER_PAGE);
   const pages = [...cardPages.map(renderCardPage), ...lesson.categories.map(renderMat)];
   return buildHtmlDocument({

@@ -10,7 +10,7 @@ export function isCountedInProgress(summary: SessionSummary): boolean {
 }
 
 /** Compares integers, so 35/44 is below 80% although it is displayed as 80%. */
-export function reachesPercent({ correct, total }: Counts, percent: number): boolean {
+export function isPercentReached({ correct, total }: Counts, percent: number): boolean {
   return 100 * correct >= percent * total;
 }
 

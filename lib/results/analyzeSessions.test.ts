@@ -76,7 +76,7 @@ describe('confusion matrix', () => {
       vehicleInFruit,
       vehicleInFruit,
     ]);
-    expect(confusionMatrix.commonestError).toMatchObject({
+    expect(confusionMatrix.mostFrequentError).toMatchObject({
       correct: { name: 'Vehicles' },
       chosen: { name: 'Fruit' },
       count: 2,
@@ -84,7 +84,7 @@ describe('confusion matrix', () => {
   });
 
   it('has no commonest error when every answer is correct', () => {
-    expect(analyzeAttempts([{}]).confusionMatrix.commonestError).toBeUndefined();
+    expect(analyzeAttempts([{}]).confusionMatrix.mostFrequentError).toBeUndefined();
   });
 
   it('ignores retries and prompted answers', () => {

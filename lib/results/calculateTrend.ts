@@ -15,7 +15,7 @@ function getMeanPercent(summaries: SessionSummary[]): number {
 }
 
 /** Returns the percentage points by which the latest sessions exceed those just before them. */
-function calculateChange(summaries: readonly SessionSummary[]): number | undefined {
+function calculateChangePoints(summaries: readonly SessionSummary[]): number | undefined {
   const counted = summaries.filter(isCountedInProgress);
   const windowSize = Math.min(Math.floor(counted.length / 2), MAX_WINDOW_SIZE);
   if (windowSize < MIN_WINDOW_SIZE) return undefined;
@@ -30,7 +30,9 @@ function calculateChange(summaries: readonly SessionSummary[]): number | undefin
  * starting a harder lesson is not a decline.
  */
 export function calculateTrend(summariesByLesson: readonly SessionSummary[][]): Trend {
-  const changes = summariesByLesson.map(calculateChange).filter((change) => change !== undefined);
+  const changes = summariesByLesson
+    .map(calculateChangePoints)
+    .filter((change) => change !== undefined);
   if (changes.length === 0) return 'unknown';
   const change = mean(changes);
   if (Math.round(Math.abs(change)) < MIN_CHANGE_POINTS) return 'steady';

@@ -12,8 +12,8 @@ export const CHART_SERIES = [
 ] as const;
 export type ChartSeries = (typeof CHART_SERIES)[number];
 
-export const LEGEND_SYMBOL_SIZE = 18;
-const MARKER_RADIUS = 4.5;
+export const LEGEND_SYMBOL_SIZE_PT = 18;
+const MARKER_RADIUS_PT = 4.5;
 
 export interface PathStyle {
   fill: string;
@@ -41,19 +41,19 @@ export function getChartStyles(colors: Colors, isDense = false): Record<ChartSer
 }
 
 export function createMarkerPath({ x, y }: { x: number; y: number }): string {
-  const halfCircle = `a${MARKER_RADIUS},${MARKER_RADIUS} 0 1 0`;
-  return `M${x - MARKER_RADIUS},${y}${halfCircle} ${2 * MARKER_RADIUS},0${halfCircle} ${-2 * MARKER_RADIUS},0z`;
+  const halfCircle = `a${MARKER_RADIUS_PT},${MARKER_RADIUS_PT} 0 1 0`;
+  return `M${x - MARKER_RADIUS_PT},${y}${halfCircle} ${2 * MARKER_RADIUS_PT},0${halfCircle} ${-2 * MARKER_RADIUS_PT},0z`;
 }
 
 export function createBarPath(centerX: number, width: number, bottom: number, top: number): string {
   return `M${centerX - width / 2},${bottom}V${top}h${width}V${bottom}z`;
 }
 
-/** Returns a sample of `series` that fits a square of LEGEND_SYMBOL_SIZE. */
+/** Returns a sample of `series` that fits a square of LEGEND_SYMBOL_SIZE_PT. */
 export function createLegendPath(series: ChartSeries): string {
-  const center = LEGEND_SYMBOL_SIZE / 2;
+  const center = LEGEND_SYMBOL_SIZE_PT / 2;
   if (series === 'meetsGoal' || series === 'belowGoal')
     return createMarkerPath({ x: center, y: center });
-  if (series === 'prompted') return createBarPath(center, center, LEGEND_SYMBOL_SIZE - 2, 2);
-  return `M0,${center}H${LEGEND_SYMBOL_SIZE}`;
+  if (series === 'prompted') return createBarPath(center, center, LEGEND_SYMBOL_SIZE_PT - 2, 2);
+  return `M0,${center}H${LEGEND_SYMBOL_SIZE_PT}`;
 }

@@ -15,7 +15,7 @@ export interface ConfusionCell {
 export interface ConfusionMatrix {
   /** One row for each correct category. Its cells are the chosen categories, in the same order. */
   rows: { category: SessionCategory; cells: ConfusionCell[] }[];
-  commonestError?: ConfusionCell;
+  mostFrequentError?: ConfusionCell;
 }
 
 /** `sessions` must be newest first, so that each category has its latest name and order. */
@@ -55,7 +55,7 @@ export function buildConfusionMatrix(
   const errors = rows
     .flatMap((row) => row.cells)
     .filter((cell) => cell.correct !== cell.chosen && cell.count > 0);
-  return { rows, commonestError: maxBy(errors, (cell) => cell.count) };
+  return { rows, mostFrequentError: maxBy(errors, (cell) => cell.count) };
 }
 
 function getPairKey(correct: SessionCategory, chosen: SessionCategory): string {

@@ -173,17 +173,17 @@ export function describeChart(
   };
 }
 
-export function describeCommonestError(
-  { rows, commonestError }: ConfusionMatrix,
+export function describeMostFrequentError(
+  { rows, mostFrequentError }: ConfusionMatrix,
   t: TFunction,
 ): string {
   const hasAnswers = rows.some(({ cells }) => cells.some(({ count }) => count > 0));
   if (!hasAnswers) return t('progress.mixUps.noAnswers');
-  if (!commonestError) return t('progress.mixUps.none');
+  if (!mostFrequentError) return t('progress.mixUps.none');
   return t('progress.mixUps.commonest', {
-    correct: formatCategoryName(commonestError.correct, t),
-    chosen: formatCategoryName(commonestError.chosen, t),
-    count: commonestError.count,
+    correct: formatCategoryName(mostFrequentError.correct, t),
+    chosen: formatCategoryName(mostFrequentError.chosen, t),
+    count: mostFrequentError.count,
   });
 }
 

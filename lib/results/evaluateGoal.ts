@@ -1,4 +1,4 @@
-import { isCountedInProgress, reachesPercent } from './accuracy';
+import { isCountedInProgress, isPercentReached } from './accuracy';
 import { getDayStartMs } from './localDay';
 import type { MasteryGoal } from './masteryGoal';
 import type { SessionSummary } from './summarizeSession';
@@ -8,8 +8,8 @@ export type GoalProgress =
   /** An earlier run met the goal at `metAt`, and a later session broke it. */
   | { status: 'metEarlier'; runLength: number; metAt: string };
 
-export function meetsGoalCriterion(summary: SessionSummary, goal: MasteryGoal): boolean {
-  return reachesPercent(summary, goal.accuracyPercent) && !summary.isSinglePosition;
+export function isGoalCriterionMet(summary: SessionSummary, goal: MasteryGoal): boolean {
+  return isPercentReached(summary, goal.accuracyPercent) && !summary.isSinglePosition;
 }
 
 /** True when only its single position keeps a session from extending the run. */
@@ -17,7 +17,7 @@ export function isDisqualifiedByPosition(summary: SessionSummary, goal: MasteryG
   return (
     summary.isSinglePosition &&
     isCountedInProgress(summary) &&
-    reachesPercent(summary, goal.accuracyPercent)
+    isPercentReached(summary, goal.accuracyPercent)
   );
 }
 
@@ -30,7 +30,7 @@ export function evaluateGoal(
   const run = new Set<string | number>();
   let metAt: string | undefined;
   for (const summary of summaries.filter(isCountedInProgress).reverse()) {
-    if (meetsGoalCriterion(summary, goal)) {
+    if (isGoalCriterionMet(summary, goal)) {
       run.add(goal.isOnDifferentDays ? getDayStartMs(summary.startedAt) : summary.id);
     } else {
       run.clear();

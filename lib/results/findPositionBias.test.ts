@@ -103,7 +103,7 @@ describe.each([
   const deck = cardCounts.flatMap((count, index) => times(count, () => index));
 
   /** The student follows `getUsualChoice` with `probability`, and `getOtherChoice` otherwise. */
-  function measureNoteRate(probability, getUsualChoice, getOtherChoice) {
+  function measureDetectionRate(probability, getUsualChoice, getOtherChoice) {
     const getRandomNumber = createSeededRandom(7);
     const simulateChoice = (index) => {
       const correctIndex = deck[index % deck.length];
@@ -123,11 +123,11 @@ describe.each([
   it.each([0, targetCount - 1])(
     'get the note at least 95%% of the time if 90%% of their choices go to position %i',
     (favoredIndex) => {
-      const chooseElsewhere = (random) =>
+      const chooseOtherTarget = (random) =>
         (favoredIndex + 1 + Math.floor(random * (targetCount - 1))) % targetCount;
-      expect(measureNoteRate(0.9, () => favoredIndex, chooseElsewhere)).toBeGreaterThanOrEqual(
-        0.95,
-      );
+      expect(
+        measureDetectionRate(0.9, () => favoredIndex, chooseOtherTarget),
+      ).toBeGreaterThanOrEqual(0.95);
     },
   );
 
@@ -136,7 +136,7 @@ describe.each([
     (knownShare) => {
       const guessTarget = (random) => Math.floor(random * targetCount);
       expect(
-        measureNoteRate(knownShare, (correctIndex) => correctIndex, guessTarget),
+        measureDetectionRate(knownShare, (correctIndex) => correctIndex, guessTarget),
       ).toBeLessThanOrEqual(0.05);
     },
   );

@@ -12,8 +12,8 @@ import type { Session } from './schemas';
 /** One-sided p = 0.005 for each position, so at most 2% false alarms over four positions. */
 const MIN_Z_SCORE = 2.58;
 const CONTINUITY_CORRECTION = 0.5;
-/** Keeps a slight lean over many answers, one mixed-up pair or one card from counting. */
-const MIN_CHOICE_SHARE = 0.25;
+/** Excludes a small bias over many answers, one confused pair of categories, and one card. */
+const MIN_CHOICE_FRACTION = 0.25;
 
 interface Choice {
   cardKey: string;
@@ -72,19 +72,19 @@ function calculateZScore(choices: Choice[], { targetIndex, choiceCount }: Positi
 
 function testPosition(choices: Choice[], targetIndex: number): PositionBias | undefined {
   const opportunities = choices.filter((choice) => isWrongTarget(choice, targetIndex));
-  const isOftenChosen = (group: Choice[]): boolean =>
-    countChoicesOf(group, targetIndex) >= MIN_CHOICE_SHARE * group.length;
+  const hasMinChoiceFraction = (group: Choice[]): boolean =>
+    countChoicesOf(group, targetIndex) >= MIN_CHOICE_FRACTION * group.length;
   const positionGroups = Object.values(groupBy(opportunities, 'correctIndex'));
   const cardGroups = Object.values(groupBy(opportunities, 'cardKey'));
-  const isWidespread =
-    positionGroups.every(isOftenChosen) &&
-    cardGroups.filter(isOftenChosen).length > cardGroups.length / 2;
+  const isChosenAcrossGroups =
+    positionGroups.every(hasMinChoiceFraction) &&
+    cardGroups.filter(hasMinChoiceFraction).length > cardGroups.length / 2;
   const bias = {
     targetIndex,
     opportunityCount: opportunities.length,
     choiceCount: countChoicesOf(opportunities, targetIndex),
   };
-  return isWidespread && calculateZScore(choices, bias) >= MIN_Z_SCORE ? bias : undefined;
+  return isChosenAcrossGroups && calculateZScore(choices, bias) >= MIN_Z_SCORE ? bias : undefined;
 }
 
 /** Returns the position that the choices favor more than the correct answers explain, if any. */

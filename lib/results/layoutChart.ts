@@ -8,15 +8,15 @@ import { formatDate } from '@/locales/formatDate';
 import { getChanceLevel } from './accuracy';
 import { createBarPath, createMarkerPath, type ChartSeries } from './chartStyles';
 import type { Translator } from './describeResults';
-import { meetsGoalCriterion } from './evaluateGoal';
+import { isGoalCriterionMet } from './evaluateGoal';
 import type { MasteryGoal } from './masteryGoal';
 import type { SessionSummary } from './summarizeSession';
 
 const GRID_PERCENTS = [0, 50, 100];
-const MIN_MARKER_SPACING = 11;
-const MAX_BAR_WIDTH = 12;
-const PLOT_INSET = 10;
-const LABEL_GAP = 6;
+const MIN_MARKER_SPACING_PT = 11;
+const MAX_BAR_WIDTH_PT = 12;
+const PLOT_INSET_PT = 10;
+const LABEL_GAP_PT = 6;
 const PERCENT_LABEL_WIDTH_EM = 2.8;
 const MIN_WIDTH_FOR_MIDDLE_DATE_EM = 18;
 const MIN_POINT_COUNT_FOR_MIDDLE_DATE = 5;
@@ -64,10 +64,10 @@ function createPaths(
   goal: MasteryGoal,
 ): ChartLayout['paths'] {
   const createRule = (percent: number): string => `M${left},${getY(percent / 100)}H${right}`;
-  const barWidth = Math.min(pointSpacing / 2, MAX_BAR_WIDTH);
+  const barWidth = Math.min(pointSpacing / 2, MAX_BAR_WIDTH_PT);
   const [meetingPoints, otherPoints] = partition(
-    pointSpacing < MIN_MARKER_SPACING ? [] : points,
-    ({ summary }) => meetsGoalCriterion(summary, goal),
+    pointSpacing < MIN_MARKER_SPACING_PT ? [] : points,
+    ({ summary }) => isGoalCriterionMet(summary, goal),
   );
   // The chance level reaches both edges, and steps where the lesson's category count changed.
   const chancePoints = points.flatMap(({ x, summary }, index): [number, number][] => {
@@ -104,8 +104,8 @@ function getDateAnchors(
     [0, 'start'],
     [lastIndex, 'end'],
   ]);
-  const hasRoom = right - left >= MIN_WIDTH_FOR_MIDDLE_DATE_EM * fontSize;
-  if (hasRoom && points.length >= MIN_POINT_COUNT_FOR_MIDDLE_DATE) {
+  const canFitMiddleDate = right - left >= MIN_WIDTH_FOR_MIDDLE_DATE_EM * fontSize;
+  if (canFitMiddleDate && points.length >= MIN_POINT_COUNT_FOR_MIDDLE_DATE) {
     anchors.set(Math.floor(lastIndex / 2), 'middle');
   }
   return anchors;
@@ -124,9 +124,12 @@ export function layoutChart(
   { width, height, fontSize }: ChartSize,
   { t, language }: Translator,
 ): ChartLayout {
-  const left = PERCENT_LABEL_WIDTH_EM * fontSize + LABEL_GAP;
-  const getX = scaleLinear([0, summaries.length - 1], [left + PLOT_INSET, width - PLOT_INSET]);
-  const getY = scaleLinear([0, 1], [height - fontSize - 2 * LABEL_GAP, PLOT_INSET]);
+  const left = PERCENT_LABEL_WIDTH_EM * fontSize + LABEL_GAP_PT;
+  const getX = scaleLinear(
+    [0, summaries.length - 1],
+    [left + PLOT_INSET_PT, width - PLOT_INSET_PT],
+  );
+  const getY = scaleLinear([0, 1], [height - fontSize - 2 * LABEL_GAP_PT, PLOT_INSET_PT]);
   const points = [...summaries].reverse().map((summary, index) => ({
     x: getX(index),
     y: getY(summary.correct / summary.total),
@@ -135,7 +138,7 @@ export function layoutChart(
   const plot = { left, right: width, getY, points, pointSpacing: (width - left) / points.length };
 
   const percentLabels = GRID_PERCENTS.map((percent): ChartLabel => ({
-    x: left - LABEL_GAP,
+    x: left - LABEL_GAP_PT,
     y: getY(percent / 100) + fontSize / 3,
     anchor: 'end',
     text: t('results.percent', { percent }),
@@ -157,6 +160,6 @@ export function layoutChart(
     paths: createPaths(plot, goal),
     points,
     labels: [...percentLabels, ...dateLabels],
-    isDense: plot.pointSpacing < MIN_MARKER_SPACING,
+    isDense: plot.pointSpacing < MIN_MARKER_SPACING_PT,
   };
 }

@@ -50,7 +50,7 @@ it('detects one position although a retry went elsewhere', () => {
   expect(summary.isSinglePosition).toBe(true);
 });
 
-it('tells positions apart by category in a session without target indexes', () => {
+it('distinguishes positions by category in a session without target indexes', () => {
   expect(summarizeAttempts([{}, WRONG_CHOICE]).isSinglePosition).toBe(false);
 });
 

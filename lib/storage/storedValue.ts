@@ -57,7 +57,7 @@ export function countBytes(text: string): number {
   return new TextEncoder().encode(text).length;
 }
 
-/** Encodes `data` for the key-value store, which cannot read back a value of any size. */
+/** Encodes `data` for the key-value store. Throws when the text exceeds MAX_VALUE_BYTES. */
 export function encodeKeyValue(key: string, data: unknown): string {
   const text = encodeValue(data);
   const sizeBytes = countBytes(text);

@@ -25,7 +25,7 @@ export function guardStores(stores: Stores, hasWriterLock: () => boolean): Store
     try {
       const text = await keyValueStore.getItem(key);
       if (text === null && failedCollectionKeys.has(key)) {
-        throw new Error('the key is absent after a failed read');
+        throw new Error(`Key "${key}" is absent after a failed read`);
       }
       return text;
     } catch (error) {

@@ -56,7 +56,7 @@ export const accessSettingsSchema = object({
   voiceId: string(),
   speechRate: createRangeSchema(ACCESS_RANGES.speechRate).default(DEFAULTS.speechRate),
   isCategorySpeechEnabled: boolean().default(DEFAULTS.isCategorySpeechEnabled),
-  /** Set by hand on desktop, where a browser cannot detect a screen reader. */
+  /** Set manually on desktop, where a browser cannot detect a screen reader. */
   isScreenReaderUser: boolean().default(DEFAULTS.isScreenReaderUser),
 });
 

@@ -33,15 +33,15 @@ interface StudentRecords {
   students: Student[];
 }
 
-/** Includes the name, because devices set up from one backup give several children the same id. */
+/** Includes the name, because devices set up from one backup give several students the same id. */
 function getMatchKey({ studentId = '', studentName }: Session): string {
   return `${studentId}:${studentName.toLowerCase()}`;
 }
 
 /** Prefers students with exactly `name` to those whose longer or accented name includes it. */
 function findNameCandidates(students: readonly Student[], name: string): Student[] {
-  const namesakes = findStudentsByName(students, name);
-  if (namesakes.length > 0) return namesakes;
+  const sameNameStudents = findStudentsByName(students, name);
+  if (sameNameStudents.length > 0) return sameNameStudents;
   return findSimilarStudents(students, name).filter((student) => includesName(student.name, name));
 }
 
@@ -52,13 +52,14 @@ function findMatch(
   const idOwners = students.filter(
     ({ id, aliasIds }) => id === importedId || aliasIds?.includes(importedId),
   );
-  const namesake = idOwners.find(({ name, aliasNames = [] }) =>
+  const sameNameStudent = idOwners.find(({ name, aliasNames = [] }) =>
     [name, ...aliasNames].some((knownName) => isSameName(knownName, studentName)),
   );
-  if (namesake) {
-    const isIdentical = namesake.id === importedId && isSameName(namesake.name, studentName);
+  if (sameNameStudent) {
+    const isIdentical =
+      sameNameStudent.id === importedId && isSameName(sameNameStudent.name, studentName);
     const basis = isIdentical ? 'idAndName' : 'aliasAndName';
-    return { basis, idOwnerId: namesake.id, studentId: namesake.id };
+    return { basis, idOwnerId: sameNameStudent.id, studentId: sameNameStudent.id };
   }
   const [idOwner] = idOwners;
   if (idOwner) return { basis: 'id', idOwnerId: idOwner.id, studentId: idOwner.id };
@@ -83,10 +84,10 @@ export function matchStudents(
   // Two imported students are never merged by default.
   return matches.map((match) => {
     const isPartial = match.basis === 'id' || match.basis === 'name';
-    const isContested = matches.some(
+    const hasConflictingMatch = matches.some(
       (other) => other !== match && other.studentId === match.studentId,
     );
-    return isPartial && isContested ? { ...match, studentId: undefined } : match;
+    return isPartial && hasConflictingMatch ? { ...match, studentId: undefined } : match;
   });
 }
 

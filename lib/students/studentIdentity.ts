@@ -25,11 +25,12 @@ function splitName(name: string): string[] {
 
 /** Returns the students who have `name` or one of its words, ignoring case, accents and initials. */
 export function findSimilarStudents(students: readonly Student[], name: string): Student[] {
-  const namesakes = findStudentsByName(students, name);
+  const sameNameStudents = findStudentsByName(students, name);
   const words = splitName(name).filter((word) => word.length > 1);
   return students.filter(
     (student) =>
-      namesakes.includes(student) || splitName(student.name).some((word) => words.includes(word)),
+      sameNameStudents.includes(student) ||
+      splitName(student.name).some((word) => words.includes(word)),
   );
 }
 

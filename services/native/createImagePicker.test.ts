@@ -8,7 +8,7 @@ import { createImagePicker } from './createImagePicker';
 jest.mock('./waitForDismissal');
 
 const picker = createImagePicker();
-const SINGLE = { isMultiple: false };
+const SINGLE_PICK_OPTIONS = { isMultiple: false };
 
 beforeEach(() => {
   pickers.selection = [
@@ -19,14 +19,14 @@ beforeEach(() => {
 
 describe.each(['photoLibrary', 'camera', 'files'])('%s', (source) => {
   it('returns one readable file', async () => {
-    const { files } = await picker.pickImages(source, SINGLE);
+    const { files } = await picker.pickImages(source, SINGLE_PICK_OPTIONS);
 
     expect(files).toMatchObject([{ name: 'apple.jpg', sizeBytes: 5 }]);
     expect(await files[0].readText()).toBe('apple');
   });
 
   it("deletes the picker's copy on release", async () => {
-    const { files } = await picker.pickImages(source, SINGLE);
+    const { files } = await picker.pickImages(source, SINGLE_PICK_OPTIONS);
 
     await files[0].releaseFile();
 
@@ -36,7 +36,7 @@ describe.each(['photoLibrary', 'camera', 'files'])('%s', (source) => {
   it('reports a cancel', async () => {
     pickers.selection = [];
 
-    expect(await picker.pickImages(source, SINGLE)).toEqual({ status: 'canceled' });
+    expect(await picker.pickImages(source, SINGLE_PICK_OPTIONS)).toEqual({ status: 'canceled' });
   });
 
   it('is not denied before the first prompt', async () => {
@@ -55,7 +55,7 @@ it.each(['photoLibrary', 'files'])('picks several images from %s', async (source
 it.each(['photoLibrary', 'camera'])('reports a denied %s permission', async (source) => {
   pickers.promptAnswer = 'denied';
 
-  expect(await picker.pickImages(source, SINGLE)).toEqual({ status: 'denied' });
+  expect(await picker.pickImages(source, SINGLE_PICK_OPTIONS)).toEqual({ status: 'denied' });
   expect(await picker.isPermissionDenied(source)).toBe(true);
 });
 
@@ -74,19 +74,21 @@ it.each(['photoLibrary', 'files'])(
 it('picks from files while photo access is denied', async () => {
   pickers.permissions.mediaLibrary = 'denied';
 
-  expect(await picker.pickImages('files', SINGLE)).toMatchObject({ status: 'picked' });
+  expect(await picker.pickImages('files', SINGLE_PICK_OPTIONS)).toMatchObject({ status: 'picked' });
 });
 
 it('reports the camera as denied when Android 9 is refused the storage permission', async () => {
   pickers.isLegacyStoragePermissionDenied = true;
 
-  expect(await picker.pickImages('camera', SINGLE)).toEqual({ status: 'denied' });
+  expect(await picker.pickImages('camera', SINGLE_PICK_OPTIONS)).toEqual({ status: 'denied' });
 });
 
 it('gives a photo without a file name an empty name', async () => {
   pickers.selection = [{ name: null, text: 'photo' }];
 
-  expect(await picker.pickImages('camera', SINGLE)).toMatchObject({ files: [{ name: '' }] });
+  expect(await picker.pickImages('camera', SINGLE_PICK_OPTIONS)).toMatchObject({
+    files: [{ name: '' }],
+  });
 });
 
 describe('getPendingImages', () => {

@@ -4,7 +4,7 @@ import type { InputFile } from '../fileTransfer';
 import type { ImagePicker, ImagePickResult } from '../images';
 import { hasErrorCode } from './hasErrorCode';
 import { openPickedFile } from './openInputFile';
-import { takePendingPick } from './pendingImagePick';
+import { consumePendingPick } from './pendingImagePick';
 import { pickDocuments } from './pickDocuments';
 import { waitForDismissal } from './waitForDismissal';
 
@@ -67,7 +67,7 @@ export function createImagePicker(): ImagePicker {
       }
     },
     async getPendingImages() {
-      const result = await takePendingPick();
+      const result = await consumePendingPick();
       if (!result) return [];
       if ('code' in result) {
         throw new Error(`Pending image pick failed with ${result.code}: ${result.message}`);

@@ -97,7 +97,7 @@ describe('convertToJpeg', () => {
     expect(await convertBytes(createFakeJpeg('damaged'))).toEqual({ status: 'unsupportedFormat' });
   });
 
-  it('rejects on a full disk instead of blaming the image', async () => {
+  it('rejects on a full disk instead of reporting an unsupported format', async () => {
     disk.isFull = true;
 
     await expect(convertBytes(await createJpeg(30, 20))).rejects.toThrow('ENOSPC');

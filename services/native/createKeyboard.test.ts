@@ -57,7 +57,7 @@ it('uses one hidden view for several listeners', () => {
   removeFirstListener();
 });
 
-it('gives the focus up when the last listener unsubscribes', () => {
+it('releases the focus when the last listener unsubscribes', () => {
   recordKeys();
 
   unsubscribe();

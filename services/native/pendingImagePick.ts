@@ -12,7 +12,7 @@ export async function savePendingPick(): Promise<void> {
 }
 
 /** Resolves, once, to the result of a pick during which Android destroyed the activity. */
-export async function takePendingPick(): ReturnType<typeof getPendingResultAsync> {
+export async function consumePendingPick(): ReturnType<typeof getPendingResultAsync> {
   const file = getSavedPickFile();
   if (!file.exists) return getPendingResultAsync();
   const json = await file.text();

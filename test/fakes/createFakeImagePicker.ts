@@ -32,8 +32,8 @@ export function createFakeImagePicker(): FakeImagePicker {
       }
       const files = queuedPicks.shift() ?? [];
       if (files.length === 0) return { status: 'canceled' };
-      const canPickMany = isMultiple && source !== 'camera';
-      return { status: 'picked', files: canPickMany ? files : files.slice(0, 1) };
+      const canPickMultiple = isMultiple && source !== 'camera';
+      return { status: 'picked', files: canPickMultiple ? files : files.slice(0, 1) };
     },
     getPendingImages: async () => imagePicker.pendingImages.splice(0),
   };

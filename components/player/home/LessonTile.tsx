@@ -17,8 +17,8 @@ import type { Press } from '@/lib/player/press';
 import { ScanHighlight } from '../input/ScanHighlight';
 import { useStudentPress } from '../input/useStudentPress';
 
-const COVER_HEIGHT = 122;
-const PLAY_MARK_SIZE = 48;
+const COVER_HEIGHT_PT = 122;
+const PLAY_MARK_SIZE_PT = 48;
 
 interface LessonTileProps {
   lesson: ResolvedLesson;
@@ -38,7 +38,7 @@ export function LessonTile({ lesson, isHighlighted, onActivate }: LessonTileProp
       {...pressHandlers}
     >
       <Surface style={styles.tile}>
-        <LessonCover categories={lesson.categories} height={COVER_HEIGHT} />
+        <LessonCover categories={lesson.categories} height={COVER_HEIGHT_PT} />
         <View style={styles.titleRow}>
           <Text variant="tileTitle" style={styles.title}>
             {lesson.title}
@@ -70,8 +70,8 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     backgroundColor: colors.primary,
     borderRadius: RADIUS.pill,
-    height: PLAY_MARK_SIZE,
+    height: PLAY_MARK_SIZE_PT,
     justifyContent: 'center',
-    width: PLAY_MARK_SIZE,
+    width: PLAY_MARK_SIZE_PT,
   },
 }));

@@ -30,7 +30,7 @@ import { useLessonLauncher } from './useLessonLauncher';
 
 const SendResultsFlow = createDeferredScreen('SendResultsFlow');
 
-const MIN_TILE_WIDTH = 300;
+const MIN_TILE_WIDTH_PT = 300;
 const FOOTER_BUTTON_PROPS = {
   variant: 'secondary',
   size: 'compact',
@@ -61,7 +61,7 @@ export function StudentHome({ studentName: name }: { studentName: string }): Rea
         listRef={listRef}
         items={lessons}
         getItemKey={(lesson) => lesson.id}
-        minItemWidth={MIN_TILE_WIDTH}
+        minItemWidth={MIN_TILE_WIDTH_PT}
         column={{ ...column, paddingBottom: 0 }}
         renderItem={(lesson) => (
           <LessonTile

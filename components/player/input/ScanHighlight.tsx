@@ -7,8 +7,8 @@ import { SPACING } from '@/constants/theme';
 
 import { useAccess } from '../useAccess';
 
-const RING_WIDTH = 7;
-const OUTLINE_WIDTH = 2;
+const RING_WIDTH_PT = 7;
+const OUTLINE_WIDTH_PT = 2;
 
 /** A ring around its parent, whose corners have `radius`. */
 export function ScanHighlight({ radius }: { radius: number }): ReactNode {
@@ -24,12 +24,12 @@ export function ScanHighlight({ radius }: { radius: number }): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   ring: {
-    borderWidth: RING_WIDTH,
+    borderWidth: RING_WIDTH_PT,
     inset: -SPACING.xs,
     // The outline keeps a pale color visible on white, and a dark one on black.
     outlineColor: colors.text,
     outlineStyle: 'solid',
-    outlineWidth: OUTLINE_WIDTH,
+    outlineWidth: OUTLINE_WIDTH_PT,
     pointerEvents: 'none',
     position: 'absolute',
   },

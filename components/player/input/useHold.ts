@@ -4,12 +4,12 @@ import { useDeadline } from '@/hooks/useDeadline';
 
 interface Hold {
   isHolding: boolean;
-  /** Calls `onComplete` after the duration unless cancelled first, and at once if it is 0. */
+  /** Calls `onComplete` after the duration unless canceled first, and at once if it is 0. */
   startHold: (onComplete: () => void) => void;
   cancelHold: () => void;
 }
 
-/** Times a held press. Unlike Pressable's long press, it survives the movement of a tremor. */
+/** Times a held press. Unlike Pressable's long press, pointer movement does not cancel it. */
 export function useHold(durationMs: number): Hold {
   const [hold, setHold] = useState<{ endsAtMs: number; onComplete: () => void }>();
 

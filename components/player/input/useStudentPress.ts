@@ -31,7 +31,7 @@ export function useStudentPress(onActivate: (press: Press) => void): PressHandle
 
   function endTouch(): void {
     touchRef.current = undefined;
-    // A phone has already called onPress, unless the press was cancelled. A browser calls it later.
+    // A phone has already called onPress, unless the press was canceled. A browser calls it later.
     if (Platform.OS !== 'web') pressRef.current = undefined;
   }
 

@@ -10,8 +10,8 @@ import type { PlayerState } from '@/lib/player/playerState';
 import { useAccess } from '../useAccess';
 import { CardFace } from './CardFace';
 
-/** At 100% text size. It grows more slowly than the text, to leave room for the targets. */
-const MIN_HEIGHT = 120;
+/** At 100% text size. It grows more slowly than the text, to leave height for the targets. */
+const MIN_HEIGHT_PT = 120;
 
 interface CardSlotProps {
   state: PlayerState;
@@ -37,7 +37,7 @@ export function CardSlot({
     <View
       ref={ref}
       collapsable={false}
-      style={[styles.slot, { minHeight: MIN_HEIGHT * Math.sqrt(textScale) }]}
+      style={[styles.slot, { minHeight: MIN_HEIGHT_PT * Math.sqrt(textScale) }]}
     >
       {background === 'standard' && <View style={[StyleSheet.absoluteFill, styles.outline]} />}
       <GestureDetector gesture={gesture}>

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useTheme } from '@/components/ui/theme';
 import { SPACING } from '@/constants/theme';
-import { TARGET_GAP } from '@/lib/player/calculatePlayerLayout';
+import { TARGET_GAP_PT } from '@/lib/player/calculatePlayerLayout';
 import { getTargetStatus } from '@/lib/player/getTargetStatus';
 import { getCurrentTrial, getPlacedTargetIndex, isTrialComplete } from '@/lib/player/playerState';
 
@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: TARGET_GAP,
+    gap: TARGET_GAP_PT,
     justifyContent: 'center',
   },
 });

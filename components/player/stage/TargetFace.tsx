@@ -11,7 +11,7 @@ import { createStyles, getTintColor, useTheme } from '@/components/ui/theme';
 import { HIGHLIGHT_COLORS } from '@/constants/playerColors';
 import { RADIUS, SIZES, SPACING, type ColorRole } from '@/constants/theme';
 import type { Target } from '@/lib/player/buildDeck';
-import { TARGET_PADDING, type TargetLayout } from '@/lib/player/calculatePlayerLayout';
+import { TARGET_PADDING_PT, type TargetLayout } from '@/lib/player/calculatePlayerLayout';
 import type { TargetStatus } from '@/lib/player/getTargetStatus';
 
 import { ScanHighlight } from '../input/ScanHighlight';
@@ -89,7 +89,7 @@ const useStyles = createStyles((colors) => ({
     flexGrow: 1,
     gap: SPACING.xs,
     justifyContent: 'center',
-    padding: TARGET_PADDING + SIZES.thickBorder,
+    padding: TARGET_PADDING_PT + SIZES.thickBorder,
   },
   tintBase: { backgroundColor: colors.surface, borderRadius: RADIUS.sheet },
   row: { flexDirection: 'row', gap: SPACING.md },

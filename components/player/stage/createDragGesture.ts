@@ -77,8 +77,8 @@ export function createDragGesture(
       const targetIndex = findTargetIndex({ x, y });
       hoveredIndex.set(-1);
       const durationMs = press ? performance.now() - press.startedAtMs : 0;
-      const isDeliberate = isReleased && press && durationMs >= holdDurationMs;
-      if (isDeliberate && targetIndex >= 0) scheduleOnRN(reportDrop, targetIndex, durationMs);
+      const isValidDrop = isReleased && press && durationMs >= holdDurationMs;
+      if (isValidDrop && targetIndex >= 0) scheduleOnRN(reportDrop, targetIndex, durationMs);
       else liftProgress.set(animateValue(0, DURATION_MS.fade, isMotionReduced));
     });
 }

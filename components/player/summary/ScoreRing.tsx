@@ -7,11 +7,16 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import type { Score } from '@/lib/player/buildSummary';
 
-const DIAMETER = 170;
-const STROKE_WIDTH = 14;
-const CENTER = DIAMETER / 2;
-const RING = { cx: CENTER, cy: CENTER, r: CENTER - STROKE_WIDTH / 2, strokeWidth: STROKE_WIDTH };
-const CIRCUMFERENCE = 2 * Math.PI * RING.r;
+const DIAMETER_PT = 170;
+const STROKE_WIDTH_PT = 14;
+const CENTER = DIAMETER_PT / 2;
+const RING = {
+  cx: CENTER,
+  cy: CENTER,
+  r: CENTER - STROKE_WIDTH_PT / 2,
+  strokeWidth: STROKE_WIDTH_PT,
+};
+const CIRCUMFERENCE_PT = 2 * Math.PI * RING.r;
 const MAX_SCALE = 1.3;
 /** The longest fraction that fits the ring in the `display` variant, such as "9/10". */
 const MAX_DISPLAY_LENGTH = 4;
@@ -19,7 +24,7 @@ const MAX_DISPLAY_LENGTH = 4;
 export function ScoreRing({ score }: { score: Score }): ReactNode {
   const { t } = useTranslation();
   const { colors, textScale } = useTheme();
-  const size = DIAMETER * Math.min(textScale, MAX_SCALE);
+  const size = DIAMETER_PT * Math.min(textScale, MAX_SCALE);
   const fraction = t('player.summary.fraction', { ...score });
   return (
     <View
@@ -28,14 +33,14 @@ export function ScoreRing({ score }: { score: Score }): ReactNode {
       aria-label={t('player.summary.scoreLabel', { ...score })}
       style={{ height: size, width: size }}
     >
-      <Svg width={size} height={size} viewBox={`0 0 ${DIAMETER} ${DIAMETER}`}>
+      <Svg width={size} height={size} viewBox={`0 0 ${DIAMETER_PT} ${DIAMETER_PT}`}>
         <Circle {...RING} fill={colors.surface} stroke={colors.divider} />
         {score.correct > 0 && (
           <Circle
             {...RING}
             fill="none"
             stroke={colors.primary}
-            strokeDasharray={[(CIRCUMFERENCE * score.correct) / score.total, CIRCUMFERENCE]}
+            strokeDasharray={[(CIRCUMFERENCE_PT * score.correct) / score.total, CIRCUMFERENCE_PT]}
             strokeLinecap="round"
             transform={`rotate(-90 ${CENTER} ${CENTER})`}
           />

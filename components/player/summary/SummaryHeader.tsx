@@ -10,7 +10,7 @@ import { StarRow } from '../StarRow';
 import { useViewFocus } from '../useViewFocus';
 import { ScoreRing } from './ScoreRing';
 
-const STAR_SIZE = 32;
+const STAR_SIZE_PT = 32;
 
 interface SummaryHeaderProps {
   heading: string;
@@ -49,7 +49,7 @@ export function SummaryHeader({
           </Text>
         </View>
         {!isSideBySide && ring}
-        <StarRow count={score.correct} total={score.total} size={STAR_SIZE} />
+        <StarRow count={score.correct} total={score.total} size={STAR_SIZE_PT} />
         {helpMessage !== undefined && (
           <Text variant="heading" color="primary" isCentered>
             {helpMessage}

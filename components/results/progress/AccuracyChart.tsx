@@ -12,7 +12,7 @@ import {
   CHART_SERIES,
   createLegendPath,
   getChartStyles,
-  LEGEND_SYMBOL_SIZE,
+  LEGEND_SYMBOL_SIZE_PT,
 } from '@/lib/results/chartStyles';
 import { describeChart } from '@/lib/results/describeResults';
 import { layoutChart } from '@/lib/results/layoutChart';
@@ -21,11 +21,11 @@ import type { SessionSummary } from '@/lib/results/summarizeSession';
 
 import { ChartCaption } from './ChartCaption';
 
-const MIN_HEIGHT = 160;
+const MIN_HEIGHT_PT = 160;
 const MAX_ASPECT_RATIO = 3;
 const AXIS_MAX_TEXT_SCALE = 1.4;
-const SELECTION_RADIUS = 9;
-const PANEL_INSET = SPACING.lg + SIZES.border;
+const SELECTION_RADIUS_PT = 9;
+const PANEL_INSET_PT = SPACING.lg + SIZES.border;
 
 interface AccuracyChartProps {
   /** Newest first, and not empty. */
@@ -38,8 +38,8 @@ export function AccuracyChart({ summaries, goal }: AccuracyChartProps): ReactNod
   const { t, i18n } = useTranslation();
   const { colors, textScale } = useTheme();
   const [selectedId, setSelectedId] = useState<string>();
-  const width = usePageColumn().width - 2 * PANEL_INSET;
-  const height = Math.max(MIN_HEIGHT, width / MAX_ASPECT_RATIO);
+  const width = usePageColumn().width - 2 * PANEL_INSET_PT;
+  const height = Math.max(MIN_HEIGHT_PT, width / MAX_ASPECT_RATIO);
   const fontSize = TYPOGRAPHY.micro.fontSize * Math.min(textScale, AXIS_MAX_TEXT_SCALE);
   const { language } = i18n;
   const { paths, points, labels, isDense } = useMemo(
@@ -72,7 +72,7 @@ export function AccuracyChart({ summaries, goal }: AccuracyChartProps): ReactNod
           <Circle
             cx={selectedPoint.x}
             cy={selectedPoint.y}
-            r={SELECTION_RADIUS}
+            r={SELECTION_RADIUS_PT}
             fill="none"
             stroke={colors.text}
           />
@@ -96,7 +96,7 @@ export function AccuracyChart({ summaries, goal }: AccuracyChartProps): ReactNod
           .filter(({ series }) => paths[series])
           .map(({ series, label }) => (
             <View key={series} style={styles.legendEntry}>
-              <Svg width={LEGEND_SYMBOL_SIZE} height={LEGEND_SYMBOL_SIZE}>
+              <Svg width={LEGEND_SYMBOL_SIZE_PT} height={LEGEND_SYMBOL_SIZE_PT}>
                 <Path d={createLegendPath(series)} {...pathStyles[series]} />
               </Svg>
               <Text variant="micro" color="secondaryText">

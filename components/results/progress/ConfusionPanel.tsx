@@ -12,15 +12,15 @@ import { usePageColumn } from '@/components/ui/usePageColumn';
 import { MAX_LESSON_CATEGORY_COUNT } from '@/constants/limits';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import type { ConfusionCell, ConfusionMatrix } from '@/lib/results/confusionMatrix';
-import { describeCommonestError, formatCategoryName } from '@/lib/results/describeResults';
+import { describeMostFrequentError, formatCategoryName } from '@/lib/results/describeResults';
 
 /** At 100% text size. A matrix whose columns would be narrower is shown as text. */
-const MIN_COLUMN_WIDTH = 70;
-const ROW_HEADER_WIDTH = 88;
+const MIN_COLUMN_WIDTH_PT = 70;
+const ROW_HEADER_WIDTH_PT = 88;
 
 const CELL_TEXT_COLORS = {
   correctCell: 'primary',
-  commonestErrorCell: 'warning',
+  mostFrequentErrorCell: 'warning',
   errorCell: 'secondaryText',
 } as const;
 
@@ -40,7 +40,7 @@ function describeRow({ category, cells }: ConfusionMatrix['rows'][number], t: TF
 
 function getCellType(cell: ConfusionCell, matrix: ConfusionMatrix): keyof typeof CELL_TEXT_COLORS {
   if (cell.correct === cell.chosen) return 'correctCell';
-  return cell === matrix.commonestError ? 'commonestErrorCell' : 'errorCell';
+  return cell === matrix.mostFrequentError ? 'mostFrequentErrorCell' : 'errorCell';
 }
 
 export function ConfusionPanel({ matrix }: MatrixProps): ReactNode {
@@ -52,10 +52,10 @@ export function ConfusionPanel({ matrix }: MatrixProps): ReactNode {
       <View>
         <Heading>{t('progress.mixUps.title')}</Heading>
         <Text variant="caption" color="secondaryText">
-          {describeCommonestError(matrix, t)}
+          {describeMostFrequentError(matrix, t)}
         </Text>
       </View>
-      {columnWidth >= MIN_COLUMN_WIDTH * textScale ? (
+      {columnWidth >= MIN_COLUMN_WIDTH_PT * textScale ? (
         <MatrixGrid matrix={matrix} />
       ) : (
         matrix.rows.map((row) => (
@@ -71,7 +71,7 @@ export function ConfusionPanel({ matrix }: MatrixProps): ReactNode {
 function MatrixGrid({ matrix }: MatrixProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const rowHeaderSize = { width: ROW_HEADER_WIDTH * useTheme().textScale };
+  const rowHeaderSize = { width: ROW_HEADER_WIDTH_PT * useTheme().textScale };
   // A narrow column would break its header inside a word. The row headers have the whole names.
   const headerLineCount = matrix.rows.length < MAX_LESSON_CATEGORY_COUNT ? 2 : 1;
   return (
@@ -134,6 +134,6 @@ const useStyles = createStyles((colors) => ({
   column: { flex: 1, minWidth: 0 },
   cell: { borderRadius: RADIUS.small, borderWidth: SIZES.border, paddingVertical: SPACING.sm },
   correctCell: { backgroundColor: colors.primaryContainer, borderColor: colors.primaryContainer },
-  commonestErrorCell: { backgroundColor: colors.warningContainer, borderColor: colors.warning },
+  mostFrequentErrorCell: { backgroundColor: colors.warningContainer, borderColor: colors.warning },
   errorCell: { backgroundColor: colors.fill, borderColor: colors.fill },
 }));

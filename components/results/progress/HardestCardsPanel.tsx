@@ -13,8 +13,8 @@ import { describeCardDifficulty } from '@/lib/results/describeResults';
 import type { CardDifficulty } from '@/lib/results/findHardestCards';
 import { selectCardsByOrigin } from '@/store/resultSelectors';
 
-const TILE_WIDTH = 100;
-const IMAGE_SIZE = 80;
+const TILE_WIDTH_PT = 100;
+const IMAGE_SIZE_PT = 80;
 
 export function HardestCardsPanel({ cards }: { cards: CardDifficulty[] }): ReactNode {
   const { t } = useTranslation();
@@ -26,8 +26,12 @@ export function HardestCardsPanel({ cards }: { cards: CardDifficulty[] }): React
       <Heading>{t('progress.hardestCards.title')}</Heading>
       <View style={styles.grid}>
         {cards.map((card) => (
-          <View key={card.key} accessible style={[styles.tile, { width: TILE_WIDTH * textScale }]}>
-            <Thumbnail imageHash={cardsByKey.get(card.key)?.imageHash} size={IMAGE_SIZE} />
+          <View
+            key={card.key}
+            accessible
+            style={[styles.tile, { width: TILE_WIDTH_PT * textScale }]}
+          >
+            <Thumbnail imageHash={cardsByKey.get(card.key)?.imageHash} size={IMAGE_SIZE_PT} />
             <Text variant="captionStrong" isCentered style={styles.label}>
               {card.label}
             </Text>

@@ -6,7 +6,7 @@ import {
   CHART_SERIES,
   createLegendPath,
   getChartStyles,
-  LEGEND_SYMBOL_SIZE,
+  LEGEND_SYMBOL_SIZE_PT,
   type PathStyle,
 } from '../chartStyles';
 import { describeChart, type Translator } from '../describeResults';
@@ -41,7 +41,10 @@ export function buildChartHtml(
   const legendHtml = legend
     .filter(({ series }) => paths[series])
     .map(
-      ({ series, label }) => `<svg width="${LEGEND_SYMBOL_SIZE}" height="${LEGEND_SYMBOL_SIZE}">
+      ({
+        series,
+        label,
+      }) => `<svg width="${LEGEND_SYMBOL_SIZE_PT}" height="${LEGEND_SYMBOL_SIZE_PT}">
         ${buildPath(createLegendPath(series), styles[series])}</svg><span>${escape(label)}</span>`,
     );
   return `<svg class="chart" role="img" aria-label="${escape(description)}"

@@ -7,7 +7,7 @@ import type { PaperSize } from '@/services/printer';
 
 import {
   describeCardDifficulty,
-  describeCommonestError,
+  describeMostFrequentError,
   describeGoal,
   describeGoalProgress,
   describeLessonFigures,
@@ -64,7 +64,7 @@ function buildLessonSection(
   const parts = [
     `<div class="figures">${status}${figures.join('')}</div>`,
     buildChartHtml(summaries, goal, translator),
-    buildTextElement('p', describeCommonestError(analysis.confusionMatrix, t)),
+    buildTextElement('p', describeMostFrequentError(analysis.confusionMatrix, t)),
     bias && `<p class="warning"><b>${escape(bias.title)}</b><br>${escape(bias.message)}</p>`,
   ];
   return buildSection(lesson.title, parts, 'lesson');
