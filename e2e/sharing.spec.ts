@@ -74,3 +74,28 @@ test('opens the import preview for a file dropped on the window', async ({ page 
 
   await expect(page.getByRole('heading', { name: 'Import lessons' })).toBeVisible();
 });
+
+for (const [description, text] of [
+  ['truncated', '{"formatVersion":1,"cards":['],
+  ['deeply nested', `{"formatVersion":1,"cards":${'['.repeat(100_000)}${']'.repeat(100_000)}}`],
+]) {
+  test(`rejects a ${description} file`, async ({ page }) => {
+    await page.goto('/');
+
+    await chooseFiles(getButton(page, 'Import a file'), {
+      ...createJsonFile({}),
+      buffer: Buffer.from(text),
+    });
+
+    await expect(page.getByRole('dialog')).toContainText("This file isn't a lesson package.");
+  });
+}
+
+test('imports a file with a byte order mark and CRLF line endings', async ({ page }) => {
+  const text = JSON.stringify(await renderLessonsJson(), null, 2).replaceAll('\n', '\r\n');
+  await page.goto('/');
+
+  await importFile(page, { ...createJsonFile({}), buffer: Buffer.from(`\uFEFF${text}`) });
+
+  await expect(page.getByTestId('stored-image').first()).toHaveJSProperty('naturalWidth', 256);
+});

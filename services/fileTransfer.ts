@@ -9,6 +9,11 @@ export interface InputFile {
   readBytes(offset: number, length: number): Promise<Uint8Array>;
   /** Decodes the file as UTF-8, possibly with a byte order mark. iOS may reject invalid UTF-8. */
   readText(): Promise<string>;
+  /**
+   * Runs `JSON.parse` off the main thread, which phones cannot. Members of the top-level
+   * `base64Fields` may arrive already decoded, as a Uint8Array.
+   */
+  parseJson?: (base64Fields: readonly string[]) => Promise<unknown>;
   /** Frees the app's temporary copy or handle. The user's own file is never changed. */
   releaseFile(): Promise<void>;
 }

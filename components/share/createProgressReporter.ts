@@ -1,6 +1,6 @@
 import type { ProgressReporter } from '@/lib/packages/packageContent';
 
-const YIELD_INTERVAL_MS = 100;
+const YIELD_INTERVAL_MS = 200;
 
 /**
  * Returns a reporter that rejects once `signal` is aborted. It yields to the event loop at

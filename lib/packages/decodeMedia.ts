@@ -25,10 +25,10 @@ function decodeBase64(base64: string): Uint8Array | undefined {
   return bytes;
 }
 
-/** Returns undefined unless `value` is the base64 of a file in a format that `field` allows. */
+/** Returns undefined unless `value` is a file, as base64 or bytes, in a format that `field` allows. */
 export function decodeMedia(field: MediaField, value: unknown): Uint8Array | undefined {
-  const bytes = typeof value === 'string' ? decodeBase64(value) : undefined;
-  if (!bytes) return undefined;
+  const bytes = typeof value === 'string' ? decodeBase64(value) : value;
+  if (!(bytes instanceof Uint8Array)) return undefined;
   const isSupported =
     field === 'images' ? isSupportedImage(bytes) : detectAudioFormat(bytes) !== undefined;
   return isSupported ? bytes : undefined;

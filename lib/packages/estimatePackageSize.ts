@@ -4,9 +4,8 @@ import sumBy from 'lodash/sumBy';
 import { mapInBatches } from '@/lib/storage/mapInBatches';
 
 import type { ExportContent } from './exportContent';
-import { listMediaPaths } from './packageMedia';
+import { BASE64_CHARACTERS_PER_BYTE, listMediaPaths } from './packageMedia';
 
-const BASE64_EXPANSION = 4 / 3;
 const TYPICAL_SESSION_BYTES = 800;
 const TYPICAL_ATTEMPT_BYTES = 400;
 
@@ -26,5 +25,7 @@ export async function estimatePackageSize(
   getSizeBytes: (path: string) => Promise<number | null>,
 ): Promise<number> {
   const mediaSizesBytes = await mapInBatches(listMediaPaths(content), getSizeBytes);
-  return Math.round(estimateRecordBytes(content) + sum(mediaSizesBytes) * BASE64_EXPANSION);
+  return Math.round(
+    estimateRecordBytes(content) + sum(mediaSizesBytes) * BASE64_CHARACTERS_PER_BYTE,
+  );
 }

@@ -1,6 +1,6 @@
 import type { InputFile } from '@/services/fileTransfer';
 
-export type PackageFile = Pick<InputFile, 'sizeBytes' | 'readBytes' | 'readText'>;
+export type PackageFile = Pick<InputFile, 'sizeBytes' | 'readBytes' | 'readText' | 'parseJson'>;
 
 /**
  * The unit that both JSON readers emit. A top-level array or object yields one `member` entry for

@@ -9,6 +9,7 @@ export const MEDIA_FIELDS = ['images', 'audioClips'] as const;
 
 /** Files that are read or written concurrently. Eight typical photos are about 1 MB. */
 export const MEDIA_BATCH_SIZE = 8;
+export const BASE64_CHARACTERS_PER_BYTE = 4 / 3;
 
 export type MediaField = (typeof MEDIA_FIELDS)[number];
 

@@ -1,12 +1,15 @@
 import type { EntryReader, PackageEntry, PackageFile } from './packageEntry';
-import { wrapParseErrors } from './PackageError';
+import { PackageError } from './PackageError';
 import { assertEntryLength, assertJsonDepth, assertRecordCount } from './packageLimits';
+import { BASE64_CHARACTERS_PER_BYTE, MEDIA_FIELDS } from './packageMedia';
 
 function isContainer(value: unknown): value is object {
   return typeof value === 'object' && value !== null;
 }
 
 function assertValueLimits(value: unknown, depth: number): void {
+  if (value instanceof Uint8Array)
+    return assertEntryLength(value.length * BASE64_CHARACTERS_PER_BYTE);
   if (typeof value === 'string') assertEntryLength(value.length);
   if (!isContainer(value)) return;
   assertJsonDepth(depth);
@@ -18,10 +21,20 @@ function listMemberEntries(field: string, container: object): PackageEntry[] {
   return Object.entries(container).map(([key, value]) => ({ type: 'member', field, key, value }));
 }
 
+async function parseRoot(file: PackageFile): Promise<object> {
+  try {
+    if (file.parseJson) return (await file.parseJson(MEDIA_FIELDS)) as object;
+    // `trimStart` also removes a byte order mark.
+    return JSON.parse((await file.readText()).trimStart());
+  } catch (cause) {
+    // A RangeError is a stack overflow on deeply nested JSON. Any other error is a failed read.
+    if (!(cause instanceof SyntaxError || cause instanceof RangeError)) throw cause;
+    throw new PackageError('invalid', `Invalid JSON: ${String(cause)}`, { cause });
+  }
+}
+
 async function parseEntries(file: PackageFile): Promise<PackageEntry[]> {
-  const text = await file.readText();
-  // `trimStart` also removes a byte order mark.
-  const root = wrapParseErrors('JSON', (): object => JSON.parse(text.trimStart()));
+  const root = await parseRoot(file);
   assertValueLimits(root, 1);
   return Object.entries(root).flatMap(([field, value]): PackageEntry[] => [
     ...(isContainer(value) ? listMemberEntries(field, value) : []),

@@ -1,8 +1,8 @@
 import type { FileExporter, OutputFile } from '../fileTransfer';
+import { runFileWorker } from './runFileWorker';
 
 /** No event reports that a download has started, after which its URL is no longer needed. */
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
-const ENCODING_BUFFER_BYTES = 2_000_000;
 
 function downloadBlob(blob: Blob, fileName: string): void {
   const link = document.createElement('a');
@@ -15,15 +15,9 @@ function downloadBlob(blob: Blob, fileName: string): void {
 async function createFile(fileName: string, mimeType: string): Promise<OutputFile> {
   // The browser keeps Blobs outside the JavaScript heap and pages them to disk.
   const parts: Blob[] = [];
-  // Encoding into one buffer avoids the temporary copies that `new Blob([text])` makes.
-  const buffer = new Uint8Array(ENCODING_BUFFER_BYTES);
   return {
     async appendText(text) {
-      for (let offset = 0; offset < text.length;) {
-        const { read, written } = new TextEncoder().encodeInto(text.slice(offset), buffer);
-        parts.push(new Blob([buffer.subarray(0, written)]));
-        offset += read;
-      }
+      parts.push(await runFileWorker('encodeText', text));
     },
     async deliverFile() {
       const blob = new Blob(parts.splice(0), { type: mimeType });

@@ -6,8 +6,9 @@ import { detectAudioFormat } from '@/lib/audio/detectAudioFormat';
 import { createFailureLogger } from '../shared/createFailureLogger';
 import type { FileStore } from '../storage';
 import { batchCalls } from './batchCalls';
-import { createBlob, readBlobBase64 } from './blobs';
+import { createBlob } from './blobs';
 import { createObjectUrlCache } from './createObjectUrlCache';
+import { runFileWorker } from './runFileWorker';
 
 /** Several times the number of thumbnails that fit on a large display. */
 const MAX_OBJECT_URL_COUNT = 1000;
@@ -59,7 +60,7 @@ export function createFileStore(): FileStore {
       const file = await readFile(path);
       return file instanceof Blob ? file.text() : (file ?? null);
     },
-    readBase64: (path) => readBlob(path, readBlobBase64),
+    readBase64: (path) => readBlob(path, (blob) => runFileWorker('encodeBase64', blob)),
     getSizeBytes: (path) => readBlob(path, (blob) => blob.size),
     writeText: writeFile,
     writeBytes: (path, bytes) => writeFile(path, createBlob(bytes, getMimeType(path, bytes))),
