@@ -1,5 +1,4 @@
 import { isValidElement } from 'react';
-import type { View, ViewProps } from 'react-native';
 
 import type { ScreenReaderService } from '@/services/accessibility';
 
