@@ -25,6 +25,8 @@ async function writeServiceWorker(): Promise<void> {
     globPatterns: ['**/*'],
     // Replaces the default, which would skip the fonts under assets/node_modules.
     globIgnores: ['**/*.map', 'metadata.json'],
+    // These file names already contain a content hash.
+    dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 10 * BYTES_PER_MEGABYTE,
     navigateFallback: '/index.html',
     clientsClaim: true,
