@@ -1,4 +1,5 @@
 import { isValidElement } from 'react';
+import type { ViewProps } from 'react-native';
 
 import type { ScreenReaderService } from '@/services/accessibility';
 
