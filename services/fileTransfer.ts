@@ -40,8 +40,8 @@ export type ExportDestination = 'shareSheet' | 'directory' | 'download';
 /** A temporary file that is written in parts and then handed to the user. */
 export interface OutputFile {
   appendText(text: string): Promise<void>;
-  /** A share sheet resolves to `handedOver` whether or not the user sent the file. */
-  deliverFile(destination: ExportDestination): Promise<'handedOver' | 'canceled'>;
+  /** A share sheet resolves to `delivered` whether or not the user sent the file. */
+  deliverFile(destination: ExportDestination): Promise<'delivered' | 'canceled'>;
   /** Deletes a file that will not be delivered. */
   discardFile(): Promise<void>;
 }

@@ -13,7 +13,7 @@ interface FileExport {
 }
 
 export interface FileDelivery {
-  status: 'handedOver' | 'canceled';
+  status: 'delivered' | 'canceled';
   fileName: string;
 }
 

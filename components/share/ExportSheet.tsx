@@ -73,7 +73,7 @@ export function ExportSheet({
       exportPackage(content, { subject, destination, reportProgress }),
     );
     const omissions = listExportOmissions(delivery, t);
-    if (delivery.status === 'handedOver') onDelivered?.(destination, omissions.length > 0);
+    if (delivery.status === 'delivered') onDelivered?.(destination, omissions.length > 0);
     return { ...delivery, omissions };
   };
 

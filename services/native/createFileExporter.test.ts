@@ -25,7 +25,7 @@ describe('share sheet', () => {
   it('shares the appended parts as one file', async () => {
     const file = await createExport();
 
-    expect(await file.deliverFile('shareSheet')).toBe('handedOver');
+    expect(await file.deliverFile('shareSheet')).toBe('delivered');
     expect(shareSheet.sharedFiles).toMatchObject([
       { name: 'Fruit.cubbysort', text: '["🍌","é"]', mimeType: 'application/json' },
     ]);
@@ -72,7 +72,7 @@ describe('directory', () => {
   });
 
   it('moves the file out of the cache into the picked directory', async () => {
-    expect(await (await createExport()).deliverFile('directory')).toBe('handedOver');
+    expect(await (await createExport()).deliverFile('directory')).toBe('delivered');
 
     expect(readFileText(`${DIRECTORY_URI}/Fruit.cubbysort`)).toBe('["🍌","é"]');
     expect(listCachedFiles()).toEqual([]);

@@ -27,12 +27,12 @@ async function copyIfAbsent(file: File, directory: Directory): Promise<boolean> 
 }
 
 /** Copies `file` natively. On a name conflict, renames `file` to "name (2).ext" and so on. */
-export async function saveToPickedDirectory(file: File): Promise<'handedOver' | 'canceled'> {
+export async function saveToPickedDirectory(file: File): Promise<'delivered' | 'canceled'> {
   const directory = await pickDirectory();
   if (!directory) return 'canceled';
   const originalName = file.name;
   for (let copyNumber = 2; !(await copyIfAbsent(file, directory)); copyNumber++) {
     file.rename(originalName.replace(/(\.[^.]*)?$/, ` (${copyNumber})$1`));
   }
-  return 'handedOver';
+  return 'delivered';
 }

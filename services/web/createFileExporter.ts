@@ -24,7 +24,7 @@ async function createFile(fileName: string, mimeType: string): Promise<OutputFil
       // A Blob that exceeded the browser's quota fails only when it is read.
       await blob.slice(-1).arrayBuffer();
       downloadBlob(blob, fileName);
-      return 'handedOver';
+      return 'delivered';
     },
     async discardFile() {
       parts.length = 0;

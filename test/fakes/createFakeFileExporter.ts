@@ -49,7 +49,7 @@ export function createFakeFileExporter(): FakeFileExporter {
           await closeFile();
           if (exporter.isCanceling && destination === 'directory') return 'canceled';
           exporter.deliveredFiles.push({ name, mimeType, text: parts.join(''), destination });
-          return 'handedOver';
+          return 'delivered';
         },
         discardFile: closeFile,
       };
