@@ -5,6 +5,7 @@ import { restartStore, runBackgroundTasks, startStore } from '@/test/startStore'
 
 import { beginImport } from './importTransaction';
 import { saveImage } from './mediaThunks';
+import { dismissNotice } from './startupThunks';
 import { setStorageStatus } from './storageSlice';
 import { updateData } from './updateData';
 
@@ -117,6 +118,18 @@ describe('media clean-up', () => {
     await runBackgroundTasks();
 
     expect(hasFile()).toBe(true);
+  });
+
+  it('resumes after the recovery notice is dismissed', async () => {
+    const { services, hasFile } = await startWithFile({ cards: [CARD] });
+    services.keyValueStore.values.set('cards', '{');
+    const store = await restartStore(services);
+    await store.dispatch(dismissNotice('collectionsReset'));
+    await restartStore(services);
+
+    await runBackgroundTasks();
+
+    expect(hasFile()).toBe(false);
   });
 });
 

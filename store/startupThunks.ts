@@ -1,5 +1,5 @@
 import { loadAppData, readAvailableData } from '@/lib/storage/loadAppData';
-import { RECOVERY_NOTICE_KEY, type StorageNotice } from '@/lib/storage/notices';
+import { finishRecovery, type StorageNotice } from '@/lib/storage/notices';
 import { StorageError } from '@/lib/storage/StorageError';
 
 import { setData } from './dataSlice';
@@ -75,9 +75,6 @@ export function openReadOnly(): AppThunk<Promise<void>> {
 export function dismissNotice(type: StorageNotice['type']): AppThunk<Promise<void>> {
   return async (dispatch) => {
     dispatch(removeNotice(type));
-    if (type === 'unreadableSessions') return;
-    await dispatch(
-      runMaintenance((writer) => writer.keyValueStore.removeItem(RECOVERY_NOTICE_KEY)),
-    );
+    if (type !== 'unreadableSessions') await dispatch(runMaintenance(finishRecovery));
   };
 }

@@ -1,7 +1,7 @@
 import type { AppData } from './appData';
 import { AUDIO_DIRECTORY, getAudioPath, getImagePath, IMAGE_DIRECTORY } from './filePaths';
 import { mapInBatches } from './mapInBatches';
-import { hasCollectionRecoveryKey } from './recoveryKeys';
+import { listCollectionRecoveryKeys } from './recoveryKeys';
 import { readSnapshots } from './snapshots';
 import type { Stores } from './stores';
 
@@ -46,7 +46,7 @@ export async function deleteUnreferencedMedia(
   datasets: AppData[],
   isPathRetained: (path: string) => boolean,
 ): Promise<void> {
-  if (await hasCollectionRecoveryKey(stores)) return;
+  if ((await listCollectionRecoveryKeys(stores)).length > 0) return;
   const paths = [
     ...(await stores.fileStore.listFiles(IMAGE_DIRECTORY)),
     ...(await stores.fileStore.listFiles(AUDIO_DIRECTORY)),

@@ -3,10 +3,10 @@ import type { Stores } from './stores';
 
 const RECOVERY_KEY_PREFIX = 'recovery:';
 
-export async function hasCollectionRecoveryKey(stores: Stores): Promise<boolean> {
+export async function listCollectionRecoveryKeys(stores: Stores): Promise<string[]> {
   const prefixes = COLLECTION_KEYS.map((key) => RECOVERY_KEY_PREFIX + key);
   const keys = await stores.keyValueStore.listKeys();
-  return keys.some((key) => prefixes.some((prefix) => key.startsWith(prefix)));
+  return keys.filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
 }
 
 /** Keeps the invalid `text` of `key` under a new key, so that `key` may be overwritten. */
