@@ -75,7 +75,7 @@ export function commitChanges(writer: Writer, changes: Changes): AppThunk<Promis
   };
 }
 
-/** Commits an edit by the user, all or nothing, and replaces the undo entry. */
+/** Commits an edit by the user, all or nothing. Replaces the undo entry unless nothing changed. */
 export function commitEdit(writer: Writer, edit: Edit): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { update, sessions: saved = [], deletedSessionIds = [], undoMessage } = edit;
@@ -83,6 +83,7 @@ export function commitEdit(writer: Writer, edit: Edit): AppThunk<Promise<void>> 
     const affectedIds = new Set([...savedSessionIds, ...deletedSessionIds]);
     const summaries = affectedIds.size > 0 ? await dispatch(ensureSummariesLoaded(writer)) : [];
     const removed = summaries.filter((summary) => affectedIds.has(summary.id));
+    const previous = getState().data;
 
     let undoEntry: Omit<UndoEntry, 'settingsAfterEdit'> | null = null;
     if (undoMessage) {
@@ -91,12 +92,13 @@ export function commitEdit(writer: Writer, edit: Edit): AppThunk<Promise<void>> 
       const { sessions, unreadableIds } = partitionSessionFiles(files);
       // Undo is not offered if it could not bring every session back.
       if (unreadableIds.length === 0) {
-        undoEntry = { message: undoMessage, data: getState().data, sessions, savedSessionIds };
+        undoEntry = { message: undoMessage, data: previous, sessions, savedSessionIds };
       }
     }
     await dispatch(commitChanges(writer, { update, saved, removed }));
-    dispatch(
-      setUndoEntry(undoEntry && { ...undoEntry, settingsAfterEdit: getState().data.settings }),
-    );
+
+    const next = getState().data;
+    if (next === previous && affectedIds.size === 0) return;
+    dispatch(setUndoEntry(undoEntry && { ...undoEntry, settingsAfterEdit: next.settings }));
   };
 }

@@ -60,6 +60,15 @@ describe('undoLastEdit', () => {
     expect(store.getState().data).toMatchObject({ lessons: [], students: [{ name: 'Sam' }] });
   });
 
+  it('works after an import that changed nothing', async () => {
+    const { store } = await startWithDeletedLesson();
+    await store.dispatch(beginImport()).commitImport({ update: (data) => data });
+
+    await store.dispatch(undoLastEdit());
+
+    expect(store.getState().data).toMatchObject(createLibrary());
+  });
+
   it('works after a change of settings, and keeps that change', async () => {
     const { store } = await startWithDeletedLesson();
     await store.dispatch(updateSettings({ mode: 'student' }));
