@@ -8,7 +8,7 @@ export interface Voice {
 export interface SpeechOptions {
   /** A BCP 47 tag. */
   language: string;
-  /** Ignored when no such voice is installed. */
+  /** Ignored unless it is an installed voice of `language`. */
   voiceId?: string;
   /** 1 is the voice's normal speed. */
   rate?: number;

@@ -71,6 +71,12 @@ it('speaks with the default voice when the chosen one is not installed', async (
   expect(speechEngine.queue).toMatchObject([{ text: 'Banana', voice: undefined }]);
 });
 
+it('speaks with the default voice when the chosen one has another language', async () => {
+  await startSpeaking('Plátano', { language: 'es-ES', voiceId: 'en-gb-local' });
+
+  expect(speechEngine.queue).toMatchObject([{ text: 'Plátano', voice: undefined }]);
+});
+
 it('speaks when the engine cannot list its voices', async () => {
   captureWarnings();
   speechEngine.canListVoices = false;

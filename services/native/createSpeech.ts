@@ -1,6 +1,8 @@
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
+import { findChosenVoice } from '@/lib/audio/selectVoice';
+
 import { createFailureLogger } from '../shared/createFailureLogger';
 import { createUtteranceController } from '../shared/createUtteranceController';
 import type { SpeechOptions, SpeechService, Voice } from '../sound';
@@ -27,7 +29,7 @@ export function createSpeech(audioSession: AudioSession): SpeechService {
       // Android passes the tag to `Locale(language)`, which does not parse a region.
       language: Platform.OS === 'android' ? options.language.split('-')[0] : options.language,
       // iOS stays silent and emits no event for an unknown voice.
-      voice: voices?.find(({ id }) => id === options.voiceId)?.id,
+      voice: findChosenVoice(voices ?? [], options)?.id,
       // Android keeps the previous rate when none is given.
       rate: options.rate ?? 1,
     };
