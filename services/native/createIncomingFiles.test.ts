@@ -66,16 +66,31 @@ it('reports a file that cannot be opened', async () => {
   expect(received).toEqual({ files: [], errors: [expect.any(Error)] });
 });
 
-it.each([
-  ['deletes the Inbox copy', INBOX_URL, undefined],
-  ['keeps a file outside the app', 'file:///sdcard/Inbox/a.cubbysort', '{}'],
-])('%s on release', async (_description, url, expectedText) => {
-  system.launchUrl = addFile(url, '{}');
+it('leaves nothing in the Inbox when the file is never released', async () => {
+  system.launchUrl = addFile(INBOX_URL, '{}');
+
+  await startListening();
+
+  expect(readFileText(INBOX_URL)).toBeUndefined();
+});
+
+it('deletes the Inbox copy on release', async () => {
+  system.launchUrl = addFile(INBOX_URL, '{}');
   const { files } = await startListening();
 
   await files[0].releaseFile();
 
-  expect(readFileText(url)).toBe(expectedText);
+  expect([...disk.files.keys()]).toEqual([]);
+});
+
+it('keeps a file outside the app on release', async () => {
+  const url = addFile('file:///sdcard/Inbox/a.cubbysort', '{}');
+  system.launchUrl = url;
+  const { files } = await startListening();
+
+  await files[0].releaseFile();
+
+  expect(readFileText(url)).toBe('{}');
 });
 
 describe('redirectSystemPath', () => {
