@@ -25,6 +25,12 @@ it('sets page margins, which iOS otherwise omits', async () => {
   expect(printDialog.jobs[0].margins).toEqual({ top: 28, right: 28, bottom: 28, left: 28 });
 });
 
+it('sets the text zoom, which on Android otherwise follows the system font size', async () => {
+  await printer.printDocument(DOCUMENT);
+
+  expect(printDialog.jobs).toMatchObject([{ textZoom: 100 }]);
+});
+
 it('resolves when the print dialog is canceled', async () => {
   printDialog.errorCode = 'ERR_PRINT_INCOMPLETE';
 

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
-import { printAsync, printToFileAsync } from 'expo-print';
+import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
 
-import type { PaperSize, Printer } from '../printer';
+import type { PaperSize, PrintDocument, Printer } from '../printer';
 import { hasErrorCode } from './hasErrorCode';
 import { shareFile } from './shareFile';
 import { allocateTemporaryFile } from './temporaryFiles';
@@ -15,24 +15,31 @@ const PAGE_SIZES_PT: Record<PaperSize, { width: number; height: number }> = {
 /** About 10 mm. The default on iOS is 0; Android takes its margins from the `@page` rule. */
 const IOS_MARGINS_PT = { top: 28, right: 28, bottom: 28, left: 28 };
 
+/** Without it, Android scales the text by the system's font size, and the pages overflow. */
+const ANDROID_TEXT_ZOOM_PERCENT = 100;
+
+/** Only `printToFileAsync` declares `textZoom`, but both calls take the same native record. */
+function buildPrintOptions({ html, paperSize }: PrintDocument): FilePrintOptions {
+  return {
+    html,
+    ...PAGE_SIZES_PT[paperSize],
+    margins: IOS_MARGINS_PT,
+    textZoom: ANDROID_TEXT_ZOOM_PERCENT,
+  };
+}
+
 export function createPrinter(): Printer {
   return {
-    async printDocument({ html, paperSize }) {
+    async printDocument(document) {
       try {
-        await printAsync({ html, margins: IOS_MARGINS_PT, ...PAGE_SIZES_PT[paperSize] }).finally(
-          waitForDismissal,
-        );
+        await printAsync(buildPrintOptions(document)).finally(waitForDismissal);
       } catch (error) {
         // iOS reports a canceled dialog as an error.
         if (!hasErrorCode(error, 'ERR_PRINT_INCOMPLETE')) throw error;
       }
     },
-    async sharePdf({ html, paperSize }, fileName) {
-      const { uri } = await printToFileAsync({
-        html,
-        margins: IOS_MARGINS_PT,
-        ...PAGE_SIZES_PT[paperSize],
-      });
+    async sharePdf(document, fileName) {
+      const { uri } = await printToFileAsync(buildPrintOptions(document));
       const namedFile = allocateTemporaryFile(fileName);
       await new File(uri).move(namedFile);
       await shareFile(namedFile, 'application/pdf');
