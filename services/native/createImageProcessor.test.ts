@@ -111,6 +111,14 @@ describe('convertToJpeg', () => {
   });
 });
 
+it('deletes the decoded images that an earlier launch cached', () => {
+  imageDecoder.diskCache.push(createFakeJpeg('deleted photo'));
+
+  createImageProcessor();
+
+  expect(imageDecoder.diskCache).toEqual([]);
+});
+
 describe('editImage', () => {
   async function describeEdit(edit) {
     const uri = addFile('file:///app/Documents/images/a.jpg', await createJpeg(60, 40));

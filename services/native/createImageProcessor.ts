@@ -61,5 +61,7 @@ async function editImage(uri: string, { rotationDegrees, crop }: ImageEdit): Pro
 }
 
 export function createImageProcessor(): ImageProcessor {
+  // On Android, `Image.loadAsync` caches a scaled copy, which would outlive a crop or a deletion.
+  Image.clearDiskCache().catch(createFailureLogger('clearDiskCache'));
   return { maxConcurrency: 2, convertToJpeg, editImage };
 }
