@@ -1,5 +1,7 @@
 import { useEffect, useSyncExternalStore } from 'react';
 
+import { createRegistry } from './createRegistry';
+
 interface MountTracker {
   /** Counts the calling component for as long as it is mounted. */
   useRegistration: () => void;
@@ -7,28 +9,14 @@ interface MountTracker {
 }
 
 export function createMountTracker(): MountTracker {
-  let mountedCount = 0;
-  const listeners = new Set<() => void>();
-
-  function changeMountedCount(delta: number): void {
-    mountedCount += delta;
-    listeners.forEach((notifyListener) => notifyListener());
-  }
-
-  function addListener(listener: () => void): () => void {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  }
+  const { addEntry, listEntries, addListener } = createRegistry<symbol>();
 
   function useRegistration(): void {
-    useEffect(() => {
-      changeMountedCount(1);
-      return () => changeMountedCount(-1);
-    }, []);
+    useEffect(() => addEntry(Symbol('mounted component')), []);
   }
 
   function useIsAnyMounted(): boolean {
-    return useSyncExternalStore(addListener, () => mountedCount > 0);
+    return useSyncExternalStore(addListener, () => listEntries().length > 0);
   }
 
   return { useRegistration, useIsAnyMounted };

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useSyncExternalStore, type RefObject } from 'react';
 
+import { createRegistry } from '@/hooks/createRegistry';
 import type { EditorCheckpoint } from '@/store/checkpointThunks';
 
 interface EditorHandlers {
@@ -13,24 +14,10 @@ interface EditorHandlers {
 type EditorRef = RefObject<EditorHandlers>;
 
 /** Outermost first: a lesson editor can open a category editor, which can open "Add pictures". */
-let editorRefs: readonly EditorRef[] = [];
-const listeners = new Set<() => void>();
-
-function setEditorRefs(nextRefs: readonly EditorRef[]): void {
-  editorRefs = nextRefs;
-  listeners.forEach((notifyListener) => notifyListener());
-}
-
-function addListener(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+const editorRegistry = createRegistry<EditorRef>();
 
 /** Counts an editor as open until the returned function is called. */
-export function registerEditor(editorRef: EditorRef): () => void {
-  setEditorRefs([...editorRefs, editorRef]);
-  return () => setEditorRefs(editorRefs.filter((other) => other !== editorRef));
-}
+export const registerEditor = editorRegistry.addEntry;
 
 export function useEditorRegistration(handlers: EditorHandlers): void {
   const editorRef = useRef(handlers);
@@ -42,11 +29,11 @@ export function useEditorRegistration(handlers: EditorHandlers): void {
 
 /** Returns the open editor that has the named handler. */
 export function useEnclosingEditor(handlerName: keyof EditorHandlers): EditorRef | undefined {
-  return useSyncExternalStore(addListener, () =>
-    editorRefs.find(({ current }) => current[handlerName]),
+  return useSyncExternalStore(editorRegistry.addListener, () =>
+    editorRegistry.listEntries().find(({ current }) => current[handlerName]),
   );
 }
 
 export function listCheckpoints(): EditorCheckpoint[] {
-  return editorRefs.map(({ current }) => current.getCheckpoint());
+  return editorRegistry.listEntries().map(({ current }) => current.getCheckpoint());
 }
