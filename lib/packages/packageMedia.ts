@@ -2,6 +2,7 @@ import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
 import { getAudioPath, getImagePath } from '@/lib/storage/filePaths';
+import { listMediaOwners } from '@/lib/storage/listMediaOwners';
 
 import type { PackageContent } from './packageContent';
 
@@ -34,17 +35,13 @@ export function getMediaPath(field: MediaField, hash: string): string {
 
 function listMediaReferences(content: PackageContent<unknown>): MediaReference[] {
   if (content.packageType === 'results') return [];
-  const owners: { name: string; imageHash?: string; audioHash?: string }[] = [
-    ...content.cards.map((card) => ({ ...card, name: card.label })),
-    ...content.categories,
-    ...(content.packageType === 'backup' ? content.students : []),
-  ];
-  return owners.flatMap(({ name, imageHash, audioHash }) =>
-    MEDIA_FIELDS.flatMap((field) => {
-      const hash = field === 'images' ? imageHash : audioHash;
-      return hash ? [{ field, hash, path: getMediaPath(field, hash), ownerName: name }] : [];
-    }),
-  );
+  return listMediaOwners(content).flatMap((owner) => {
+    const ownerName = 'label' in owner ? owner.label : owner.name;
+    return MEDIA_FIELDS.flatMap((field) => {
+      const hash = field === 'images' ? owner.imageHash : owner.audioHash;
+      return hash ? [{ field, hash, path: getMediaPath(field, hash), ownerName }] : [];
+    });
+  });
 }
 
 /** Returns one reference for each distinct file of `field`. */

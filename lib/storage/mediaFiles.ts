@@ -1,5 +1,6 @@
 import type { AppData } from './appData';
 import { AUDIO_DIRECTORY, getAudioPath, getImagePath, IMAGE_DIRECTORY } from './filePaths';
+import { listMediaOwners } from './listMediaOwners';
 import { mapInBatches } from './mapInBatches';
 import { listCollectionRecoveryKeys } from './recoveryKeys';
 import { readSnapshots } from './snapshots';
@@ -8,16 +9,9 @@ import type { Stores } from './stores';
 /** Returns the members of `paths` that no record in `datasets` refers to. */
 export function findUnreferencedPaths(paths: Iterable<string>, datasets: AppData[]): string[] {
   const unreferencedPaths = new Set(paths);
-  for (const { cards, categories, students } of datasets) {
-    const records: { imageHash?: string; audioHash?: string }[] = [
-      ...cards,
-      ...categories,
-      ...students,
-    ];
-    for (const { imageHash, audioHash } of records) {
-      if (imageHash) unreferencedPaths.delete(getImagePath(imageHash));
-      if (audioHash) unreferencedPaths.delete(getAudioPath(audioHash));
-    }
+  for (const { imageHash, audioHash } of datasets.flatMap(listMediaOwners)) {
+    if (imageHash) unreferencedPaths.delete(getImagePath(imageHash));
+    if (audioHash) unreferencedPaths.delete(getAudioPath(audioHash));
   }
   return [...unreferencedPaths];
 }
