@@ -3,6 +3,7 @@ import { Appearance, Platform } from 'react-native';
 
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { resolvePreferences } from '@/lib/students/resolvePreferences';
 import { selectActiveStudent, selectSettings } from '@/store/selectors';
 
 /** Applies the display settings. In Student mode the student's own values take precedence. */
@@ -10,6 +11,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
   const settings = useAppSelector(selectSettings);
   const student = useAppSelector(selectActiveStudent);
   const overrides = settings.mode === 'student' ? student?.accessSettings : undefined;
+  const { textScale, reduceMotion } = resolvePreferences(settings, overrides);
 
   // Makes the system's pickers, share sheet and navigation bar follow the chosen theme.
   useEffect(() => {
@@ -18,11 +20,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
   }, [settings.theme]);
 
   return (
-    <ThemeProvider
-      theme={settings.theme}
-      textScale={overrides?.textScale ?? settings.textScale}
-      reduceMotion={overrides?.reduceMotion ?? settings.reduceMotion}
-    >
+    <ThemeProvider theme={settings.theme} textScale={textScale} reduceMotion={reduceMotion}>
       {children}
     </ThemeProvider>
   );

@@ -6,6 +6,7 @@ import { useServices } from '@/hooks/useServices';
 import { useSpeech } from '@/hooks/useSpeech';
 import { DEFAULT_ACCESS_SETTINGS } from '@/lib/students/accessDefaults';
 import type { AccessSettings } from '@/lib/students/accessSettings';
+import { resolvePreferences } from '@/lib/students/resolvePreferences';
 import { selectSettings } from '@/store/selectors';
 
 import { AccessContext } from './useAccess';
@@ -37,7 +38,7 @@ export function AccessProvider({
   const deviceSettings = useAppSelector(selectSettings);
   const speaker = useSpeech({ voiceId: settings.voiceId, rate: settings.speechRate });
   const isScreenReaderOn = useIsScreenReaderOn(settings.isScreenReaderUser);
-  const soundOn = settings.soundOn ?? deviceSettings.soundOn;
+  const { soundOn, textScale, reduceMotion } = resolvePreferences(deviceSettings, settings);
   const access = useMemo(
     () =>
       isScreenReaderOn === undefined ? null : { ...settings, soundOn, isScreenReaderOn, speaker },
@@ -49,8 +50,8 @@ export function AccessProvider({
   return (
     <ThemeProvider
       theme={BACKGROUND_THEMES[settings.background] ?? deviceSettings.theme}
-      textScale={settings.textScale ?? deviceSettings.textScale}
-      reduceMotion={settings.reduceMotion ?? deviceSettings.reduceMotion}
+      textScale={textScale}
+      reduceMotion={reduceMotion}
     >
       <AccessContext value={access}>{children}</AccessContext>
     </ThemeProvider>
