@@ -1,6 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 
-import { guardStores } from '@/lib/storage/stores';
+import { guardStores } from '@/lib/storage/guardStores';
 import { createWriteQueue } from '@/lib/storage/writeQueue';
 import type { Services } from '@/services/services';
 
