@@ -21,13 +21,10 @@ export function readUpdatedSessions(
 }
 
 export function updateSession(id: string, changes: EditableSessionFields): AppThunk<Promise<void>> {
-  return (dispatch) =>
-    dispatch(
-      enqueueWrite(async (writer) => {
-        const updatedAt = new Date().toISOString();
-        const sessions = await dispatch(readUpdatedSessions([id], { ...changes, updatedAt }));
-        if (sessions.length === 0) throw new Error(`Cannot read session "${id}"`);
-        await dispatch(commitEdit(writer, { sessions }));
-      }),
-    );
+  return enqueueWrite(async (writer, dispatch) => {
+    const updatedAt = new Date().toISOString();
+    const sessions = await dispatch(readUpdatedSessions([id], { ...changes, updatedAt }));
+    if (sessions.length === 0) throw new Error(`Cannot read session "${id}"`);
+    await dispatch(commitEdit(writer, { sessions }));
+  });
 }

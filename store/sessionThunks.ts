@@ -46,20 +46,16 @@ function replaceActiveSession(writer: Writer, session: Session): AppThunk<Promis
 
 /** Stores the running session. If the app closes, the next start records it as abandoned. */
 export function saveActiveSession(session: Session): AppThunk<Promise<void>> {
-  return (dispatch) =>
-    dispatch(enqueueWrite((writer) => dispatch(replaceActiveSession(writer, session))));
+  return enqueueWrite((writer, dispatch) => dispatch(replaceActiveSession(writer, session)));
 }
 
 /** Adds a completed or abandoned session to the results and clears the active session. */
 export function finishSession(session: Session): AppThunk<Promise<void>> {
-  return (dispatch) =>
-    dispatch(
-      enqueueWrite(async (writer) => {
-        // If the transaction fails, the next start still finds the session with its final status.
-        await dispatch(replaceActiveSession(writer, session));
-        await dispatch(archiveSession(writer, session));
-      }),
-    );
+  return enqueueWrite(async (writer, dispatch) => {
+    // If the transaction fails, the next start still finds the session with its final status.
+    await dispatch(replaceActiveSession(writer, session));
+    await dispatch(archiveSession(writer, session));
+  });
 }
 
 /** Resolves to all summaries, newest first, after pending writes. Reads them once per launch. */
@@ -87,5 +83,5 @@ export function deleteSessions(
   options: UndoOptions = {},
 ): AppThunk<Promise<void>> {
   const edit: Edit = { deletedSessionIds: ids, ...options };
-  return (dispatch) => dispatch(enqueueWrite((writer) => dispatch(commitEdit(writer, edit))));
+  return enqueueWrite((writer, dispatch) => dispatch(commitEdit(writer, edit)));
 }

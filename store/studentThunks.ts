@@ -83,22 +83,19 @@ export function toggleLessonAssignment(
 
 /** Sets the name on the student and on all of the student's sessions, in one transaction. */
 export function renameStudent(studentId: string, name: string): AppThunk<Promise<void>> {
-  return (dispatch) =>
-    dispatch(
-      enqueueWrite(async (writer) => {
-        const summaries = await dispatch(ensureSummariesLoaded(writer));
-        const outdatedIds = summaries
-          .filter((summary) => summary.studentId === studentId && summary.studentName !== name)
-          .map((summary) => summary.id);
-        const sessions = await dispatch(readUpdatedSessions(outdatedIds, { studentName: name }));
-        await dispatch(
-          commitEdit(writer, {
-            update: (data) => applyStudentChanges(data, studentId, () => ({ name })),
-            sessions,
-          }),
-        );
+  return enqueueWrite(async (writer, dispatch) => {
+    const summaries = await dispatch(ensureSummariesLoaded(writer));
+    const outdatedIds = summaries
+      .filter((summary) => summary.studentId === studentId && summary.studentName !== name)
+      .map((summary) => summary.id);
+    const sessions = await dispatch(readUpdatedSessions(outdatedIds, { studentName: name }));
+    await dispatch(
+      commitEdit(writer, {
+        update: (data) => applyStudentChanges(data, studentId, () => ({ name })),
+        sessions,
       }),
     );
+  });
 }
 
 export function renameActiveStudent(name: string): AppThunk<Promise<void>> {
@@ -113,25 +110,22 @@ export function deleteStudent(
   studentId: string,
   options: { isDeletingResults: boolean; undoMessage: string },
 ): AppThunk<Promise<void>> {
-  return (dispatch) =>
-    dispatch(
-      enqueueWrite(async (writer) => {
-        const summaries = await dispatch(ensureSummariesLoaded(writer));
-        const sessionIds = summaries
-          .filter((summary) => summary.studentId === studentId)
-          .map((summary) => summary.id);
-        await dispatch(
-          commitEdit(writer, {
-            update: (data) => ({
-              ...data,
-              students: data.students.filter((student) => student.id !== studentId),
-            }),
-            deletedSessionIds: options.isDeletingResults ? sessionIds : [],
-            undoMessage: options.undoMessage,
-          }),
-        );
+  return enqueueWrite(async (writer, dispatch) => {
+    const summaries = await dispatch(ensureSummariesLoaded(writer));
+    const sessionIds = summaries
+      .filter((summary) => summary.studentId === studentId)
+      .map((summary) => summary.id);
+    await dispatch(
+      commitEdit(writer, {
+        update: (data) => ({
+          ...data,
+          students: data.students.filter((student) => student.id !== studentId),
+        }),
+        deletedSessionIds: options.isDeletingResults ? sessionIds : [],
+        undoMessage: options.undoMessage,
       }),
     );
+  });
 }
 
 export function countStudentSessions(studentId: string): AppThunk<Promise<number>> {

@@ -12,19 +12,16 @@ function revertData(current: AppData, { data, settingsAfterEdit }: UndoEntry): A
 
 /** Does nothing if a later edit has cleared the undo entry. The entry survives a failed write. */
 export function undoLastEdit(): AppThunk<Promise<void>> {
-  return (dispatch, getState) =>
-    dispatch(
-      enqueueWrite(async (writer) => {
-        const { undo } = getState();
-        if (!undo) return;
-        const { sessions, savedSessionIds } = undo;
-        await dispatch(
-          commitEdit(writer, {
-            update: (data) => revertData(data, undo),
-            sessions,
-            deletedSessionIds: savedSessionIds,
-          }),
-        );
+  return enqueueWrite(async (writer, dispatch, getState) => {
+    const { undo } = getState();
+    if (!undo) return;
+    const { sessions, savedSessionIds } = undo;
+    await dispatch(
+      commitEdit(writer, {
+        update: (data) => revertData(data, undo),
+        sessions,
+        deletedSessionIds: savedSessionIds,
       }),
     );
+  });
 }

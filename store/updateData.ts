@@ -42,34 +42,33 @@ function updateSettingsInMemory(update: DataUpdate): AppThunk<{ isApplied: boole
   };
 }
 
+function saveUpdate(update: DataUpdate, { undoMessage }: UndoOptions): AppThunk<Promise<void>> {
+  return enqueueWrite(async (writer, dispatch, getState) => {
+    const previous = getState().data;
+    const next = applyUpdate(previous, update);
+    if (next === previous) return;
+    await saveAppData(writer, previous, next);
+
+    dispatch(setData(next));
+    dispatch(scheduleSnapshot());
+    if (undoMessage) {
+      const entry = { message: undoMessage, data: previous, settingsAfterEdit: next.settings };
+      dispatch(setUndoEntry({ ...entry, sessions: [], savedSessionIds: [] }));
+    } else if (hasChangedRecords(previous, next)) {
+      dispatch(setUndoEntry(null));
+    }
+  });
+}
+
 /**
- * Edits `AppData`; `commitEdit` does so together with sessions. Runs `update` in the write queue on
- * the latest data, and changes the state only after the write. If it rejects, nothing has changed.
+ * Runs `update` in the write queue on the latest data, and changes the state only after the write.
+ * If it rejects, nothing has changed. An edit that also changes sessions needs `commitEdit`, which
+ * first copies the old contents to a journal.
  */
-export function updateData(
-  update: DataUpdate,
-  { undoMessage }: UndoOptions = {},
-): AppThunk<Promise<void>> {
+export function updateData(update: DataUpdate, options: UndoOptions = {}): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const isReadOnly = getState().storage.status === 'readOnly';
     if (isReadOnly && dispatch(updateSettingsInMemory(update)).isApplied) return;
-
-    await dispatch(
-      enqueueWrite(async (writer) => {
-        const previous = getState().data;
-        const next = applyUpdate(previous, update);
-        if (next === previous) return;
-        await saveAppData(writer, previous, next);
-
-        dispatch(setData(next));
-        dispatch(scheduleSnapshot());
-        if (undoMessage) {
-          const entry = { message: undoMessage, data: previous, settingsAfterEdit: next.settings };
-          dispatch(setUndoEntry({ ...entry, sessions: [], savedSessionIds: [] }));
-        } else if (hasChangedRecords(previous, next)) {
-          dispatch(setUndoEntry(null));
-        }
-      }),
-    );
+    await dispatch(saveUpdate(update, options));
   };
 }
