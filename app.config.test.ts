@@ -58,6 +58,12 @@ describe('Android manifest', () => {
     expect(mainActivity.$['android:screenOrientation']).toBe('unspecified');
   });
 
+  it('keeps the activity when a keyboard or switch connects', () => {
+    expect(mainActivity.$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
+    );
+  });
+
   it.each([
     ['links with the URL scheme', { 'android:scheme': 'cubbysort' }],
     ['attachments of unknown type', { 'android:mimeType': 'application/octet-stream' }],
@@ -114,6 +120,18 @@ describe('Info.plist', () => {
 
   it('receives a copy of an opened document', () => {
     expect(infoPlist.LSSupportsOpeningDocumentsInPlace).toBe(false);
+  });
+});
+
+describe('layout direction', () => {
+  it('stays left to right on iOS', () => {
+    expect(infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  });
+
+  it('stays left to right on Android', () => {
+    const strings = config._internal.modResults.android.strings.resources.string;
+
+    expect(strings.find(({ $ }) => $.name === 'ExpoLocalization_supportsRTL')._).toBe('false');
   });
 });
 

@@ -126,8 +126,10 @@ const config: ExpoConfig = {
     ],
     ['expo-audio', { enableBackgroundPlayback: false }],
     'expo-image-picker',
-    'expo-localization',
+    // The default allows a mirrored layout, which would reverse the crop frame and screen switch.
+    ['expo-localization', { supportsRTL: false }],
     './plugins/withAsyncStorageSize',
+    './plugins/withNavigationConfigChange',
     './plugins/withOfflineRelease',
   ],
 };
