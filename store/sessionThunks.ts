@@ -25,7 +25,7 @@ function archiveSession(writer: Writer, session: Session): AppThunk<Promise<void
   return commitChanges(writer, { saved: [session], removed: [], extraWrites });
 }
 
-/** Moves a leftover active session to the results, before `runningSessionId` overwrites it. */
+/** Moves an interrupted session to the results, before `runningSessionId` overwrites it. */
 export function archiveInterruptedSession(
   writer: Writer,
   runningSessionId?: string,

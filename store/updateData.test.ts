@@ -10,7 +10,7 @@ function addCards(...cards) {
   return updateData((data) => ({ ...data, cards: [...data.cards, ...cards] }));
 }
 
-function turnSoundOff() {
+function disableSound() {
   return updateData((data) => ({ ...data, settings: { ...data.settings, soundOn: false } }));
 }
 
@@ -31,7 +31,7 @@ describe('updateData', () => {
     const { services, store } = await startStore({ data: createLibrary() });
     const setItem = jest.spyOn(services.keyValueStore, 'setItem');
 
-    await store.dispatch(turnSoundOff());
+    await store.dispatch(disableSound());
 
     expect(setItem.mock.calls.map(([key]) => key)).toEqual(['settings']);
   });
@@ -53,7 +53,7 @@ describe('updateData', () => {
     await expect(store.dispatch(clearLibrary())).rejects.toThrow();
     services.disk.clearFaults();
 
-    await store.dispatch(turnSoundOff());
+    await store.dispatch(disableSound());
 
     expect(await readStoredData(services)).toMatchObject(createLibrary());
   });
@@ -75,7 +75,7 @@ describe('updateData', () => {
     const { services, store } = await startStore();
     jest.spyOn(services.keyValueStore, 'setItem').mockRejectedValue(new Error(message));
 
-    await expect(store.dispatch(turnSoundOff())).rejects.toMatchObject({ reason: 'diskFull' });
+    await expect(store.dispatch(disableSound())).rejects.toMatchObject({ reason: 'diskFull' });
   });
 
   it('does not deep-freeze the cards', async () => {
@@ -102,7 +102,7 @@ describe('settings.backupOutdatedAt', () => {
   it('is not set by a change of settings', async () => {
     const { store } = await startStore();
 
-    await store.dispatch(turnSoundOff());
+    await store.dispatch(disableSound());
 
     expect(store.getState().data.settings.backupOutdatedAt).toBeUndefined();
   });

@@ -8,7 +8,11 @@ const VOICES = ['fr-FR', 'en-US', 'en-GB'].map((language) => ({
 
 it.each([
   ['the chosen voice', { language: 'en-GB', voiceId: 'en-US' }, 'en-US'],
-  ['the exact tag when the chosen voice is gone', { language: 'en-GB', voiceId: 'gone' }, 'en-GB'],
+  [
+    'the exact tag when the chosen voice is missing',
+    { language: 'en-GB', voiceId: 'missing' },
+    'en-GB',
+  ],
   [
     'the exact tag over a chosen voice of another language',
     { language: 'en-GB', voiceId: 'fr-FR' },

@@ -8,7 +8,7 @@ import type { SessionSummary } from './summarizeSession';
 
 export interface SessionGroup {
   key: string;
-  /** The student's name or the lesson's title. From the latest session if the record is gone. */
+  /** The student's name or the lesson's title. From the latest session if the record was deleted. */
   name: string;
   latestAt: string;
   /** Newest first. */
