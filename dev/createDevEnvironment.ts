@@ -11,6 +11,16 @@ import { readStoredData } from '@/test/seedStorage';
 
 import { createMemoryFileStore } from './createMemoryFileStore';
 import type { DevOptions, DevState } from './devStates';
+import {
+  injectExportFault,
+  injectImageFault,
+  injectInputFault,
+  injectSessionFileFault,
+  injectSessionIndexFault,
+  rejectCall,
+  stallCall,
+  stallMediaWrites,
+} from './faultInjectors';
 import { seedSampleData } from './seedSampleData';
 import { createDeniedPermissionOverrides, createPhoneOverrides } from './serviceOverrides';
 
@@ -38,6 +48,17 @@ export function createDevEnvironment(): DevEnvironment {
     deniedPermissions: () => Object.assign(services, createDeniedPermissionOverrides(services)),
     failingReads: () => disk.failReads(),
     failingWrites: () => disk.failWrites(),
+    failingSessionIndex: () => injectSessionIndexFault(services, rejectCall),
+    failingSessionFiles: () => injectSessionFileFault(services, rejectCall),
+    failingExports: () => injectExportFault(services, rejectCall),
+    failingInputs: () => injectInputFault(services, rejectCall),
+    stalledWrites: () => (keyValueStore.setItem = stallCall),
+    stalledMediaWrites: () => stallMediaWrites(services),
+    stalledSessionIndex: () => injectSessionIndexFault(services, stallCall),
+    stalledSessionFiles: () => injectSessionFileFault(services, stallCall),
+    stalledExports: () => injectExportFault(services, stallCall),
+    stalledImages: () => injectImageFault(services, stallCall),
+    corruptData: () => keyValueStore.values.set('lessons', '{'),
     newerData: () =>
       keyValueStore.values.set('cards', JSON.stringify({ version: STORAGE_VERSION + 1 })),
     openElsewhere: () => (writerLock.isHeldElsewhere = true),

@@ -1,6 +1,7 @@
 import { toByteArray } from 'base64-js';
 
 import { MAX_TEXT_SCALE } from '@/constants/limits';
+import { DAY_MS } from '@/constants/time';
 import { createPinLock } from '@/lib/pin/pinLock';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/settings/settings';
 import { getImagePath } from '@/lib/storage/filePaths';
@@ -39,6 +40,10 @@ function createStudents({ states, accessSettings }: DevOptions): Student[] {
   return states.includes('classroom') ? [activeStudent, ...CLASSMATES] : [activeStudent];
 }
 
+function createPastTimestamp(ageDays: number): string {
+  return new Date(Date.now() - ageDays * DAY_MS).toISOString();
+}
+
 async function writeImages({ fileStore }: Services, catalog: Catalog): Promise<void> {
   for (const { hash, jpegBase64 } of listEmojiNames(catalog).map(getSampleImage)) {
     await fileStore.writeBytes(getImagePath(hash), toByteArray(jpegBase64));
@@ -57,8 +62,12 @@ export async function seedSampleData(services: Services, options: DevOptions): P
     ...(states.includes('studentMode') && { mode: 'student' }),
     ...(states.includes('spanish') && { language: 'es' }),
     ...(states.includes('largeText') && { textScale: MAX_TEXT_SCALE }),
+    ...(states.includes('backupDue') && { backupOutdatedAt: createPastTimestamp(30) }),
     ...(states.includes('pin') && {
-      pinLock: await createPinLock(SAMPLE_PIN, crypto.createId(), crypto.hashBytes),
+      pinLock: {
+        ...(await createPinLock(SAMPLE_PIN, crypto.createId(), crypto.hashBytes)),
+        ...(states.includes('pinResetDue') && { resetRequestedAt: createPastTimestamp(1) }),
+      },
     }),
   };
   const hasResults = states.includes('results') || states.includes('classroom');

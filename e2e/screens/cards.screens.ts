@@ -4,12 +4,16 @@ import { createImageFile } from '../support/createImageFile';
 import { defineScreens } from '../support/defineScreens';
 import { chooseFiles, getButton, pressButton, pressInOrder } from '../support/pageActions';
 
-async function addImages(page: Page): Promise<void> {
+const INVALID_IMAGE_FILE = {
+  name: 'notes.png',
+  mimeType: 'image/png',
+  buffer: Buffer.from('text'),
+};
+
+async function pickImages(page: Page): Promise<void> {
   const files = await Promise.all(['crab', 'dolphin', 'tropical-fish'].map(createImageFile));
-  files.push({ name: 'notes.png', mimeType: 'image/png', buffer: Buffer.from('text') });
   await pressButton(page, 'Add pictures');
-  await chooseFiles(getButton(page, 'Files'), files);
-  await page.getByLabel('Label for picture 3').waitFor();
+  await chooseFiles(getButton(page, 'Files'), [...files, INVALID_IMAGE_FILE]);
 }
 
 defineScreens([
@@ -34,7 +38,12 @@ defineScreens([
     url: '/cards',
     runSteps: pressInOrder('Select', 'Select all', 'Add to category'),
   },
-  { name: 'add-pictures', url: '/cards', runSteps: addImages },
+  {
+    name: 'add-pictures',
+    url: '/cards',
+    runSteps: pickImages,
+    expectedText: 'Label for picture 3',
+  },
   { name: 'add-pictures-empty', url: '/add-pictures' },
   { name: 'card-editor', url: '/card/banana' },
   { name: 'card-editor-invalid', url: '/card/new', runSteps: pressInOrder('Save') },
@@ -93,5 +102,68 @@ defineScreens([
     name: 'cards-draft-warning',
     url: '/cards',
     runSteps: pressInOrder('Select', 'Select all', 'Add to category', /^Clothes, /),
+  },
+  {
+    name: 'add-pictures-progress',
+    url: '/cards',
+    states: ['stalledMediaWrites'],
+    runSteps: pickImages,
+    expectedText: 'Label for picture 2',
+  },
+  {
+    name: 'cards-delete',
+    url: '/cards',
+    runSteps: pressInOrder('Select', 'Select all', 'Delete…'),
+  },
+  { name: 'card-editor-long-content', url: '/card/watermelon', states: ['longContent'] },
+  {
+    name: 'card-image-picking',
+    url: '/card/new',
+    async runSteps(page) {
+      await pressButton(page, 'Add image');
+      await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Photo library')]);
+    },
+    expectedText: 'Loading',
+  },
+  {
+    name: 'card-image-picker-failure',
+    url: '/card/new',
+    states: ['failingInputs'],
+    runSteps: pressInOrder('Add image', 'Camera'),
+    expectedText: "That didn't work",
+  },
+  {
+    name: 'card-image-converting',
+    url: '/card/new',
+    states: ['stalledImages'],
+    async runSteps(page) {
+      await pressButton(page, 'Add image');
+      await chooseFiles(getButton(page, 'Files'), await createImageFile('crab'));
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
+    },
+    expectedText: 'Loading',
+  },
+  {
+    name: 'card-image-rotating',
+    url: '/card/banana',
+    states: ['stalledImages'],
+    runSteps: pressInOrder('Rotate'),
+    expectedText: 'Loading',
+  },
+  {
+    name: 'card-image-unsupported',
+    url: '/card/new',
+    async runSteps(page) {
+      await pressButton(page, 'Add image');
+      await chooseFiles(getButton(page, 'Files'), INVALID_IMAGE_FILE);
+    },
+    expectedText: "isn't a picture",
+  },
+  {
+    name: 'card-recording-failure',
+    url: '/card/banana',
+    states: ['failingInputs'],
+    runSteps: pressInOrder('Record your own voice'),
+    expectedText: "Couldn't record",
   },
 ]);

@@ -27,4 +27,30 @@ defineScreens([
     url: '/category/fruit',
     runSteps: pressInOrder('Category picture'),
   },
+  { name: 'categories-long-content', url: '/categories', states: ['longContent'] },
+  {
+    name: 'category-duplicate-name',
+    url: '/category/new',
+    runSteps: (page) => page.getByRole('textbox').fill('Fruit'),
+  },
+  {
+    name: 'category-image-rotating',
+    url: '/category/fruit',
+    states: ['stalledImages'],
+    runSteps: pressInOrder('Category picture', 'Rotate'),
+  },
+  {
+    name: 'category-delete',
+    url: '/',
+    async runSteps(page) {
+      await pressInOrder(
+        'More options for Road or sky?',
+        'Delete lesson',
+        'Delete',
+        'Dismiss',
+      )(page);
+      await pressButton(page, 'Categories');
+      await pressInOrder('More options for Road', 'Delete category')(page);
+    },
+  },
 ]);

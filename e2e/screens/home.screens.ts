@@ -1,4 +1,5 @@
 import { defineScreens } from '../support/defineScreens';
+import { pressInOrder } from '../support/pageActions';
 
 defineScreens([
   { name: 'home', url: '/' },
@@ -6,4 +7,12 @@ defineScreens([
   { name: 'home-empty', url: '/', states: ['empty'] },
   { name: 'home-long-content', url: '/', states: ['longContent'] },
   { name: 'home-missing-images', url: '/', states: ['missingImages'] },
+  { name: 'home-backup-reminder', url: '/', states: ['backupDue'] },
+  {
+    name: 'home-mode-switch-failure',
+    url: '/',
+    states: ['failingWrites'],
+    runSteps: pressInOrder('Student mode'),
+    expectedText: "couldn't be saved",
+  },
 ]);

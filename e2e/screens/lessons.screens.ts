@@ -32,4 +32,22 @@ defineScreens([
   },
   { name: 'lesson-delete', url: '/', runSteps: pressInOrder(MENU_BUTTON_NAME, 'Delete lesson') },
   { name: 'lesson-editor-image-hint', url: '/lesson/road-or-sky' },
+  {
+    name: 'lesson-category-menu',
+    url: '/lesson/habitats',
+    runSteps: pressInOrder('More options for Sea animals'),
+  },
+  {
+    name: 'lesson-print-preparing',
+    url: '/',
+    states: ['stalledExports'],
+    runSteps: pressInOrder(MENU_BUTTON_NAME, 'Print', 'Print'),
+  },
+  {
+    name: 'lesson-print-failure',
+    url: '/',
+    states: ['failingExports'],
+    runSteps: pressInOrder(MENU_BUTTON_NAME, 'Print', 'Print'),
+    expectedText: "Couldn't open the print dialog",
+  },
 ]);

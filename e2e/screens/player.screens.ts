@@ -81,4 +81,34 @@ defineScreens([
     states: ['studentMode'],
     runSteps: pressInOrder('Stop the lesson'),
   },
+  {
+    name: 'player-missing-images',
+    url: '/play/habitats',
+    states: ['studentMode', 'missingImages'],
+  },
+  {
+    name: 'summary-write-failure',
+    url: '/play/road-or-sky',
+    states: ['studentMode', 'failingWrites'],
+    accessSettings: { advanceDelayMs: 0 },
+    runSteps: playRoadOrSky,
+    expectedText: 'Save again',
+  },
+  { name: 'access', url: '/access/sam' },
+  {
+    name: 'access-voice',
+    url: '/access/sam',
+    runSteps: (page) => getButton(page, 'Hear the voice').scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'access-highlight-color',
+    url: '/access/sam',
+    runSteps: pressInOrder(/^Highlight colour/),
+  },
+  {
+    name: 'access-no-lesson',
+    url: '/access/sam',
+    states: ['corruptData'],
+    runSteps: pressInOrder('Try it'),
+  },
 ]);

@@ -32,4 +32,5 @@ defineScreens([
       await getButton(page, 'Undo').waitFor();
     },
   },
+  { name: 'recovery-corrupt-data', url: '/', states: ['corruptData'] },
 ]);

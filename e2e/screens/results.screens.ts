@@ -71,4 +71,81 @@ defineScreens([
     states: ['classroom'],
     runSteps: pressInOrder('Delete session'),
   },
+  {
+    name: 'results-loading',
+    url: '/results',
+    states: ['results', 'stalledSessionIndex'],
+    expectedText: 'Loading',
+  },
+  {
+    name: 'results-read-failure',
+    url: '/results',
+    states: ['results', 'failingSessionIndex'],
+    expectedText: 'Try again',
+  },
+  {
+    name: 'results-no-matches',
+    url: '/results',
+    states: ['classroom'],
+    async runSteps(page) {
+      await pressButton(page, /All lessons/);
+      await page.getByRole('radio', { name: 'Fruit or vegetable?' }).click();
+      await pressButton(page, /All students/);
+      await page.getByRole('radio', { name: 'Leo' }).click();
+    },
+    expectedText: 'No sessions match',
+  },
+  {
+    name: 'results-report-preparing',
+    url: '/results',
+    states: ['results', 'stalledExports'],
+    runSteps: pressInOrder('Report', /^Progress report/),
+    expectedText: 'Preparing the report',
+  },
+  {
+    name: 'results-report-failure',
+    url: '/results',
+    states: ['results', 'failingExports'],
+    runSteps: pressInOrder('Report', /^Progress report/),
+    expectedText: "couldn't be made",
+  },
+  {
+    name: 'results-csv-progress',
+    url: '/results',
+    states: ['results', 'stalledExports'],
+    runSteps: pressInOrder('Report', /^Attempts \(CSV\)/, 'Save to a folder'),
+    expectedText: 'Making the file',
+  },
+  {
+    name: 'session-loading',
+    url: '/session/sam-habitats-11',
+    states: ['results', 'stalledSessionFiles'],
+    runSteps: (page) => page.getByLabel('Loading').scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'session-read-failure',
+    url: '/session/sam-habitats-11',
+    states: ['results', 'failingSessionFiles'],
+    runSteps: (page) => scrollToText(page, 'Try again'),
+  },
+  { name: 'session-abandoned', url: '/session/sam-habitats-8', states: ['results'] },
+  {
+    name: 'progress-loading',
+    url: '/results',
+    states: ['results', 'stalledSessionFiles'],
+    async runSteps(page) {
+      await openProgress(page, /^Where does it live/);
+      await page.getByLabel('Loading').scrollIntoViewIfNeeded();
+    },
+  },
+  { name: 'results-long-content', url: '/results', states: ['longContent', 'classroom'] },
+  {
+    name: 'progress-long-content',
+    url: '/results',
+    states: ['longContent', 'results'],
+    async runSteps(page) {
+      await openProgress(page, /^Everything that we saw/);
+      await scrollToText(page, 'Mix-ups');
+    },
+  },
 ]);

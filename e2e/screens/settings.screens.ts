@@ -1,7 +1,15 @@
+import type { Page } from '@playwright/test';
+
 import { SAMPLE_PIN } from '@/dev/devStates';
 
 import { defineScreens } from '../support/defineScreens';
 import { pressButton, pressInOrder } from '../support/pageActions';
+
+async function requestPinReset(page: Page): Promise<void> {
+  await pressInOrder('Author mode', 'Forgot the PIN?')(page);
+  await page.getByRole('textbox').fill('RESET');
+  await pressButton(page, 'Start the 24-hour wait');
+}
 
 defineScreens([
   { name: 'settings', url: '/settings', states: ['pin'] },
@@ -69,5 +77,42 @@ defineScreens([
     url: '/settings',
     states: ['pin'],
     runSteps: pressInOrder('Remove the PIN', ...SAMPLE_PIN),
+  },
+  {
+    name: 'settings-about',
+    url: '/settings',
+    runSteps: (page) => page.getByText('No accounts, no tracking').scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'pin-lockout',
+    url: '/student',
+    states: ['studentMode', 'pin'],
+    runSteps: pressInOrder('Author mode', ...'0000'.repeat(5)),
+    expectedText: 'Too many tries',
+  },
+  {
+    name: 'pin-reset-waiting',
+    url: '/student',
+    states: ['studentMode', 'pin'],
+    runSteps: requestPinReset,
+    expectedText: 'you have 24 hours',
+  },
+  {
+    name: 'pin-reset-notice',
+    url: '/student',
+    states: ['studentMode', 'classroom', 'pin', 'pinResetDue'],
+  },
+  {
+    name: 'pin-reset-available',
+    url: '/student',
+    states: ['studentMode', 'pin', 'pinResetDue'],
+    runSteps: pressInOrder('Author mode', 'Forgot the PIN?'),
+  },
+  {
+    name: 'pin-reset-completed',
+    url: '/student',
+    states: ['studentMode', 'pin', 'pinResetDue'],
+    runSteps: pressInOrder('Author mode', 'Forgot the PIN?', 'Remove the PIN'),
+    expectedText: 'The PIN was reset',
   },
 ]);

@@ -22,6 +22,11 @@ async function openLessonsImport(page: Page): Promise<void> {
   await openImport(page, await renderLessonsJson());
 }
 
+async function confirmLessonsImport(page: Page): Promise<void> {
+  await openLessonsImport(page);
+  await pressButton(page, 'Import');
+}
+
 async function openExportSheet(page: Page, buttonName: string | RegExp): Promise<void> {
   await pressButton(page, buttonName);
   await page.getByText('File size').waitFor();
@@ -93,5 +98,82 @@ defineScreens([
     url: '/share',
     states: ['pin'],
     runSteps: pressInOrder(/^Import a file/, ...SAMPLE_PIN),
+  },
+  {
+    name: 'share-import-reading',
+    url: '/share',
+    states: ['stalledMediaWrites'],
+    runSteps: async (page) =>
+      chooseFiles(getButton(page, /^Import a file/), createJsonFile(await renderLessonsJson())),
+    expectedText: 'Reading the file',
+  },
+  {
+    name: 'share-import-saving',
+    url: '/share',
+    states: ['stalledWrites'],
+    runSteps: confirmLessonsImport,
+    expectedText: 'Saving',
+  },
+  {
+    name: 'share-import-write-failure',
+    url: '/share',
+    states: ['failingWrites'],
+    async runSteps(page) {
+      await openImport(page, { formatVersion: 1, sessions: SESSIONS });
+      await pressButton(page, 'Import');
+    },
+    expectedText: "couldn't be saved",
+  },
+  {
+    name: 'share-import-unreadable',
+    url: '/share',
+    states: ['failingInputs'],
+    runSteps: pressInOrder(/^Import a file/),
+    expectedText: 'Nothing was imported',
+  },
+  {
+    name: 'share-export-progress',
+    url: '/export/lessons?lessonId=habitats',
+    states: ['stalledExports'],
+    runSteps: pressInOrder('Save to a folder'),
+    expectedText: 'Making the file',
+  },
+  {
+    name: 'share-export-failure',
+    url: '/export/lessons?lessonId=habitats',
+    states: ['failingExports'],
+    runSteps: pressInOrder('Save to a folder'),
+    expectedText: "couldn't be made",
+  },
+  {
+    name: 'share-export-incomplete',
+    url: '/export/lessons?lessonId=habitats',
+    states: ['missingImages'],
+    runSteps: pressInOrder('Save to a folder'),
+    expectedText: 'Some things were left out',
+  },
+  {
+    name: 'share-backup-progress',
+    url: '/share',
+    states: ['results', 'stalledExports'],
+    runSteps: pressInOrder(/^Back up everything/, 'Save to a folder'),
+    expectedText: 'Making the file',
+  },
+  {
+    name: 'share-backup-shared',
+    url: '/share',
+    states: ['results'],
+    async runSteps(page) {
+      await pressButton(page, /^Back up everything/);
+      await pressButton(page.getByRole('dialog'), 'Share');
+    },
+    expectedText: 'I saved the backup',
+  },
+  {
+    name: 'share-results-read-failure',
+    url: '/share',
+    states: ['results', 'failingSessionIndex'],
+    runSteps: pressInOrder(/^Export results/),
+    expectedText: 'Try again',
   },
 ]);

@@ -15,6 +15,8 @@ interface ScreenState extends Partial<DevOptions>, Partial<TestOptions> {
   viewports?: [ViewportName, ...ViewportName[]];
   /** Leads from `url` to the state, which must then last without further input. */
   runSteps?: (page: Page) => Promise<unknown>;
+  /** Visible text or an accessible name that appears once an asynchronous state is reached. */
+  expectedText?: string;
 }
 
 const THEMES = ['light', 'dark'] as const;
@@ -22,13 +24,16 @@ const ALL_VIEWPORTS = ['phone', 'small', 'landscape', 'tablet', 'desktop'] as co
 const WCAG_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 async function openScreen(page: Page, screen: ScreenState, viewport: ViewportName): Promise<void> {
-  const { url, states = [], accessSettings, runSteps } = screen;
+  const { url, states = [], accessSettings, runSteps, expectedText } = screen;
   const viewportStates: DevState[] = viewport === 'small' ? ['largeText'] : [];
   const query = formatDevOptions({ states: [...states, ...viewportStates], accessSettings });
   await page.setViewportSize(VIEWPORTS[viewport]);
   await page.goto(`${url}${url.includes('?') ? '&' : '?'}${query}`);
   await page.getByRole('heading').or(page.getByTestId('player-card')).first().waitFor();
   await runSteps?.(page);
+  if (expectedText) {
+    await page.getByText(expectedText).or(page.getByLabel(expectedText)).first().waitFor();
+  }
   // The pointer would leave a hover style on the control that it last clicked.
   await page.mouse.move(0, 0);
 }
