@@ -1,5 +1,5 @@
 import { defineScreens } from '../support/defineScreens';
-import { pressInOrder } from '../support/pageActions';
+import { pressButton, pressInOrder } from '../support/pageActions';
 
 defineScreens([
   { name: 'categories', url: '/categories' },
