@@ -1,9 +1,7 @@
 import { expect, test } from './support/fixtures';
+import { openWithSampleData } from './support/openWithSampleData';
 import { getButton, pressButton } from './support/pageActions';
-import { SAMPLE_APP_URL } from './support/staticServer';
 import { waitForStablePage } from './support/waitForStablePage';
-
-test.use({ baseURL: SAMPLE_APP_URL });
 
 /** Holds `source` until it lifts, which enlarges it, and then drags it onto `destination`. */
 async function reorderByDragging(page, source, destination) {
@@ -22,7 +20,7 @@ async function reorderByDragging(page, source, destination) {
 }
 
 test('reorders the cards of a category by dragging', async ({ page }) => {
-  await page.goto('/category/fruit');
+  await openWithSampleData(page, '/category/fruit');
 
   await reorderByDragging(page, getButton(page, 'Apple'), getButton(page, 'Banana'));
   await pressButton(page, 'Banana');
@@ -31,7 +29,7 @@ test('reorders the cards of a category by dragging', async ({ page }) => {
 });
 
 test('reorders the categories of a lesson by dragging', async ({ page }) => {
-  await page.goto('/lesson/fruit-or-vegetable');
+  await openWithSampleData(page, '/lesson/fruit-or-vegetable');
   const handles = page.getByTestId('drag-handle');
 
   await reorderByDragging(page, handles.first(), handles.last());
@@ -41,7 +39,7 @@ test('reorders the categories of a lesson by dragging', async ({ page }) => {
 });
 
 test('crops an image by dragging a corner', async ({ page }) => {
-  await page.goto('/card/banana');
+  await openWithSampleData(page, '/card/banana');
   await pressButton(page, 'Crop');
   const handle = page.getByTestId('crop-handle-top-left');
   await handle.hover();
@@ -60,7 +58,7 @@ test('crops an image by dragging a corner', async ({ page }) => {
 
 test.describe('browser back in a changed editor', () => {
   test.beforeEach(async ({ page }) => {
-    await page.goto('/');
+    await openWithSampleData(page, '/');
     await pressButton(page, 'Cards');
     await pressButton(page, 'Apple');
     await page.getByLabel('Label').fill('Apple pie');
@@ -96,7 +94,7 @@ test.describe('browser back in a changed editor', () => {
 });
 
 test('ignores the second click of a double click on Save', async ({ page }) => {
-  await page.goto('/card/banana');
+  await openWithSampleData(page, '/card/banana');
   await pressButton(page, 'Save');
   await getButton(page, 'Settings').hover();
 
@@ -108,7 +106,7 @@ test('ignores the second click of a double click on Save', async ({ page }) => {
 });
 
 test('moves the focus to a remaining control when the focused one is removed', async ({ page }) => {
-  await page.goto('/lesson/colors');
+  await openWithSampleData(page, '/lesson/colors');
 
   await getButton(page, /^Leave Banana out/).press('Enter');
 
@@ -117,7 +115,7 @@ test('moves the focus to a remaining control when the focused one is removed', a
 });
 
 test('chooses a radio with an arrow key', async ({ page }) => {
-  await page.goto('/lesson/colors');
+  await openWithSampleData(page, '/lesson/colors');
 
   await page.getByRole('radio', { name: 'Immediate' }).press('ArrowRight');
 

@@ -2,8 +2,8 @@ import sortBy from 'lodash/sortBy';
 
 import { createImageFile } from './support/createImageFile';
 import { expect, test } from './support/fixtures';
+import { openWithSampleData } from './support/openWithSampleData';
 import { chooseFiles, getButton, pressButton } from './support/pageActions';
-import { SAMPLE_APP_URL } from './support/staticServer';
 import { waitForStablePage } from './support/waitForStablePage';
 
 function getTiles(page) {
@@ -24,8 +24,7 @@ async function expectVisualOrder(locator) {
 }
 
 test.describe('the Cards grid', () => {
-  test.use({ baseURL: SAMPLE_APP_URL });
-  test.beforeEach(({ page }) => page.goto('/cards'));
+  test.beforeEach(({ page }) => openWithSampleData(page, '/cards'));
 
   test('is in visual order after a search is cleared', async ({ page }) => {
     const searchField = page.getByRole('textbox', { name: 'Search' });

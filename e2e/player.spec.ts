@@ -1,22 +1,16 @@
-import { formatDevOptions } from '@/dev/devStates';
-
 import { expect, test } from './support/fixtures';
+import { openWithSampleData } from './support/openWithSampleData';
 import { getButton } from './support/pageActions';
 import { dragCardOver, getCard, skipInputGuard, waitForCard } from './support/playerActions';
 import { getSampleTarget, ROAD_OR_SKY_CARD_COUNT } from './support/sampleLessons';
-import { SAMPLE_APP_URL } from './support/staticServer';
 import { VIEWPORTS } from './support/viewports';
-
-test.use({ baseURL: SAMPLE_APP_URL });
 
 const POSITIONS = Array.from({ length: ROAD_OR_SKY_CARD_COUNT }, (_, index) => index + 1);
 const NO_DELAY = { advanceDelayMs: 0 };
 const MAX_TAB_COUNT = 12;
 
 function openStudentUrl(page, url, { accessSettings = {}, states = [] } = {}) {
-  return page.goto(
-    `${url}?${formatDevOptions({ states: ['studentMode', ...states], accessSettings })}`,
-  );
+  return openWithSampleData(page, url, { states: ['studentMode', ...states], accessSettings });
 }
 
 async function tabToButton(page, name) {

@@ -1,15 +1,13 @@
 import { readFileSync } from 'node:fs';
 
-import { formatDevOptions, SAMPLE_PIN } from '@/dev/devStates';
+import { SAMPLE_PIN } from '@/dev/devStates';
 
 import { expect, test } from './support/fixtures';
+import { openWithSampleData } from './support/openWithSampleData';
 import { getButton, pressButton } from './support/pageActions';
-import { SAMPLE_APP_URL } from './support/staticServer';
-
-test.use({ baseURL: SAMPLE_APP_URL });
 
 test('the PIN can be typed on a keyboard', async ({ page }) => {
-  await page.goto(`/student?${formatDevOptions({ states: ['studentMode', 'pin'] })}`);
+  await openWithSampleData(page, '/student', { states: ['studentMode', 'pin'] });
   await pressButton(page, 'Author mode');
   await page.getByRole('heading', { name: 'Enter the author PIN' }).waitFor();
 
@@ -21,7 +19,7 @@ test('the PIN can be typed on a keyboard', async ({ page }) => {
 });
 
 test('a click on the chart selects the nearest session', async ({ page }) => {
-  await page.goto(`/results?${formatDevOptions({ states: ['results'] })}`);
+  await openWithSampleData(page, '/results', { states: ['results'] });
   await page.getByRole('radio', { name: 'Progress' }).click();
   await pressButton(page, /^Where does it live/);
 
@@ -31,13 +29,13 @@ test('a click on the chart selects the nearest session', async ({ page }) => {
 });
 
 test('a downloaded CSV file starts with the UTF-8 byte order mark', async ({ page }) => {
-  await page.goto(`/results?${formatDevOptions({ states: ['results'] })}`);
+  await openWithSampleData(page, '/results', { states: ['results'] });
   await pressButton(page, 'Report');
   await pressButton(page, /^Sessions \(CSV\)/);
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    pressButton(page, 'Save to a folder'),
+    pressButton(page, 'Download'),
   ]);
 
   expect(readFileSync(await download.path(), 'utf8')).toMatch(/^\uFEFFStudent,Lesson,/);
