@@ -1,5 +1,6 @@
 import { defineConfig, type Project } from '@playwright/test';
 
+import { CHROMIUM_ARGUMENTS } from './e2e/support/chromiumArguments';
 import { DEPLOYMENT_DIRECTORY } from './e2e/support/deployment';
 import { findChromium } from './e2e/support/findChromium';
 import {
@@ -35,7 +36,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     actionTimeout: 15_000,
-    launchOptions: { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream'] },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
     locale: 'en-GB',
     // Precaching the whole app in every test is slow. The deployment project covers it.
     serviceWorkers: 'block',
