@@ -2,12 +2,7 @@ import type { TFunction } from 'i18next';
 import chunk from 'lodash/chunk';
 
 import type { ProgressReporter } from '@/lib/packages/packageContent';
-import {
-  formatAttemptRows,
-  formatCsvHeader,
-  formatSessionRows,
-  type CsvType,
-} from '@/lib/results/resultsCsv';
+import { createCsvFormatter, type CsvType } from '@/lib/results/resultsCsv';
 import type { SessionSummary } from '@/lib/results/summarizeSession';
 import type { ExportDestination } from '@/services/fileTransfer';
 
@@ -35,17 +30,18 @@ export function exportCsv(
   return async (dispatch, getState) => {
     const categories = selectCategoriesByOrigin(getState());
     const batches = chunk([...summaries].reverse(), CSV_BATCH_SIZE);
+    const formatter = createCsvFormatter(t);
     let unreadableCount = 0;
 
     async function formatBatch(batch: SessionSummary[]): Promise<string> {
-      if (type === 'sessions') return formatSessionRows(batch, t);
+      if (type === 'sessions') return formatter.formatSessionRows(batch);
       const { sessions, unreadableIds } = await dispatch(readSessions(batch.map(({ id }) => id)));
       unreadableCount += unreadableIds.length;
-      return formatAttemptRows(sessions, categories, t);
+      return formatter.formatAttemptRows(sessions, categories);
     }
 
     async function writeContent(appendText: (text: string) => Promise<void>): Promise<void> {
-      await appendText(formatCsvHeader(type, t));
+      await appendText(formatter.formatHeader(type));
       for (const [index, batch] of batches.entries()) {
         await appendText(await formatBatch(batch));
         await reportProgress((index + 1) / batches.length);

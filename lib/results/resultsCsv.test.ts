@@ -8,20 +8,20 @@ import {
   WRONG_CHOICE,
 } from '@/test/resultRecords';
 
-import { formatAttemptRows, formatCsvHeader, formatSessionRows } from './resultsCsv';
+import { createCsvFormatter } from './resultsCsv';
 
-const { t } = createI18n();
+const { formatAttemptRows, formatHeader, formatSessionRows } = createCsvFormatter(createI18n().t);
 
 function parseFirstRow(type, rowsText) {
-  return parse(formatCsvHeader(type, t) + rowsText, { header: true }).data[0];
+  return parse(formatHeader(type) + rowsText, { header: true }).data[0];
 }
 
 function exportSummary(fields) {
-  return parseFirstRow('sessions', formatSessionRows([createSummary(fields)], t));
+  return parseFirstRow('sessions', formatSessionRows([createSummary(fields)]));
 }
 
 it('starts with a byte order mark', () => {
-  expect(formatCsvHeader('sessions', t)).toMatch(/^\uFEFFStudent,/);
+  expect(formatHeader('sessions')).toMatch(/^\uFEFFStudent,/);
 });
 
 it('writes a session under the right headings, in local time', () => {
@@ -58,7 +58,7 @@ it('writes an attempt under the right headings', () => {
     startedAt: createLocalTime(4),
     inputMethod: 'touch',
   });
-  expect(parseFirstRow('attempts', formatAttemptRows([session], new Map(), t))).toEqual({
+  expect(parseFirstRow('attempts', formatAttemptRows([session], new Map()))).toEqual({
     Student: 'Sam',
     Lesson: 'Fruit or vehicle?',
     Started: '2027-01-04 09:00',
@@ -84,7 +84,7 @@ it('gives an abandoned session no percentage', () => {
 });
 
 it('writes no blank line for a session without attempts', () => {
-  expect(formatAttemptRows([createSessionWithAttempts([])], new Map(), t)).toBe('');
+  expect(formatAttemptRows([createSessionWithAttempts([])], new Map())).toBe('');
 });
 
 it.each(['تفاحة', 'תפוח 2', 'りんご', 'सेब', '🍌', 'a, "b"\nc'])('preserves the text %j', (note) => {

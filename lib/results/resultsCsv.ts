@@ -12,6 +12,15 @@ import type { SessionSummary } from './summarizeSession';
 
 export type CsvType = 'sessions' | 'attempts';
 
+interface CsvFormatter {
+  formatHeader(type: CsvType): string;
+  formatSessionRows(summaries: readonly SessionSummary[]): string;
+  formatAttemptRows(
+    sessions: readonly Session[],
+    categoriesById: ReadonlyMap<string, Category>,
+  ): string;
+}
+
 type Cell = string | number | undefined;
 
 /** Without it, Excel reads UTF-8 as a legacy code page. */
@@ -44,13 +53,8 @@ const COLUMNS = {
   ],
 } as const;
 
-/** Names repeat in thousands of rows, so the returned function escapes each distinct text once. */
-function createCellJoiner(): (cells: Cell[]) => string {
-  const escapeText = memoize((text: string) =>
-    unparse([[text]], { escapeFormulae: FORMULA_START }),
-  );
-  return (cells) =>
-    cells.map((cell) => (typeof cell === 'string' ? escapeText(cell) : cell)).join(',');
+function escapeCells(cells: Cell[]): string {
+  return unparse([cells], { escapeFormulae: FORMULA_START });
 }
 
 /** Returns local time as `YYYY-MM-DD HH:mm`, which a spreadsheet reads as a date in any locale. */
@@ -69,14 +73,14 @@ function formatPosition(targetIndex: number | undefined): Cell {
   return targetIndex === undefined ? undefined : targetIndex + 1;
 }
 
-function getCommonCells(session: Session | SessionSummary, t: TFunction): Cell[] {
+function getCommonCells(session: Session | SessionSummary, inputName: string | undefined): Cell[] {
   return [
     session.studentName,
     session.lessonTitle,
     formatLocalTime(session.startedAt),
     formatFlag(session.status === 'completed'),
     formatFlag(session.isExcludedFromProgress),
-    session.inputMethod && t(`results.inputMethods.${session.inputMethod}`),
+    inputName,
     session.id,
   ];
 }
@@ -112,36 +116,38 @@ function getAttemptCells(
   ]);
 }
 
-/** Writes each row of `getRows` after the COMMON_COLUMNS of its session. */
-function formatRows<T extends Session | SessionSummary>(
-  sessions: readonly T[],
-  getRows: (session: T) => Cell[][],
-  t: TFunction,
-): string {
-  const joinCells = createCellJoiner();
-  const lines: string[] = [];
-  for (const session of sessions) {
-    const commonText = joinCells(getCommonCells(session, t));
-    for (const cells of getRows(session)) lines.push(`${commonText},${joinCells(cells)}\r\n`);
-  }
-  return lines.join('');
-}
-
-export function formatCsvHeader(type: CsvType, t: TFunction): string {
-  const headings = [...COMMON_COLUMNS, ...COLUMNS[type]].map((column) =>
-    t(`progress.columns.${column}`),
+/** Names repeat in thousands of rows, so a formatter escapes or translates each of them once. */
+export function createCsvFormatter(t: TFunction): CsvFormatter {
+  const escapeText = memoize((text: string) => escapeCells([text]));
+  const translateInputMethod = memoize(
+    (inputMethod: Session['inputMethod']) =>
+      inputMethod && t(`results.inputMethods.${inputMethod}`),
   );
-  return `${BYTE_ORDER_MARK}${unparse([headings])}\r\n`;
-}
 
-export function formatSessionRows(summaries: readonly SessionSummary[], t: TFunction): string {
-  return formatRows(summaries, (summary) => [getScoreCells(summary)], t);
-}
+  function formatCell(cell: Cell): Cell {
+    return typeof cell === 'string' ? escapeText(cell) : cell;
+  }
 
-export function formatAttemptRows(
-  sessions: readonly Session[],
-  categoriesById: ReadonlyMap<string, Category>,
-  t: TFunction,
-): string {
-  return formatRows(sessions, (session) => getAttemptCells(session, categoriesById), t);
+  /** Writes each of `rows` after the COMMON_COLUMNS of `session`. */
+  function formatRows(session: Session | SessionSummary, rows: Cell[][]): string {
+    const commonText = escapeCells(
+      getCommonCells(session, translateInputMethod(session.inputMethod)),
+    );
+    return rows.map((cells) => `${commonText},${cells.map(formatCell).join(',')}\r\n`).join('');
+  }
+
+  return {
+    formatHeader(type) {
+      const headings = [...COMMON_COLUMNS, ...COLUMNS[type]].map((column) =>
+        t(`progress.columns.${column}`),
+      );
+      return `${BYTE_ORDER_MARK}${escapeCells(headings)}\r\n`;
+    },
+    formatSessionRows: (summaries) =>
+      summaries.map((summary) => formatRows(summary, [getScoreCells(summary)])).join(''),
+    formatAttemptRows: (sessions, categoriesById) =>
+      sessions
+        .map((session) => formatRows(session, getAttemptCells(session, categoriesById)))
+        .join(''),
+  };
 }
