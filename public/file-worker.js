@@ -1,6 +1,11 @@
-// Converts large files between text, base64 and bytes off the main thread.
+// Converts, reads and writes large amounts of data off the main thread.
 // services/web/runFileWorker.ts declares each operation's input and result.
-/* global FileReaderSync */
+/* global idbKeyval, importScripts */
+
+importScripts('/vendor/idb-keyval.js');
+
+/** The store of services/web/createFileStore.ts. */
+const store = idbKeyval.createStore('cubby-sort-files', 'files');
 
 /** Returns `value` unchanged unless it is base64 and this browser has a native decoder. */
 function decodeBase64(value) {
@@ -9,6 +14,15 @@ function decodeBase64(value) {
   } catch {
     return value;
   }
+}
+
+function readDataUrl(blob) {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
 }
 
 const OPERATIONS = {
@@ -23,19 +37,24 @@ const OPERATIONS = {
     }
     return root;
   },
-  encodeBase64(blob) {
-    const dataUrl = new FileReaderSync().readAsDataURL(blob);
-    return dataUrl.slice(dataUrl.indexOf(',') + 1);
+  async encodeBase64(blob) {
+    const dataUrl = await readDataUrl(blob);
+    return new Blob([dataUrl.slice(dataUrl.indexOf(',') + 1)]);
   },
-  encodeText: (text) => new Blob([text]),
+  readFiles: (paths) => idbKeyval.getMany(paths, store),
+  writeFiles: (files) =>
+    idbKeyval.setMany(
+      files.map(({ path, bytes, type }) => [path, new Blob([bytes], { type })]),
+      store,
+    ),
 };
 
-self.onmessage = async ({ data: { operationName, input }, ports: [port] }) => {
+self.onmessage = async ({ data: { requestId, operationName, input } }) => {
   try {
     const transferredBuffers = [];
     const result = await OPERATIONS[operationName](input, transferredBuffers);
-    port.postMessage({ result }, transferredBuffers);
+    self.postMessage({ requestId, result }, transferredBuffers);
   } catch (error) {
-    port.postMessage({ error });
+    self.postMessage({ requestId, error });
   }
 };

@@ -1,6 +1,7 @@
 import { cpSync } from 'node:fs';
 
-// public/image-worker.js loads the decoder on demand, so it is served as a file and not bundled.
+// The workers in public/ are not bundled, so their libraries are served as files.
 for (const fileName of ['libheif-bundle.js', 'LICENSE']) {
   cpSync(`node_modules/libheif-js/libheif-wasm/${fileName}`, `public/vendor/libheif/${fileName}`);
 }
+cpSync('node_modules/idb-keyval/dist/umd.js', 'public/vendor/idb-keyval.js');

@@ -37,9 +37,12 @@ export interface IncomingFiles {
 
 export type ExportDestination = 'shareSheet' | 'directory' | 'download';
 
+/** Text, or its UTF-8 bytes. A Blob keeps a large part out of the JavaScript heap. */
+export type TextPart = string | Blob;
+
 /** A temporary file that is written in parts and then handed to the user. */
 export interface OutputFile {
-  appendText(text: string): Promise<void>;
+  appendText(text: TextPart): Promise<void>;
   /** A share sheet resolves to `delivered` whether or not the user sent the file. */
   deliverFile(destination: ExportDestination): Promise<'delivered' | 'canceled'>;
   /** Deletes a file that will not be delivered. */

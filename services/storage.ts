@@ -14,6 +14,8 @@ export interface KeyValueStore {
 export interface FileStore {
   readText(path: string): Promise<string | null>;
   readBase64(path: string): Promise<string | null>;
+  /** Like `readBase64`, but encodes off the main thread, which phones cannot. */
+  readBase64Blob?: (path: string) => Promise<Blob | null>;
   writeText(path: string, text: string): Promise<void>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   getSizeBytes(path: string): Promise<number | null>;

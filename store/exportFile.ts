@@ -1,5 +1,5 @@
 import { createFileName } from '@/lib/packages/createFileName';
-import type { ExportDestination } from '@/services/fileTransfer';
+import type { ExportDestination, TextPart } from '@/services/fileTransfer';
 
 import type { AppThunk } from './types';
 
@@ -9,7 +9,7 @@ interface FileExport {
   extension: string;
   mimeType: string;
   destination: ExportDestination;
-  writeContent: (appendText: (text: string) => Promise<void>) => Promise<void>;
+  writeContent: (appendText: (text: TextPart) => Promise<void>) => Promise<void>;
 }
 
 export interface FileDelivery {

@@ -1,7 +1,7 @@
 import type { ExportContent } from '@/lib/packages/exportContent';
 import type { ProgressReporter } from '@/lib/packages/packageContent';
 import { findMissingMedia, type MissingMedia } from '@/lib/packages/packageMedia';
-import type { PackageSources } from '@/lib/packages/packageSections';
+import { getAsciiSizeBytes, type PackageSources } from '@/lib/packages/packageSections';
 import { serializePackage } from '@/lib/packages/serializePackage';
 import type { ExportDestination } from '@/services/fileTransfer';
 
@@ -45,8 +45,10 @@ export function exportPackage(
 
     const sources: PackageSources = {
       async readBase64(path) {
-        const base64 = await fileStore.readBase64(path).catch(() => null);
-        if (base64) exportedPaths.add(path);
+        const readFile = fileStore.readBase64Blob ?? fileStore.readBase64;
+        const base64 = await readFile(path).catch(() => null);
+        if (base64 === null || getAsciiSizeBytes(base64) === 0) return null;
+        exportedPaths.add(path);
         return base64;
       },
       async readSessions(ids) {

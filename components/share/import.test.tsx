@@ -3,7 +3,7 @@ import range from 'lodash/range';
 import { existsSync, readFileSync } from 'node:fs';
 
 import { SPINNER_DELAY_MS } from '@/constants/motion';
-import { MEDIA_BATCH_SIZE } from '@/lib/packages/packageMedia';
+import { MAX_BATCH_FILE_COUNT } from '@/lib/packages/parsePackage';
 import { EMPTY_APP_DATA } from '@/lib/storage/appData';
 import { createFakeInputFile } from '@/test/fakes/createFakeInputFile';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
@@ -184,7 +184,9 @@ describe('lessons', () => {
     const { hashBytes } = services.crypto;
     services.crypto.hashBytes = (bytes) =>
       new Promise((resolve) => setTimeout(() => resolve(hashBytes(bytes)), SPINNER_DELAY_MS));
-    const cards = range(4 * MEDIA_BATCH_SIZE).map((index) => createCard({ id: `card-${index}` }));
+    const cards = range(4 * MAX_BATCH_FILE_COUNT).map((index) =>
+      createCard({ id: `card-${index}` }),
+    );
     const file = createLessonsFile({ cards, categories: [], lessons: [] });
     await pickFromShare([file], { services });
     await advanceTime(2 * SPINNER_DELAY_MS);

@@ -1,10 +1,12 @@
 import chunk from 'lodash/chunk';
+import sumBy from 'lodash/sumBy';
 
 import { indexById } from '@/lib/library/indexById';
 import type { Session } from '@/lib/results/schemas';
 import type { SessionSummary } from '@/lib/results/summarizeSession';
 import { getImagePath } from '@/lib/storage/filePaths';
 import { countBytes } from '@/lib/storage/storedValue';
+import type { TextPart } from '@/services/fileTransfer';
 
 import type { ExportContent } from './exportContent';
 import { assertRecordCount } from './packageLimits';
@@ -16,14 +18,14 @@ const SESSION_BATCH_SIZE = 100;
 
 export interface PackageSources {
   /** Resolves to null for a file that is missing or unreadable. */
-  readBase64: (path: string) => Promise<string | null>;
+  readBase64: (path: string) => Promise<TextPart | null>;
   /** Resolves to the sessions that can be read. */
   readSessions: (ids: string[]) => Promise<Session[]>;
 }
 
 /** The JSON text of one array item or object property. */
 interface Member {
-  text: string;
+  parts: TextPart[];
   sizeBytes: number;
 }
 
@@ -32,6 +34,10 @@ interface PackageSection {
   field: string;
   brackets: '[]' | '{}';
   batchLoaders: (() => Promise<Member[]>)[];
+}
+
+export function getAsciiSizeBytes(part: TextPart): number {
+  return typeof part === 'string' ? part.length : part.size;
 }
 
 function createSection<Item>(
@@ -49,7 +55,7 @@ function createSection<Item>(
 function serializeRecord<Item extends { id: string; imageHash?: string }>(record: Item): Member {
   const imagePath = record.imageHash && getImagePath(record.imageHash);
   const text = JSON.stringify({ ...record, imagePath });
-  return { text, sizeBytes: countBytes(text) };
+  return { parts: [text], sizeBytes: countBytes(text) };
 }
 
 function createRecordSection(field: string, records: readonly { id: string }[]): PackageSection {
@@ -82,8 +88,8 @@ function createMediaSection(
       const base64 = await sources.readBase64(path);
       if (!base64) return [];
       // Hashes and base64 are ASCII and need no escaping, so the text is not scanned.
-      const text = `"${hash}":"${base64}"`;
-      return [{ text, sizeBytes: text.length }];
+      const parts = [`"${hash}":"`, base64, '"'];
+      return [{ parts, sizeBytes: sumBy(parts, getAsciiSizeBytes) }];
     });
     return (await Promise.all(members)).flat();
   });

@@ -1,3 +1,7 @@
+import noop from 'lodash/noop';
+import sumBy from 'lodash/sumBy';
+
+import { BYTES_PER_MEGABYTE } from '@/constants/limits';
 import { mapInBatches } from '@/lib/storage/mapInBatches';
 
 import { createRecordCollector, type ParsedPackage } from './createRecordCollector';
@@ -6,13 +10,17 @@ import { FORMAT_VERSION, type ProgressReporter } from './packageContent';
 import type { PackageFile } from './packageEntry';
 import { PackageError } from './PackageError';
 import { assertPackageSize, MAX_BUFFERED_PACKAGE_BYTES } from './packageLimits';
-import { isMediaField, MEDIA_BATCH_SIZE, type MediaField } from './packageMedia';
+import { isMediaField, type MediaField } from './packageMedia';
 import { readBufferedEntries } from './readBufferedEntries';
 import { readStreamedEntries } from './readStreamedEntries';
 
 const PREFIX_LENGTH_BYTES = 1024;
 const OBJECT_PREFIX_PATTERN = /^\s*\{/;
 const BACKUP_PREFIX_PATTERN = /^\s*\{\s*"packageType"\s*:\s*"backup"/;
+
+/** Media are verified and written in batches, each of which ends at the first of these limits. */
+export const MAX_BATCH_FILE_COUNT = 32;
+const MAX_BATCH_BYTES = 3 * BYTES_PER_MEGABYTE;
 
 interface ParseOptions {
   hashBytes: (bytes: Uint8Array) => Promise<string>;
@@ -21,10 +29,17 @@ interface ParseOptions {
   reportProgress: ProgressReporter;
 }
 
-interface EncodedMedia {
+interface MediaFile {
   field: MediaField;
   hash: string;
-  value: unknown;
+  bytes: Uint8Array;
+}
+
+function isBatchFull(batch: MediaFile[]): boolean {
+  return (
+    batch.length >= MAX_BATCH_FILE_COUNT ||
+    sumBy(batch, ({ bytes }) => bytes.length) >= MAX_BATCH_BYTES
+  );
 }
 
 /** Refuses a file by its size and first bytes, so that a video or a huge file is never loaded. */
@@ -49,11 +64,20 @@ export async function parsePackage(
 ): Promise<ParsedPackage> {
   await assertPackagePrefix(file);
   const records = createRecordCollector();
-  const mediaBatch: EncodedMedia[] = [];
+  const mediaBatch: MediaFile[] = [];
+  let pendingWrites: Promise<unknown> | undefined;
 
-  async function addMedia({ field, hash, value }: EncodedMedia): Promise<void> {
-    const bytes = decodeMedia(field, value);
-    if (bytes && (await hashBytes(bytes)) === hash) await writeMedia(field, hash, bytes);
+  /** Verifies this batch while the previous one is written. */
+  async function flushMediaBatch(): Promise<void> {
+    const batch = mediaBatch.splice(0);
+    const actualHashes = await mapInBatches(batch, ({ bytes }) => hashBytes(bytes));
+    const validFiles = batch.filter(({ hash }, index) => hash === actualHashes[index]);
+    await pendingWrites;
+    pendingWrites = mapInBatches(validFiles, ({ field, hash, bytes }) =>
+      writeMedia(field, hash, bytes),
+    );
+    // A failure is thrown by the next `await pendingWrites`, and is not unhandled until then.
+    pendingWrites.catch(noop);
   }
 
   const readEntries =
@@ -62,15 +86,14 @@ export async function parsePackage(
     const { field, value } = entry;
     if (field === 'formatVersion') assertVersionIsNotNewer(value);
     if (entry.type === 'member' && isMediaField(field)) {
-      mediaBatch.push({ field, hash: entry.key, value });
+      const bytes = decodeMedia(field, value);
+      if (bytes) mediaBatch.push({ field, hash: entry.key, bytes });
     } else {
       records.addEntry(entry);
     }
     // A `field` entry follows the last member of its field.
-    if (entry.type === 'field' || mediaBatch.length === MEDIA_BATCH_SIZE) {
-      await mapInBatches(mediaBatch.splice(0), addMedia);
-    }
+    if (entry.type === 'field' || isBatchFull(mediaBatch)) await flushMediaBatch();
     await reportProgress(fraction);
-  });
+  }).finally(() => pendingWrites);
   return records.finishPackage();
 }

@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy';
 
 import { countBytes } from '@/lib/storage/storedValue';
+import type { TextPart } from '@/services/fileTransfer';
 
 import type { ExportContent } from './exportContent';
 import { FORMAT_VERSION, type ProgressReporter } from './packageContent';
@@ -9,7 +10,7 @@ import { listPackageSections, type PackageSources } from './packageSections';
 
 interface SerializeOptions extends PackageSources {
   exportedAt: Date;
-  appendText: (text: string) => Promise<void>;
+  appendText: (text: TextPart) => Promise<void>;
   reportProgress: ProgressReporter;
 }
 
@@ -25,6 +26,21 @@ function serializeHeader(content: ExportContent, exportedAt: Date): string {
   return JSON.stringify(header).slice(0, -'}'.length);
 }
 
+/** Each part costs a write, so adjacent strings become one. */
+function joinAdjacentStrings(parts: readonly TextPart[]): TextPart[] {
+  const joinedParts: TextPart[] = [];
+  let text = '';
+  for (const part of parts) {
+    if (typeof part === 'string') {
+      text += part;
+    } else {
+      joinedParts.push(text, part);
+      text = '';
+    }
+  }
+  return [...joinedParts, text];
+}
+
 /** Writes `content` in parts. Rejects with a `PackageError` at any limit that import enforces. */
 export async function serializePackage(
   content: ExportContent,
@@ -35,10 +51,14 @@ export async function serializePackage(
   let writtenBatchCount = 0;
   let writtenBytes = 0;
 
-  async function writeText(text: string, sizeBytes = countBytes(text)): Promise<void> {
+  async function writeParts(parts: readonly TextPart[], sizeBytes: number): Promise<void> {
     writtenBytes += sizeBytes;
     assertPackageSize(writtenBytes, content.packageType);
-    await options.appendText(text);
+    for (const part of joinAdjacentStrings(parts)) await options.appendText(part);
+  }
+
+  function writeText(text: string): Promise<void> {
+    return writeParts([text], countBytes(text));
   }
 
   await writeText(serializeHeader(content, options.exportedAt));
@@ -46,15 +66,15 @@ export async function serializePackage(
     await writeText(`,"${field}":${brackets.charAt(0)}`);
     let separator = '';
     for (const loadMembers of batchLoaders) {
-      let batchText = '';
+      const batchParts: TextPart[] = [];
       let batchBytes = 0;
-      for (const { text, sizeBytes } of await loadMembers()) {
+      for (const { parts, sizeBytes } of await loadMembers()) {
         assertEntryLength(sizeBytes);
-        batchText += separator + text;
+        batchParts.push(separator, ...parts);
         batchBytes += separator.length + sizeBytes;
         separator = ',';
       }
-      await writeText(batchText, batchBytes);
+      await writeParts(batchParts, batchBytes);
       writtenBatchCount += 1;
       await options.reportProgress(writtenBatchCount / batchCount);
     }

@@ -20,7 +20,9 @@ async function createFile(fileName: string, mimeType: string): Promise<OutputFil
   const encoder = new TextEncoder();
 
   return {
-    appendText: async (text) => handle.writeBytes(encoder.encode(text)),
+    async appendText(text) {
+      handle.writeBytes(encoder.encode(typeof text === 'string' ? text : await text.text()));
+    },
     async deliverFile(destination) {
       closeHandle();
       // A shared file stays until it is stale, because the receiving app reads it later.

@@ -1,8 +1,9 @@
-import type { FileExporter, OutputFile } from '../fileTransfer';
-import { runFileWorker } from './runFileWorker';
+import type { FileExporter, OutputFile, TextPart } from '../fileTransfer';
 
 /** No event reports that a download has started, after which its URL is no longer needed. */
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
+/** Creating a Blob waits for the browser process, which is not worthwhile for shorter text. */
+const MIN_BLOB_TEXT_LENGTH = 1000;
 
 function downloadBlob(blob: Blob, fileName: string): void {
   const link = document.createElement('a');
@@ -14,10 +15,11 @@ function downloadBlob(blob: Blob, fileName: string): void {
 
 async function createFile(fileName: string, mimeType: string): Promise<OutputFile> {
   // The browser keeps Blobs outside the JavaScript heap and pages them to disk.
-  const parts: Blob[] = [];
+  const parts: TextPart[] = [];
   return {
     async appendText(text) {
-      parts.push(await runFileWorker('encodeText', text));
+      const isLongText = typeof text === 'string' && text.length >= MIN_BLOB_TEXT_LENGTH;
+      parts.push(isLongText ? new Blob([text]) : text);
     },
     async deliverFile() {
       const blob = new Blob(parts.splice(0), { type: mimeType });

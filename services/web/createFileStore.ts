@@ -6,16 +6,14 @@ import { detectAudioFormat } from '@/lib/audio/detectAudioFormat';
 import { createFailureLogger } from '../shared/createFailureLogger';
 import type { FileStore } from '../storage';
 import { batchCalls } from './batchCalls';
-import { createBlob } from './blobs';
 import { createObjectUrlCache } from './createObjectUrlCache';
-import { runFileWorker } from './runFileWorker';
+import { runFileWorker, type BinaryFile, type StoredFile } from './runFileWorker';
 
 /** Several times the number of thumbnails that fit on a large display. */
 const MAX_OBJECT_URL_COUNT = 1000;
+/** A smaller read takes less time than starting the worker. */
+const MIN_WORKER_READ_COUNT = 100;
 const AUDIO_MIME_TYPES = { m4a: 'audio/mp4', wav: 'audio/wav' };
-
-/** Text is stored as a string, because each stored Blob costs the browser a file of its own. */
-type StoredFile = string | Blob;
 
 /** Safari plays a Blob only when it has the right type. */
 function getMimeType(path: string, bytes: Uint8Array): string | undefined {
@@ -27,8 +25,13 @@ function getMimeType(path: string, bytes: Uint8Array): string | undefined {
 export function createFileStore(): FileStore {
   const store = createStore('cubby-sort-files', 'files');
   // A transaction costs more than a small file, so concurrent calls share one.
-  const readInBatch = batchCalls((paths: string[]) => getMany<StoredFile>(paths, store));
-  const writeInBatch = batchCalls((entries: [string, StoredFile][]) => setMany(entries, store));
+  const readInBatch = batchCalls((paths: string[]) =>
+    paths.length < MIN_WORKER_READ_COUNT
+      ? getMany<StoredFile | undefined>(paths, store)
+      : runFileWorker('readFiles', paths),
+  );
+  const writeTextInBatch = batchCalls((entries: [string, string][]) => setMany(entries, store));
+  const writeBytesInBatch = batchCalls((files: BinaryFile[]) => runFileWorker('writeFiles', files));
   const objectUrls = createObjectUrlCache(MAX_OBJECT_URL_COUNT);
   // Firefox prompts for this, so it waits until there is something to keep.
   const requestPersistence = once(() => {
@@ -49,8 +52,12 @@ export function createFileStore(): FileStore {
     return readContent(typeof file === 'string' ? new Blob([file]) : file);
   }
 
-  async function writeFile(path: string, file: StoredFile): Promise<void> {
-    await writeInBatch([path, file]);
+  function readBase64Blob(path: string): Promise<Blob | null> {
+    return readBlob(path, (blob) => runFileWorker('encodeBase64', blob));
+  }
+
+  async function finishWrite(path: string, pendingWrite: Promise<unknown>): Promise<void> {
+    await pendingWrite;
     objectUrls.revokeUrl(path);
     requestPersistence();
   }
@@ -60,10 +67,12 @@ export function createFileStore(): FileStore {
       const file = await readFile(path);
       return file instanceof Blob ? file.text() : (file ?? null);
     },
-    readBase64: (path) => readBlob(path, (blob) => runFileWorker('encodeBase64', blob)),
+    readBase64: async (path) => (await readBase64Blob(path))?.text() ?? null,
+    readBase64Blob,
     getSizeBytes: (path) => readBlob(path, (blob) => blob.size),
-    writeText: writeFile,
-    writeBytes: (path, bytes) => writeFile(path, createBlob(bytes, getMimeType(path, bytes))),
+    writeText: (path, text) => finishWrite(path, writeTextInBatch([path, text])),
+    writeBytes: (path, bytes) =>
+      finishWrite(path, writeBytesInBatch({ path, bytes, type: getMimeType(path, bytes) })),
     async deleteFile(path) {
       await del(path, store);
       objectUrls.revokeUrl(path);

@@ -1,35 +1,56 @@
+import uniqueId from 'lodash/uniqueId';
+
 const WORKER_URL = '/file-worker.js';
+
+/** Text is stored as a string, because each stored Blob costs the browser a file of its own. */
+export type StoredFile = string | Blob;
+
+export interface BinaryFile {
+  path: string;
+  bytes: Uint8Array;
+  type: string | undefined;
+}
 
 interface Operations {
   parseJson: { input: { blob: Blob; base64Fields: readonly string[] }; result: unknown };
-  encodeBase64: { input: Blob; result: string };
-  encodeText: { input: string; result: Blob };
+  encodeBase64: { input: Blob; result: Blob };
+  readFiles: { input: string[]; result: (StoredFile | undefined)[] };
+  writeFiles: { input: BinaryFile[]; result: void };
 }
 
+type Outcome = { result: unknown } | { error: unknown };
+
+const outcomeHandlersByRequestId = new Map<string, (outcome: Outcome) => void>();
 let sharedWorker: Worker | undefined;
 
+function rejectPendingRequests(error: Error): void {
+  outcomeHandlersByRequestId.forEach((handleOutcome) => handleOutcome({ error }));
+}
+
+function startWorker(): Worker {
+  const worker = new Worker(WORKER_URL);
+  worker.onmessage = ({ data }) => outcomeHandlersByRequestId.get(data.requestId)?.(data);
+  worker.onmessageerror = () =>
+    rejectPendingRequests(new RangeError(`A result of ${WORKER_URL} is too deeply nested to copy`));
+  worker.onerror = () => {
+    sharedWorker = undefined;
+    rejectPendingRequests(new Error(`Worker ${WORKER_URL} failed`));
+  };
+  return worker;
+}
+
 /** Runs one operation of public/file-worker.js. A worker that fails to load is replaced. */
-export function runFileWorker<Name extends keyof Operations>(
+export async function runFileWorker<Name extends keyof Operations>(
   operationName: Name,
   input: Operations[Name]['input'],
 ): Promise<Operations[Name]['result']> {
-  const worker = (sharedWorker ??= new Worker(WORKER_URL));
-  const { port1: responsePort, port2: workerPort } = new MessageChannel();
-  const controller = new AbortController();
-
-  return new Promise<Operations[Name]['result']>((resolve, reject) => {
-    function discardWorker(): void {
-      sharedWorker = undefined;
-      reject(new Error(`Worker ${WORKER_URL} failed during ${operationName}`));
-    }
-    worker.addEventListener('error', discardWorker, { signal: controller.signal });
-    responsePort.onmessage = ({ data }) =>
-      'error' in data ? reject(data.error) : resolve(data.result);
-    responsePort.onmessageerror = () =>
-      reject(new RangeError(`The result of ${operationName} is too deeply nested to copy`));
-    worker.postMessage({ operationName, input }, [workerPort]);
-  }).finally(() => {
-    controller.abort();
-    responsePort.close();
+  const worker = (sharedWorker ??= startWorker());
+  const requestId = uniqueId();
+  const outcome = await new Promise<Outcome>((resolve) => {
+    worker.postMessage({ requestId, operationName, input });
+    outcomeHandlersByRequestId.set(requestId, resolve);
   });
+  outcomeHandlersByRequestId.delete(requestId);
+  if ('error' in outcome) throw outcome.error;
+  return outcome.result as Operations[Name]['result'];
 }

@@ -42,7 +42,7 @@ export function createFakeFileExporter(): FakeFileExporter {
         async appendText(text) {
           assertOpen();
           if (exporter.isFailing) throw new Error(`Injected write failure for "${name}"`);
-          parts.push(text);
+          parts.push(typeof text === 'string' ? text : await text.text());
         },
         async deliverFile(destination) {
           assertOpen();
