@@ -12,6 +12,7 @@ import { Dock } from './Dock';
 import { renderScreenLayout } from './renderScreenLayout';
 import { Sidebar } from './Sidebar';
 import { TABS, type Tab } from './tabs';
+import { usePreloadedTabCount } from './usePreloadedTabCount';
 
 const SIDEBAR_SIZE = { sidebarWidth: SIZES.sidebarWidth, bottomInset: 0 };
 const DOCK_SIZE = { sidebarWidth: 0, bottomInset: SIZES.dockHeight + SIZES.dockInset + SPACING.lg };
@@ -21,6 +22,7 @@ export function TabNavigator(): ReactNode {
   const { hasSidebar } = useLayout();
   const TabBar = hasSidebar ? Sidebar : Dock;
   const barSize = hasSidebar ? SIDEBAR_SIZE : DOCK_SIZE;
+  const preloadedTabCount = usePreloadedTabCount();
   const [undoBarHeight, setUndoBarHeight] = useState(0);
   const coveredSize = useMemo(
     () => ({ ...barSize, bottomInset: barSize.bottomInset + undoBarHeight }),
@@ -44,8 +46,12 @@ export function TabNavigator(): ReactNode {
           />
         )}
       >
-        {TABS.map((tab) => (
-          <Tabs.Screen key={tab.routeName} name={tab.routeName} />
+        {TABS.map(({ routeName }, index) => (
+          <Tabs.Screen
+            key={routeName}
+            name={routeName}
+            options={{ lazy: index >= preloadedTabCount }}
+          />
         ))}
       </Tabs>
       <NavigationBarSizeContext value={barSize}>
