@@ -112,6 +112,7 @@ const config: ExpoConfig = {
   locales: { en: './locales/native/en.json', es: './locales/native/es.json' },
   ios,
   android,
+  experiments: { reactCompiler: true },
   web: { output: 'single', favicon: './assets/icons/favicon.png' },
   plugins: [
     ['expo-router', { sitemap: false }],

@@ -102,6 +102,10 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket', 'Iterator'],
       'no-restricted-properties': [
         'error',
+        {
+          property: 'formState',
+          message: 'The React Compiler caches this read. Use useFormState.',
+        },
         { property: 'toSorted', message: HERMES_MESSAGE },
         { property: 'toBase64', message: HERMES_MESSAGE },
         ...[

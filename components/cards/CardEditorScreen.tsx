@@ -1,6 +1,6 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EditorDeleteButton } from '@/components/forms/EditorDeleteButton';
@@ -38,6 +38,7 @@ export function CardEditorScreen(): ReactNode {
     control: form.control,
     name: ['imageHash', 'audioHash', 'categoryIds'],
   });
+  const { errors } = useFormState({ control: form.control });
   if (isMissing) return <NotFoundScreen />;
 
   function speakCard(): void {
@@ -56,7 +57,7 @@ export function CardEditorScreen(): ReactNode {
       <CardImageField
         imageHash={imageHash}
         field={imageField}
-        isInvalid={form.formState.errors.imageHash !== undefined}
+        isInvalid={errors.imageHash !== undefined}
         isMultiple={!card && imageHash === ''}
         onPick={receiveFiles}
       />

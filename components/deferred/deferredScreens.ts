@@ -3,9 +3,13 @@
 export { AccessSettingsScreen } from '@/components/access/AccessSettingsScreen';
 export { AddImagesScreen } from '@/components/batch/AddImagesScreen';
 export { CardEditorScreen } from '@/components/cards/CardEditorScreen';
+export { CardsScreen } from '@/components/cards/CardsScreen';
+export { CategoriesScreen } from '@/components/categories/CategoriesScreen';
 export { CategoryEditorScreen } from '@/components/categories/CategoryEditorScreen';
 export { HelpScreen } from '@/components/help/HelpScreen';
 export { LessonEditorScreen } from '@/components/lessons/LessonEditorScreen';
+export { LessonMenu } from '@/components/lessons/LessonMenu';
+export { PinPrompt } from '@/components/pin/PinPrompt';
 export { PlayScreen } from '@/components/player/PlayScreen';
 export { PreviewScreen } from '@/components/player/PreviewScreen';
 export { ResultsScreen } from '@/components/results/ResultsScreen';

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EditorDeleteButton } from '@/components/forms/EditorDeleteButton';
@@ -37,6 +38,7 @@ export function LessonEditorScreen(): ReactNode {
   const { record: lesson, sourceRecord, isMissing } = useEditedRecord(selectLessons);
   const { form, exitGuard, editedLesson, errorMessage, setField, setCategoryIds, submitForm } =
     useLessonForm(lesson, sourceRecord);
+  const { errors } = useFormState({ control: form.control });
   if (isMissing) return <NotFoundScreen />;
   const resolvedLesson = resolveLesson(editedLesson, libraryIndex);
   const isDraft = isDraftLesson(resolvedLesson);
@@ -68,7 +70,7 @@ export function LessonEditorScreen(): ReactNode {
       />
       <LessonCategoriesField
         lesson={resolvedLesson}
-        isInvalid={form.formState.errors.categoryIds !== undefined}
+        isInvalid={errors.categoryIds !== undefined}
         onChange={setCategoryIds}
       />
       <LessonValidationNotices

@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { Suspense, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
 import { NewRecordButton } from '@/components/navigation/NewRecordButton';
 import { TabPage } from '@/components/navigation/TabPage';
 import { PinResetNotice } from '@/components/pin/PinResetNotice';
@@ -11,8 +12,9 @@ import type { ResolvedLesson } from '@/lib/library/resolveLesson';
 import { selectResolvedLessons } from '@/store/librarySelectors';
 
 import { GettingStarted } from './GettingStarted';
-import { LessonMenu } from './LessonMenu';
 import { LessonTile } from './LessonTile';
+
+const LessonMenu = createDeferredScreen('LessonMenu');
 
 const MIN_TILE_WIDTH_PT = 300;
 
@@ -41,7 +43,9 @@ export function LessonsScreen(): ReactNode {
           emptyState: <GettingStarted />,
         }}
       />
-      {menuLesson && <LessonMenu lesson={menuLesson} onClose={() => setMenuLesson(undefined)} />}
+      <Suspense>
+        {menuLesson && <LessonMenu lesson={menuLesson} onClose={() => setMenuLesson(undefined)} />}
+      </Suspense>
     </>
   );
 }

@@ -1,13 +1,14 @@
-import { useState, type ReactNode } from 'react';
+import { Suspense, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
 import { useWriteAction } from '@/components/forms/useWriteAction';
 import { MessageDialog } from '@/components/ui/MessageDialog';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectSettings } from '@/store/selectors';
 import { switchToAuthorMode } from '@/store/settingsThunks';
 
-import { PinPrompt } from './PinPrompt';
+const PinPrompt = createDeferredScreen('PinPrompt');
 
 interface AuthorModeRequest {
   isLocked: boolean;
@@ -37,7 +38,11 @@ export function useAuthorModeRequest(): AuthorModeRequest {
 
   function renderDialog(): ReactNode {
     if (status === 'prompting' && lock) {
-      return <PinPrompt lock={lock} onUnlock={enterAuthorMode} onCancel={cancelRequest} />;
+      return (
+        <Suspense>
+          <PinPrompt lock={lock} onUnlock={enterAuthorMode} onCancel={cancelRequest} />
+        </Suspense>
+      );
     }
     if (!errorMessage) return null;
     return (

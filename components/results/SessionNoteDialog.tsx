@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardDialog } from '@/components/forms/DiscardDialog';
@@ -20,14 +20,11 @@ interface SessionNoteDialogProps {
 export function SessionNoteDialog({ summary, onClose }: SessionNoteDialogProps): ReactNode {
   const { t } = useTranslation();
   const { runWrite, errorMessage } = useWriteAction();
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty },
-  } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: yupResolver(sessionNoteFormSchema),
     defaultValues: { note: summary.note ?? '' },
   });
+  const { isDirty } = useFormState({ control });
   const [isExitPending, setIsExitPending] = useState(false);
   if (isExitPending) {
     const cancelExit = (): void => setIsExitPending(false);

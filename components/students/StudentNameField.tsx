@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardDialog } from '@/components/forms/DiscardDialog';
@@ -22,7 +23,7 @@ function UnsavedNameGuard(): ReactNode {
 export function StudentNameField({ student }: { student: Student | undefined }): ReactNode {
   const { t } = useTranslation();
   const form = useStudentNameForm(student);
-  const { isDirty } = form.formState;
+  const { isDirty } = useFormState({ control: form.control });
   const { runWrite, errorMessage } = useWriteAction();
   const [ambiguousName, setAmbiguousName] = useState<string>();
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -14,7 +15,8 @@ interface StudentNameInputProps {
 
 export function StudentNameInput({ form, label, onSubmit }: StudentNameInputProps): ReactNode {
   const { t } = useTranslation();
-  const isNameInUse = form.formState.errors.name?.type === 'unique';
+  const { errors } = useFormState({ control: form.control });
+  const isNameInUse = errors.name?.type === 'unique';
   return (
     <FormTextField
       control={form.control}

@@ -1,3 +1,5 @@
+import once from 'lodash/once';
+
 import { MAX_LESSON_CATEGORY_COUNT, MIN_LESSON_CATEGORY_COUNT } from '@/constants/limits';
 
 import { indexLibrary, resolveLesson, type ResolvedLesson } from './resolveLesson';
@@ -38,15 +40,13 @@ export function isDraftLesson(lesson: ResolvedLesson): boolean {
   return validateLesson(lesson).length > 0;
 }
 
-function findPlayableLessonIds(library: Library): Set<string> {
-  const index = indexLibrary(library);
-  const lessons = library.lessons.filter((lesson) => !isDraftLesson(resolveLesson(lesson, index)));
-  return new Set(lessons.map((lesson) => lesson.id));
-}
-
 /** Returns the lessons that are playable in `previous` and drafts in `next`. */
 export function findNewDraftLessons(previous: Library, next: Library): Lesson[] {
-  const previousIds = findPlayableLessonIds(previous);
-  const nextIds = findPlayableLessonIds(next);
-  return next.lessons.filter((lesson) => previousIds.has(lesson.id) && !nextIds.has(lesson.id));
+  const nextIndex = indexLibrary(next);
+  const getPreviousIndex = once(() => indexLibrary(previous));
+  return next.lessons.filter((lesson) => {
+    if (!isDraftLesson(resolveLesson(lesson, nextIndex))) return false;
+    const previousLesson = previous.lessons.find(({ id }) => id === lesson.id);
+    return previousLesson && !isDraftLesson(resolveLesson(previousLesson, getPreviousIndex()));
+  });
 }

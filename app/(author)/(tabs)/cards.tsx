@@ -1,1 +1,3 @@
-export { CardsScreen as default } from '@/components/cards/CardsScreen';
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
+
+export default createDeferredScreen('CardsScreen');

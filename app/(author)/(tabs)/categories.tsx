@@ -1,1 +1,3 @@
-export { CategoriesScreen as default } from '@/components/categories/CategoriesScreen';
+import { createDeferredScreen } from '@/components/deferred/createDeferredScreen';
+
+export default createDeferredScreen('CategoriesScreen');
