@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that ship only ES modules or Flow, and so must be compiled for Jest. */
 const UNCOMPILED_PACKAGE_PREFIXES = [
   '@expo',
@@ -32,6 +34,8 @@ function createProject(platform, ignoredTests = []) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    // Reading a global is slow inside Jest's sandbox, so these are passed to each module.
+    sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Map', 'Math', 'Object', 'Set', 'String'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
     },
@@ -39,7 +43,14 @@ function createProject(platform, ignoredTests = []) {
       '\\.m?[jt]sx?$': [
         'babel-jest',
         {
-          caller: { name: 'metro', bundler: 'metro', platform },
+          // What Metro tells the Babel preset for a phone build.
+          caller: {
+            name: 'metro',
+            bundler: 'metro',
+            platform,
+            engine: 'hermes',
+            supportsReactCompiler: true,
+          },
           plugins: ['@babel/plugin-transform-dynamic-import'],
         },
       ],
@@ -52,5 +63,8 @@ module.exports = {
   projects: [createProject('ios'), createProject('android', [PLATFORM_INDEPENDENT_TESTS])],
   // The first screen test on a cold cache compiles the whole app.
   testTimeout: 180_000,
+  // Jest's default on two cores is one worker. Each worker needs about 2 GB of memory.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker retains some memory from each screen-test file.
   workerIdleMemoryLimit: '1.5GB',
 };

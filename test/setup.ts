@@ -1,6 +1,10 @@
 // React records a stack for every element, and Jest's limit of 100 frames makes that slow.
 Error.stackTraceLimit = 10;
 
+// React keeps this clock under fake timers. When it is constant, rendering does not depend on CPU
+// load, and React records stacks for the first 10,000 elements instead of 10,000 each second.
+performance.now = (): number => 0;
+
 // There is no layout engine under Jest, so FlashList gets the measurements of a phone.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
