@@ -29,7 +29,7 @@ import type { AppStore } from '@/store/types';
 import { createFakeInputFile, type FakeInputFile } from './fakes/createFakeInputFile';
 import { createFakeJpeg } from './fakes/createFakeJpeg';
 import type { FakeServices } from './fakes/createFakeServices';
-import { createLibrary } from './records';
+import { createLibrary, createSession } from './records';
 
 export const JSON_READERS = ['buffered', 'streamed'] as const;
 
@@ -76,6 +76,14 @@ export function createPackageFile(
   const text = typeof content === 'string' ? content : JSON.stringify(content);
   const overrides = reader === 'streamed' ? { sizeBytes: MAX_BUFFERED_PACKAGE_BYTES + 1 } : {};
   return createFakeInputFile('package.cubbysort', text, overrides);
+}
+
+export function createLessonsFile(library?: Library): FakeInputFile {
+  return createPackageFile(createLessonsJson(library));
+}
+
+export function createResultsFile(...sessionFields: Partial<Session>[]): FakeInputFile {
+  return createPackageFile(createResultsJson(sessionFields.map(createSession)));
 }
 
 export function listContentFiles(services: FakeServices): string[] {

@@ -19,6 +19,10 @@ export function getCardName(): string {
   return screen.getByTestId('player-card').props['aria-label'];
 }
 
+export function getProgressLabel(): string {
+  return screen.getByRole('progressbar').props['aria-label'];
+}
+
 export function findTargetName({
   library = createLibrary(),
   isCorrect = true,

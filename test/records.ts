@@ -84,3 +84,9 @@ export function createSession(fields: Partial<Session> = {}): Session {
     ...fields,
   };
 }
+
+/** Returns `createLibrary()` with `fields` set on every card. */
+export function createLibraryWithCardFields(fields: Partial<Card>): Library {
+  const library = createLibrary();
+  return { ...library, cards: library.cards.map((card) => ({ ...card, ...fields })) };
+}

@@ -14,7 +14,7 @@ setUpTests();
 // Views have no native tag under Jest, so Reanimated would warn about every animated ref.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
-interface RenderOptions {
+export interface RenderOptions {
   url?: string;
   data?: Partial<Omit<AppData, 'settings'>>;
   settings?: Partial<Settings>;

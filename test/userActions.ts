@@ -4,6 +4,10 @@ import { advanceTime } from './renderApp';
 
 const FRAME_DURATION_MS = 17;
 
+export function getButton(name: string | RegExp): ReturnType<typeof screen.getByRole> {
+  return screen.getByRole('button', { name });
+}
+
 /** Presses a control, then settles its effects, including a sheet that opens on the next frame. */
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));

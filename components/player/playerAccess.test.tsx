@@ -6,14 +6,12 @@ import { answerCard, findTargetName, getCardName, waitForNextCard } from '@/test
 import { advanceTime } from '@/test/renderApp';
 import { readActiveAttempts, renderPlayer, renderStudentHome } from '@/test/renderStudentApp';
 import { readStoredSessions } from '@/test/seedStorage';
-import { pressButton } from '@/test/userActions';
+import { getButton, pressButton } from '@/test/userActions';
 
 const SCAN_INTERVAL_MS = 2000;
 const MAX_SCAN_STEP_COUNT = 4;
 const ONE_SWITCH = { scanMode: 'oneSwitch' };
 const TWO_SWITCHES = { scanMode: 'twoSwitches' };
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 /** The highlight is a descendant or a sibling of its button, so the nearest button is the one. */
 function isHighlighted(name) {
