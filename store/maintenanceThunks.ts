@@ -44,12 +44,17 @@ export function saveCurrentSnapshot(writer: Writer): AppThunk<Promise<void>> {
   };
 }
 
+export function enqueueSnapshot(): AppThunk {
+  return (dispatch) =>
+    void dispatch(runMaintenance((writer) => dispatch(saveCurrentSnapshot(writer))));
+}
+
 /** Saves a snapshot after SNAPSHOT_DELAY_MS. Further calls do not postpone it. */
 export function scheduleSnapshot(): AppThunk {
   return (dispatch, _getState, { persistence }) => {
     persistence.snapshotTimer ??= setTimeout(() => {
       persistence.snapshotTimer = undefined;
-      void dispatch(runMaintenance((writer) => dispatch(saveCurrentSnapshot(writer))));
+      dispatch(enqueueSnapshot());
     }, SNAPSHOT_DELAY_MS);
   };
 }

@@ -1,5 +1,5 @@
 import { getResetState } from '@/lib/pin/pinLock';
-import { restartStore, startStore } from '@/test/startStore';
+import { restartStore, runBackgroundTasks, startStore } from '@/test/startStore';
 
 import { alignPinLockWithClock, requestPinReset, setPin, verifyPin } from './pinThunks';
 
@@ -58,6 +58,7 @@ it('clears the failure count on the right PIN', async () => {
 
 it.each(['2468', '0000'])('throws for the PIN %s while attempts cannot be stored', async (pin) => {
   const { store, services } = await startWithPin();
+  await runBackgroundTasks();
   services.disk.failWrites();
   await expect(store.dispatch(verifyPin(pin))).rejects.toThrow();
 });

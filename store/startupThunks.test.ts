@@ -136,6 +136,27 @@ describe('snapshots', () => {
     expect((await restartStore(services)).getState().data).toEqual(store.getState().data);
   });
 
+  it('restores a PIN that was set just before the settings became invalid', async () => {
+    const { services, store } = await startStore({ data: createLibrary() });
+    await runBackgroundTasks();
+    const { pinLock } = DATA.settings;
+    await store.dispatch(
+      updateData((data) => ({ ...data, settings: { ...data.settings, pinLock } })),
+    );
+    await jest.advanceTimersByTimeAsync(0);
+    services.keyValueStore.values.set('settings', '{');
+
+    expect((await restartStore(services)).getState().data.settings.pinLock).toEqual(pinLock);
+  });
+
+  it('does not open Author mode when it replaces invalid settings', async () => {
+    const { services } = await startStore({ data: createLibrary() });
+    await runBackgroundTasks();
+    services.keyValueStore.values.set('settings', '{');
+
+    expect((await restartStore(services)).getState().data.settings.mode).toBe('student');
+  });
+
   it('uses the older snapshot when the newer one is damaged', async () => {
     const { services } = await startWithSnapshot();
     services.fileStore.files.set('snapshots/2.json', '{');

@@ -4,7 +4,7 @@ import { saveAppData } from '@/lib/storage/saveAppData';
 
 import { setData } from './dataSlice';
 import { enqueueWrite } from './enqueueWrite';
-import { scheduleSnapshot } from './maintenanceThunks';
+import { enqueueSnapshot, scheduleSnapshot } from './maintenanceThunks';
 import type { AppThunk } from './types';
 import { setUndoEntry } from './undoSlice';
 
@@ -50,7 +50,9 @@ function saveUpdate(update: DataUpdate, { undoMessage }: UndoOptions): AppThunk<
     await saveAppData(writer, previous, next);
 
     dispatch(setData(next));
-    dispatch(scheduleSnapshot());
+    // A recovery from an earlier snapshot would bring back the previous PIN, or none.
+    const hasPinChanged = next.settings.pinLock?.hash !== previous.settings.pinLock?.hash;
+    dispatch(hasPinChanged ? enqueueSnapshot() : scheduleSnapshot());
     if (undoMessage) {
       const entry = { message: undoMessage, data: previous, settingsAfterEdit: next.settings };
       dispatch(setUndoEntry({ ...entry, sessions: [], savedSessionIds: [] }));

@@ -49,10 +49,11 @@ function planCollectionWrites(data: AppData, keys: readonly CollectionKey[]): Wr
 }
 
 /** Settings that cannot be read may have locked the editors, so they never open Author mode. */
-export const LOCKED_EMPTY_DATA: AppData = {
-  ...EMPTY_APP_DATA,
-  settings: { ...EMPTY_APP_DATA.settings, mode: 'student' },
-};
+function applyStudentMode(data: AppData): AppData {
+  return { ...data, settings: { ...data.settings, mode: 'student' } };
+}
+
+export const LOCKED_EMPTY_DATA = applyStudentMode(EMPTY_APP_DATA);
 
 /** Keeps the valid collections, which may be newer than the snapshot. */
 async function recoverCollections(
@@ -67,8 +68,14 @@ async function recoverCollections(
   const lostKeys = collections
     .filter(({ status }) => (snapshot ? status !== 'valid' : status === 'invalid'))
     .map(({ key }) => key);
-  const emptyData = lostKeys.includes('settings') ? LOCKED_EMPTY_DATA : EMPTY_APP_DATA;
-  const data = mergeCollections(snapshot ?? emptyData, collections);
+  const hasInvalidSettings = collections.some(
+    ({ key, status }) => key === 'settings' && status === 'invalid',
+  );
+  const fallback = snapshot ?? EMPTY_APP_DATA;
+  const data = mergeCollections(
+    hasInvalidSettings ? applyStudentMode(fallback) : fallback,
+    collections,
+  );
   if (lostKeys.length === 0) return data;
 
   const notice: StorageNotice = { type: snapshot ? 'snapshotRestored' : 'collectionsReset' };
@@ -123,5 +130,5 @@ export async function readAvailableData(stores: Stores): Promise<AppData> {
   const collections = results
     .filter((result) => result.status === 'fulfilled')
     .map((result) => result.value);
-  return mergeCollections(snapshot ?? LOCKED_EMPTY_DATA, collections);
+  return mergeCollections(snapshot ? applyStudentMode(snapshot) : LOCKED_EMPTY_DATA, collections);
 }
