@@ -14,6 +14,13 @@ describe('saveCard', () => {
     ]);
   });
 
+  it('keeps a card that is saved without a change', () => {
+    const library = createLibrary();
+    const card = { ...library.cards[0], description: undefined, updatedAt: UPDATED_AT };
+
+    expect(saveCard(library, card, ['fruit']).cards).toBe(library.cards);
+  });
+
   it('reuses the categories collection when no membership changes', () => {
     const library = createLibrary();
 

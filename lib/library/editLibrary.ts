@@ -1,12 +1,17 @@
 import union from 'lodash/union';
 
+import { isDifferentRecord } from './isDifferentRecord';
 import type { Card, Category, Lesson, Library } from './schemas';
 
 /** Returns the edited library. It reuses unchanged collections, which are then not written. */
 export type LibraryEdit = (library: Library) => Library;
 
-function upsertRecord<T extends { id: string }>(records: T[], record: T): T[] {
-  if (!records.some(({ id }) => id === record.id)) return [...records, record];
+/** A record that is saved without a change keeps its `updatedAt`, which imports compare. */
+function upsertRecord<T extends { id: string; updatedAt: string }>(records: T[], record: T): T[] {
+  const storedRecord = records.find(({ id }) => id === record.id);
+  if (!storedRecord) return [...records, record];
+  if (!isDifferentRecord(storedRecord, { ...record, updatedAt: storedRecord.updatedAt }))
+    return records;
   return records.map((existing) => (existing.id === record.id ? record : existing));
 }
 

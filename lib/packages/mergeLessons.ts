@@ -2,17 +2,13 @@ import isEqual from 'lodash/isEqual';
 import union from 'lodash/union';
 
 import { getOriginId } from '@/lib/library/getOriginId';
+import { isDifferentRecord } from '@/lib/library/isDifferentRecord';
 import type { Lesson, Library } from '@/lib/library/schemas';
 import type { Student } from '@/lib/students/schemas';
 
 import { classifyRecords, type ImportPlan } from './importPlan';
 
 export type MergeChoice = 'replace' | 'copy';
-
-/** Compares as stored: a field that is undefined equals one that is absent. */
-export function isDifferentRecord(stored: object, incoming: object): boolean {
-  return !isEqual(JSON.parse(JSON.stringify(stored)), JSON.parse(JSON.stringify(incoming)));
-}
 
 /** Gives every record a new id. A reference to a record outside `library` stays as it is. */
 export function copyLibrary(library: Library, createId: () => string): Library {
