@@ -18,3 +18,11 @@ export function getCardKey(attempt: Attempt): string {
 export function sortAttempts(attempts: readonly Attempt[]): Attempt[] {
   return [...attempts].sort((first, second) => first.order - second.order);
 }
+
+/** The number of targets. A results file without category snapshots shows it only in its attempts. */
+export function countCategories({ attempts, categorySnapshots }: Session): number {
+  if (categorySnapshots) return categorySnapshots.length;
+  return new Set(
+    attempts.flatMap((attempt) => [attempt.chosenCategoryId, attempt.correctCategoryId]),
+  ).size;
+}

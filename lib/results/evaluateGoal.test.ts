@@ -1,6 +1,6 @@
 import { createHistory, createLocalTime } from '@/test/resultRecords';
 
-import { evaluateGoal } from './evaluateGoal';
+import { evaluateGoal, isRoundedUpToGoal } from './evaluateGoal';
 import { DEFAULT_MASTERY_GOAL } from './masteryGoal';
 
 function evaluateHistory(...entries) {
@@ -21,6 +21,16 @@ it('restarts the run after a session below the goal', () => {
 
 it('treats 35/44 as below 80%, although it rounds to 80%', () => {
   expect(evaluateHistory(9, 9, { correct: 35, total: 44 }).runLength).toBe(0);
+});
+
+it.each([
+  [35, 44, true],
+  [8, 10, false],
+  [34, 44, false],
+])('reports whether %i/%i only rounds up to a goal of 80%%', (correct, total, expected) => {
+  const [summary] = createHistory({ correct, total });
+
+  expect(isRoundedUpToGoal(summary, DEFAULT_MASTERY_GOAL)).toBe(expected);
 });
 
 it('compares without floating-point error', () => {

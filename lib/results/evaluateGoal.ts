@@ -1,3 +1,5 @@
+import { calculatePercentage } from '@/lib/player/calculateScore';
+
 import { isCountedInProgress, isPercentReached } from './accuracy';
 import { getDayStartMs } from './localDay';
 import type { MasteryGoal } from './masteryGoal';
@@ -18,6 +20,18 @@ export function isDisqualifiedByPosition(summary: SessionSummary, goal: MasteryG
     summary.isSinglePosition &&
     isCountedInProgress(summary) &&
     isPercentReached(summary, goal.accuracyPercent)
+  );
+}
+
+/** True when the displayed percentage reaches the goal, and the exact fraction does not. */
+export function isRoundedUpToGoal(
+  summary: SessionSummary,
+  { accuracyPercent }: MasteryGoal,
+): boolean {
+  return (
+    isCountedInProgress(summary) &&
+    calculatePercentage(summary.correct, summary.total) === accuracyPercent &&
+    !isPercentReached(summary, accuracyPercent)
   );
 }
 

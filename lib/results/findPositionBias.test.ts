@@ -37,6 +37,22 @@ it('reports a student who scores 80% by always choosing the larger category', ()
   ).toEqual({ targetIndex: 0, opportunityCount: 4, choiceCount: 4 });
 });
 
+it('reports a bias in a session without category snapshots', () => {
+  const attempts = times(20, (index) => ({
+    cardId: `card-${index}`,
+    correctCategoryId: `c${index % 2}`,
+    correctTargetIndex: index % 2,
+    chosenCategoryId: 'c0',
+    chosenTargetIndex: 0,
+  }));
+
+  expect(findPositionBias([createSession({ categorySnapshots: undefined, attempts })])).toEqual({
+    targetIndex: 0,
+    opportunityCount: 10,
+    choiceCount: 10,
+  });
+});
+
 it('reports nothing when the correct answers explain every choice', () => {
   expect(
     findBiasInMatrix([

@@ -6,7 +6,7 @@ import range from 'lodash/range';
 
 import { MAX_LESSON_CATEGORY_COUNT, MIN_LESSON_CATEGORY_COUNT } from '@/constants/limits';
 
-import { getCardKey, getUnpromptedAttempts } from './attempts';
+import { countCategories, getCardKey, getUnpromptedAttempts } from './attempts';
 import type { Session } from './schemas';
 
 /** One-sided p = 0.005 for each position, so at most 2% false alarms over four positions. */
@@ -31,7 +31,7 @@ export interface PositionBias {
 }
 
 function getChoices(session: Session): Choice[] {
-  const targetCount = session.categorySnapshots?.length ?? 0;
+  const targetCount = countCategories(session);
   if (targetCount < MIN_LESSON_CATEGORY_COUNT) return [];
   return getUnpromptedAttempts(session).flatMap((attempt) => {
     const { chosenTargetIndex: chosenIndex, correctTargetIndex: correctIndex } = attempt;

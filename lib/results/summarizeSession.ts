@@ -1,4 +1,4 @@
-import { getFirstAttempts } from './attempts';
+import { countCategories, getFirstAttempts } from './attempts';
 import type { Session } from './schemas';
 
 /** The part of a session that lists, charts and goals need, stored in one value per month. */
@@ -23,15 +23,12 @@ export function summarizeSession(session: Session): SessionSummary {
   const positions = new Set(
     firstAttempts.map((attempt) => attempt.chosenTargetIndex ?? attempt.chosenCategoryId),
   );
-  const categoryIds = new Set(
-    attempts.flatMap((attempt) => [attempt.chosenCategoryId, attempt.correctCategoryId]),
-  );
   return {
     ...fields,
     answeredCount: firstAttempts.length,
     promptedCount: firstAttempts.filter((attempt) => attempt.isPrompted && attempt.isCorrect)
       .length,
-    categoryCount: categorySnapshots?.length ?? categoryIds.size,
+    categoryCount: countCategories(session),
     isSinglePosition: firstAttempts.length > 1 && positions.size === 1,
   };
 }

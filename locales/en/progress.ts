@@ -27,7 +27,7 @@ export const progress = {
     },
     days: {
       summary_one: '{{percent}}% on {{count}} day',
-      summary_other: '{{percent}}% in sessions in a row on {{count}} different days',
+      summary_other: '{{percent}}% in {{count}} sessions in a row, on different days',
       met_one: 'Goal met on {{count}} day',
       met_other: 'Goal met on {{count}} different days',
       notMet_one: 'Towards the goal: {{runLength}} of {{count}} day',
@@ -55,6 +55,7 @@ export const progress = {
     prompted: 'With help',
     point: '{{percent}}%, {{correct}} of {{total}} correct',
     pointWithHelp: '{{percent}}%, {{correct}} of {{total}} correct, {{promptedCount}} with help',
+    justUnderGoal: 'Just under the goal',
     singlePosition: 'All in one position',
     previous: 'Previous session',
     next: 'Next session',
@@ -88,7 +89,7 @@ export const progress = {
     third: 'Favours the third position',
     fourth: 'Favours the fourth position',
     message:
-      "{{choiceCount}} of the {{opportunityCount}} cards that belonged somewhere else went there. Shuffling the targets, in the lesson's teaching options, shows whether the student prefers the position or the category.",
+      "{{choiceCount}} of the {{opportunityCount}} cards that belonged somewhere else went there. “Shuffle category positions”, in the lesson's teaching options, shows whether the student prefers the position or the category.",
   },
   report: {
     title: 'Report',

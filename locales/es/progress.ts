@@ -29,7 +29,7 @@ export const progress: Translation['progress'] = {
     },
     days: {
       summary_one: '{{percent}}% en {{count}} día',
-      summary_other: '{{percent}}% en sesiones seguidas de {{count}} días distintos',
+      summary_other: '{{percent}}% en {{count}} sesiones seguidas, en días distintos',
       met_one: 'Objetivo logrado en {{count}} día',
       met_other: 'Objetivo logrado en {{count}} días distintos',
       notMet_one: 'Hacia el objetivo: {{runLength}} de {{count}} día',
@@ -57,6 +57,7 @@ export const progress: Translation['progress'] = {
     prompted: 'Con ayuda',
     point: '{{percent}}%, aciertos: {{correct}} de {{total}}',
     pointWithHelp: '{{percent}}%, aciertos: {{correct}} de {{total}}, {{promptedCount}} con ayuda',
+    justUnderGoal: 'Justo por debajo del objetivo',
     singlePosition: 'Todo en una posición',
     previous: 'Sesión anterior',
     next: 'Sesión siguiente',

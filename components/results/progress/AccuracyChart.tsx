@@ -106,6 +106,7 @@ export function AccuracyChart({ summaries, goal }: AccuracyChartProps): ReactNod
           ))}
       </View>
       <ChartCaption
+        goal={goal}
         summaries={summaries}
         selected={selectedPoint.summary}
         onSelect={setSelectedId}

@@ -14,7 +14,9 @@ import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { calculatePercentage } from '@/lib/player/calculateScore';
 import type { Translator } from '@/lib/results/describeResults';
+import { isRoundedUpToGoal } from '@/lib/results/evaluateGoal';
 import { joinDetails } from '@/lib/results/joinDetails';
+import type { MasteryGoal } from '@/lib/results/masteryGoal';
 import type { SessionSummary } from '@/lib/results/summarizeSession';
 import { formatDate } from '@/locales/formatDate';
 
@@ -22,11 +24,13 @@ interface ChartCaptionProps {
   /** Newest first. */
   summaries: SessionSummary[];
   selected: SessionSummary;
+  goal: MasteryGoal;
   onSelect: (sessionId: string) => void;
 }
 
 function describePoint(
   summary: SessionSummary,
+  goal: MasteryGoal,
   { t, language }: Translator,
 ): [time: string, score: string] {
   const { correct, total, promptedCount } = summary;
@@ -38,24 +42,33 @@ function describePoint(
   });
   return [
     formatDate(summary.startedAt, 'dateAndTime', language),
-    joinDetails(score, summary.isSinglePosition && t('progress.chart.singlePosition')),
+    joinDetails(
+      score,
+      isRoundedUpToGoal(summary, goal) && t('progress.chart.justUnderGoal'),
+      summary.isSinglePosition && t('progress.chart.singlePosition'),
+    ),
   ];
 }
 
 /** Describes the selected point. Its arrows reach every point by keyboard and screen reader. */
-export function ChartCaption({ summaries, selected, onSelect }: ChartCaptionProps): ReactNode {
+export function ChartCaption({
+  summaries,
+  selected,
+  goal,
+  onSelect,
+}: ChartCaptionProps): ReactNode {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const router = useRouter();
   const { screenReader } = useServices();
   const index = summaries.indexOf(selected);
-  const [time, score] = describePoint(selected, i18n);
+  const [time, score] = describePoint(selected, goal, i18n);
 
   function selectIndex(nextIndex: number): void {
     const summary = summaries[nextIndex];
     if (!summary) return;
     onSelect(summary.id);
-    void screenReader.announceText(joinLabelParts(...describePoint(summary, i18n)));
+    void screenReader.announceText(joinLabelParts(...describePoint(summary, goal, i18n)));
   }
 
   return (

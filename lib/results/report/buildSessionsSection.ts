@@ -4,7 +4,7 @@ import { countCharacters } from '@/lib/text/normalizeText';
 import { formatDate } from '@/locales/formatDate';
 
 import { describeScore, type Translator } from '../describeResults';
-import { isDisqualifiedByPosition } from '../evaluateGoal';
+import { isDisqualifiedByPosition, isRoundedUpToGoal } from '../evaluateGoal';
 import { joinDetails } from '../joinDetails';
 import type { MasteryGoal } from '../masteryGoal';
 import type { SessionSummary } from '../summarizeSession';
@@ -35,6 +35,7 @@ function buildSessionRow(
     score.label,
     summary.promptedCount > 0 && t('progress.report.prompted', { total: summary.promptedCount }),
     summary.isExcludedFromProgress && t('results.excluded'),
+    isRoundedUpToGoal(summary, goal) && t('progress.chart.justUnderGoal'),
     isDisqualifiedByPosition(summary, goal) && t('progress.chart.singlePosition'),
   );
   const time = formatDate(summary.startedAt, 'dateAndTime', language);
