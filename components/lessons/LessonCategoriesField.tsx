@@ -57,6 +57,9 @@ export function LessonCategoriesField({
         <Sortable.Grid
           {...sortableProps}
           customHandle
+          // The handle does nothing else, so its drag needs no hold and may start with a fast move.
+          dragActivationDelay={0}
+          dragActivationFailOffset={Infinity}
           overDrag="none"
           data={lesson.categories}
           renderItem={({ item }) => (
