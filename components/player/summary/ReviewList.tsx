@@ -7,6 +7,7 @@ import { VirtualGrid } from '@/components/ui/VirtualGrid';
 import { SPACING } from '@/constants/theme';
 import type { Trial } from '@/lib/player/buildDeck';
 import type { Summary } from '@/lib/player/buildSummary';
+import { joinDetails } from '@/lib/results/joinDetails';
 
 import { ReviewRow } from './ReviewRow';
 
@@ -18,17 +19,21 @@ interface ReviewListProps {
   column: PageColumn;
 }
 
-function listSectionItems(title: string, trials: Trial[]): ReviewItem[] {
-  if (trials.length === 0) return [];
-  return [
-    { type: 'heading', title },
-    ...trials.map((trial) => ({ type: 'trial', trial }) as const),
-  ];
-}
-
 /** The missed cards, then the cards sorted with help, each group under its heading. */
 export function ReviewList({ summary, header, column }: ReviewListProps): ReactNode {
   const { t } = useTranslation();
+
+  function listSectionItems(title: string, trials: Trial[]): ReviewItem[] {
+    if (trials.length === 0) return [];
+    return [
+      {
+        type: 'heading',
+        title: joinDetails(title, t('common.cardCount', { count: trials.length })),
+      },
+      ...trials.map((trial) => ({ type: 'trial', trial }) as const),
+    ];
+  }
+
   return (
     <VirtualGrid
       items={[
