@@ -1,32 +1,13 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { ImageSize } from '@/lib/images/imageGeometry';
 
-interface FileImageProps {
+export interface FileImageProps {
   uri: string;
   fit: 'contain' | 'cover';
   onLoad?: (size: ImageSize) => void;
   onError: () => void;
-}
-
-function NativeImage({ uri, fit, onLoad, onError }: FileImageProps): ReactNode {
-  return (
-    <Image
-      testID="stored-image"
-      accessibilityLabel=""
-      accessibilityIgnoresInvertColors
-      source={{ uri }}
-      recyclingKey={uri}
-      contentFit={fit}
-      // The file is already on disk, so a disk cache would only store a second copy.
-      cachePolicy="memory"
-      onLoad={(event) => onLoad?.(event.source)}
-      onError={onError}
-      style={StyleSheet.absoluteFill}
-    />
-  );
 }
 
 /** expo-image's web view forces a layout on every update, and decodes images outside the viewport. */
@@ -49,4 +30,6 @@ function DesktopImage({ uri, fit, onLoad, onError }: FileImageProps): ReactNode 
 }
 
 /** A decorative image that fills its parent. */
-export const FileImage = Platform.OS === 'web' ? DesktopImage : NativeImage;
+export const FileImage: (props: FileImageProps) => ReactNode =
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- With `import`, desktop would download expo-image.
+  Platform.OS === 'web' ? DesktopImage : require('./NativeImage').NativeImage;
