@@ -1,3 +1,5 @@
+import difference from 'lodash/difference';
+
 import { getAudioPath, getImagePath } from '@/lib/storage/filePaths';
 import { mapInBatches } from '@/lib/storage/mapInBatches';
 import { deleteFiles, findUnreferencedPaths, writeMediaFile } from '@/lib/storage/mediaFiles';
@@ -17,9 +19,11 @@ export interface ImportTransaction {
   /** The caller has verified that `hash` is the digest of `bytes`. */
   writeImage(hash: string, bytes: Uint8Array): Promise<void>;
   writeAudioClip(hash: string, bytes: Uint8Array): Promise<void>;
+  /** The created files that stored records referred to while the files were missing. */
+  listRestoredPaths(): string[];
   /** Stores the records, all or nothing. May be called again after a failure. */
   commitImport(edit: Edit): Promise<void>;
-  /** Deletes the files that this import created and no record uses. Never rejects. */
+  /** Deletes the created files that no record uses, and the restored ones without a commit. Never rejects. */
   closeImport(): Promise<void>;
 }
 
@@ -32,11 +36,13 @@ interface MediaBatch {
 /** The caller must end with `closeImport`, whether or not it committed. */
 export function beginImport(): AppThunk<ImportTransaction> {
   return (dispatch, getState, { persistence }) => {
+    const initialData = getState().data;
     const retainedPaths = new Set<string>();
     const createdPaths = new Set<string>();
     persistence.importMediaPaths.add(retainedPaths);
 
     let queuedBatch: MediaBatch | undefined;
+    let isCommitted = false;
 
     function enqueueBatch(): MediaBatch {
       const bytesByPath = new Map<string, Uint8Array>();
@@ -62,17 +68,22 @@ export function beginImport(): AppThunk<ImportTransaction> {
       return queuedBatch.completion;
     }
 
+    function listRestoredPaths(): string[] {
+      return difference([...createdPaths], findUnreferencedPaths(createdPaths, [initialData]));
+    }
+
     async function commitRecords(writer: Writer, edit: Edit): Promise<void> {
       await dispatch(saveCurrentSnapshot(writer));
       await dispatch(commitEdit(writer, edit));
+      isCommitted = true;
     }
 
     async function deleteUnusedFiles(writer: Writer): Promise<void> {
       persistence.importMediaPaths.delete(retainedPaths);
-      const unusedPaths = findUnreferencedPaths(
-        createdPaths,
-        selectLiveDatasets(getState()),
-      ).filter((path) => !isMediaRetained(persistence, path));
+      const unusedPaths = [
+        ...findUnreferencedPaths(createdPaths, selectLiveDatasets(getState())),
+        ...(isCommitted ? [] : listRestoredPaths()),
+      ].filter((path) => !isMediaRetained(persistence, path));
       createdPaths.clear();
       await deleteFiles(writer, unusedPaths);
     }
@@ -80,6 +91,7 @@ export function beginImport(): AppThunk<ImportTransaction> {
     return {
       writeImage: (hash, bytes) => writeMedia(getImagePath(hash), bytes),
       writeAudioClip: (hash, bytes) => writeMedia(getAudioPath(hash), bytes),
+      listRestoredPaths,
       commitImport: (edit) => dispatch(enqueueWrite((writer) => commitRecords(writer, edit))),
       closeImport: () => dispatch(runMaintenance(deleteUnusedFiles)),
     };

@@ -145,6 +145,17 @@ describe('closeImport', () => {
     expect([...services.fileStore.files.keys()]).toEqual([]);
   });
 
+  it("leaves a card's image missing when the import that has it did not commit", async () => {
+    const { services, store } = await startStore({ data: { cards: [CARD] } });
+    services.fileStore.files.delete(IMAGE_PATH);
+    const transaction = store.dispatch(beginImport());
+    await transaction.writeImage(HASH, BYTES);
+
+    await transaction.closeImport();
+
+    expect(services.fileStore.files.has(IMAGE_PATH)).toBe(false);
+  });
+
   it('deletes the written files of a batch in which one write failed', async () => {
     const { services, store } = await startStore();
     const transaction = store.dispatch(beginImport());

@@ -47,7 +47,14 @@ function stagePackage(
       if (await persistence.stores.fileStore.getSizeBytes(path)) availablePaths.add(path);
     });
     if (content.packageType !== 'lessons') await dispatch(loadSessionSummaries());
-    return { ...parsed, content, repairs, missingMedia: findMissingMedia(content, availablePaths) };
+    return {
+      ...parsed,
+      content,
+      repairs,
+      missingMedia: findMissingMedia(content, availablePaths),
+      restoredMediaCount: transaction.listRestoredPaths().filter((path) => availablePaths.has(path))
+        .length,
+    };
   };
 }
 

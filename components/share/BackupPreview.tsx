@@ -35,7 +35,7 @@ export function BackupPreview({
         warnings={listImportWarnings(preview, t)}
       />
       <Text variant="bodyStrong" isCentered>
-        {describeImportPlan(preview.plan, t)}
+        {describeImportPlan(preview.plan, props.restoredMediaCount, t)}
       </Text>
       <Text color="secondaryText" isCentered>
         {t('share.import.backupEffect')}

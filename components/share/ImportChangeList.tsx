@@ -3,6 +3,7 @@ import uniqBy from 'lodash/uniqBy';
 import type { LucideIcon } from 'lucide-react-native';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -29,6 +30,7 @@ const COUNT_ROWS = [
 export interface ImportOutcome {
   packageType: PackageContent['packageType'];
   plan: ImportPlan;
+  restoredMediaCount: number;
 }
 
 interface ChangeRow {
@@ -49,6 +51,14 @@ function buildCountRows({ packageType, plan }: ImportOutcome, t: TFunction): Cha
       description: formatRecordCounts(counts, t),
     };
   });
+}
+
+function buildMediaRow({ restoredMediaCount: count }: ImportOutcome, t: TFunction): ChangeRow {
+  return {
+    icon: ImagePlus,
+    title: t('share.import.changes.restored'),
+    description: count > 0 ? t('share.import.restoredMedia', { count }) : '',
+  };
 }
 
 function buildStudentRows({ packageType, plan }: ImportOutcome, t: TFunction): ChangeRow[] {
@@ -74,7 +84,11 @@ function buildStudentRows({ packageType, plan }: ImportOutcome, t: TFunction): C
 
 export function ImportChangeList(outcome: ImportOutcome): ReactNode {
   const { t } = useTranslation();
-  const rows = [...buildCountRows(outcome, t), ...buildStudentRows(outcome, t)];
+  const rows = [
+    buildMediaRow(outcome, t),
+    ...buildCountRows(outcome, t),
+    ...buildStudentRows(outcome, t),
+  ];
   return (
     <RowGroup>
       {rows

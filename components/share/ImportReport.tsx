@@ -24,6 +24,7 @@ export function ImportReport({
   title,
   packageType,
   plan,
+  restoredMediaCount,
   hasNextPackage,
   onClose,
   children,
@@ -43,7 +44,7 @@ export function ImportReport({
 
   return (
     <Sheet
-      title={hasChanges(plan) ? title : t('share.import.nothingNew')}
+      title={hasChanges(plan) || restoredMediaCount > 0 ? title : t('share.import.nothingNew')}
       onClose={onClose}
       footer={
         <>
@@ -58,7 +59,11 @@ export function ImportReport({
         </>
       }
     >
-      <ImportChangeList packageType={packageType} plan={plan} />
+      <ImportChangeList
+        packageType={packageType}
+        plan={plan}
+        restoredMediaCount={restoredMediaCount}
+      />
       {hasSettingsChanges(plan) && (
         <Notice tone="info" title={t('share.import.settingsRestored')} />
       )}

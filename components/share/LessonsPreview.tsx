@@ -50,7 +50,7 @@ export function LessonsPreview({
           {
             value: 'replace',
             label: t(hasMatches ? 'share.import.replace' : 'share.import.add'),
-            description: describeImportPlan(preview.plan, t),
+            description: describeImportPlan(preview.plan, props.restoredMediaCount, t),
           },
           {
             value: 'copy',

@@ -34,7 +34,7 @@ export function PackageImport({
   onClose,
 }: PackageImportProps): ReactNode {
   const { t } = useTranslation();
-  const { content } = staged;
+  const { content, restoredMediaCount } = staged;
   const reportTitle = t(`share.import.reportTitles.${content.packageType}`);
   const commit = usePackageCommit({ transaction, undoMessage: reportTitle });
   const summaries = useAppSelector(selectSessionSummaries);
@@ -54,6 +54,7 @@ export function PackageImport({
         title={reportTitle}
         packageType={content.packageType}
         plan={plan}
+        restoredMediaCount={restoredMediaCount}
         hasNextPackage={hasNextPackage}
         onClose={onClose}
       >
@@ -65,6 +66,7 @@ export function PackageImport({
 
   const previewProps: PreviewProps = {
     commit,
+    restoredMediaCount,
     onCancel: onClose,
     notices: (
       <>

@@ -16,6 +16,7 @@ import type { PackageCommit } from './usePackageCommit';
 
 export interface PreviewProps {
   commit: PackageCommit;
+  restoredMediaCount: number;
   notices: ReactNode;
   onCancel: () => void;
 }

@@ -21,6 +21,15 @@ describe('results and backups', () => {
     expect(await readStoredSessions(services)).toHaveLength(3);
   });
 
+  it('asks nothing about a name that resembles no student', async () => {
+    await pickFromShare([createResultsFile({ studentId: 'noor', studentName: 'Noor' })], {
+      data: { students: [createStudent()] },
+    });
+
+    expect(await screen.findByText('“Noor” will be added as a new student.')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+
   it('keeps two students of the same name apart when the author says so', async () => {
     const services = await pickFromShare([createResultsFile({ studentId: 'other-sam' })], {
       data: { students: [createStudent()] },

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { RadioGroup } from '@/components/ui/RadioGroup';
@@ -54,26 +55,32 @@ function MatchQuestion({ match, students, onSelect }: MatchQuestionProps): React
     />
   );
 
-  const idOwner = students.find(({ id }) => id === match.idOwnerId);
-  if (idOwner && match.basis === 'aliasAndName' && !isExpanded) {
+  function renderStatement(text: string): ReactNode {
     return (
-      <>
+      <View>
         <Text color="secondaryText" isCentered>
-          {t('students.match.confirmed', {
-            importedName,
-            name: formatStudentName(idOwner.name, t),
-          })}
+          {text}
         </Text>
         {expandButton}
-      </>
+      </View>
     );
   }
 
-  const title = t('students.match.question', { name: importedName });
+  const idOwner = students.find(({ id }) => id === match.idOwnerId);
+  if (idOwner && match.basis === 'aliasAndName' && !isExpanded) {
+    const name = formatStudentName(idOwner.name, t);
+    return renderStatement(t('students.match.confirmed', { importedName, name }));
+  }
+
   const similarStudents = findSimilarStudents(students, match.importedName);
   const candidates = students.filter(
     (student) => isExpanded || student === idOwner || similarStudents.includes(student),
   );
+  if (candidates.length === 0 && match.studentId === undefined) {
+    return renderStatement(t('students.match.addedAsNew', { importedName }));
+  }
+
+  const title = t('students.match.question', { name: importedName });
   const options = [
     ...candidates.map((student) => ({
       value: student.id,

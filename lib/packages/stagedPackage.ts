@@ -10,6 +10,8 @@ import type { RepairedContent } from './repairContent';
 /** A package whose media are stored and whose records wait for the user's confirmation. */
 export interface StagedPackage extends ParsedPackage, RepairedContent {
   missingMedia: MissingMedia;
+  /** Images and clips of stored records that the device lacks and the package has. */
+  restoredMediaCount: number;
 }
 
 function isResultsPackage(

@@ -64,6 +64,7 @@ export const students = {
     existing: '{{name}}, already on this device',
     new: 'A new student',
     confirmed: '“{{importedName}}” is filed under {{name}}, as before.',
+    addedAsNew: '“{{importedName}}” will be added as a new student.',
     showAll: 'Choose another student',
   },
 } as const;

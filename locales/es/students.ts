@@ -66,6 +66,7 @@ export const students: Translation['students'] = {
     existing: '{{name}}, que ya está en este dispositivo',
     new: 'Un estudiante nuevo',
     confirmed: '«{{importedName}}» se guarda a nombre de {{name}}, como antes.',
+    addedAsNew: '«{{importedName}}» se añadirá como estudiante.',
     showAll: 'Elegir otro estudiante',
   },
 };
