@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useWriteAction } from '@/components/forms/useWriteAction';
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
-import { getStorageErrorMessage } from '@/components/recovery/getStorageErrorMessage';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
-import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { DEFAULT_ACCESS_SETTINGS } from '@/lib/students/accessDefaults';
 import { updateAccessSettings } from '@/store/playerThunks';
 import { selectStudents } from '@/store/selectors';
@@ -25,18 +25,13 @@ export function AccessSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { studentId } = useLocalSearchParams<{ studentId: string }>();
   const student = useAppSelector(selectStudents).find(({ id }) => id === studentId);
-  const dispatch = useAppDispatch();
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const { runWrite, errorMessage } = useWriteAction();
   if (!student) return <NotFoundScreen />;
 
   const { name, accessSettings: settings = DEFAULT_ACCESS_SETTINGS } = student;
   const sectionProps: AccessSectionProps = {
     settings,
-    onChange: (changes) =>
-      dispatch(updateAccessSettings(studentId, changes)).then(
-        () => setErrorMessage(undefined),
-        (error: unknown) => setErrorMessage(getStorageErrorMessage(error, t)),
-      ),
+    onChange: (changes) => runWrite(updateAccessSettings(studentId, changes)),
   };
 
   return (

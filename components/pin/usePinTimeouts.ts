@@ -9,6 +9,7 @@ import {
   type PinResetState,
 } from '@/lib/pin/pinLock';
 import type { PinLock } from '@/lib/settings/settings';
+import { createFailureLogger } from '@/services/shared/createFailureLogger';
 import { alignPinLockWithClock } from '@/store/pinThunks';
 
 const SECOND_MS = 1000;
@@ -26,9 +27,7 @@ export function usePinTimeouts(lock: PinLock): PinTimeouts {
   useEffect(() => {
     if (alignWithClock(lock, nowMs) === lock) return;
     // A failure loses nothing, and the write is repeated on the next tick.
-    dispatch(alignPinLockWithClock()).catch((error: unknown) =>
-      console.warn('Cannot align the PIN lock with the clock', error),
-    );
+    dispatch(alignPinLockWithClock()).catch(createFailureLogger('alignPinLockWithClock'));
   }, [dispatch, lock, nowMs]);
 
   return {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 
 import { Button } from './Button';
 import { ProgressBar } from './ProgressBar';
@@ -13,8 +13,7 @@ interface TaskProgressProps {
   label: string;
   /** From 0 to 1. */
   fraction: number;
-  /** Absent while the task cannot be stopped. */
-  onStop?: () => void;
+  onStop: () => void;
 }
 
 export function TaskProgress({ label, fraction, onStop }: TaskProgressProps): ReactNode {
@@ -25,9 +24,7 @@ export function TaskProgress({ label, fraction, onStop }: TaskProgressProps): Re
         <Text aria-hidden variant="bodyStrong" style={styles.label}>
           {label}
         </Text>
-        {onStop && (
-          <Button label={t('common.stop')} variant="plain" size="compact" onPress={onStop} />
-        )}
+        <Button label={t('common.stop')} variant="plain" size="compact" onPress={onStop} />
       </View>
       <ProgressBar label={label} fraction={fraction} />
     </Surface>
@@ -36,6 +33,6 @@ export function TaskProgress({ label, fraction, onStop }: TaskProgressProps): Re
 
 const styles = StyleSheet.create({
   surface: { padding: SPACING.lg, paddingTop: SPACING.xs },
-  row: { alignItems: 'center', flexDirection: 'row', minHeight: SIZES.touchTarget },
+  row: { alignItems: 'center', flexDirection: 'row' },
   label: { flex: 1 },
 });
