@@ -113,4 +113,4 @@ export const SHADOWS = {
   floating: '0 6px 18px rgba(0, 0, 0, 0.1)',
 } as const;
 
-export const OPACITY = { hovered: 0.9, pressed: 0.8, disabled: 0.45 } as const;
+export const OPACITY = { hovered: 0.9, pressed: 0.8, disabled: 0.45, backdrop: 0.85 } as const;

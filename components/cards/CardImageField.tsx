@@ -4,7 +4,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CropSheet } from '@/components/images/CropSheet';
 import { ImageSourceSheet } from '@/components/images/ImageSourceSheet';
@@ -48,53 +48,55 @@ export function CardImageField({
 
   return (
     <View style={styles.field}>
-      {imageHash === '' ? (
-        <Touchable
-          label={t('images.add')}
+      <View>
+        {imageHash === '' ? (
+          <Touchable
+            label={t('images.add')}
 
-          onPress={picker.openPicker}
-          style={[styles.dropZone, isInvalid && styles.invalid]}
-        >
-          <Icon icon={ImagePlus} color="primary" size={SIZES.iconHero} />
-          <Text variant="heading" color="primary">
-            {t('images.add')}
-          </Text>
-        </Touchable>
-      ) : (
-        <RowGroup>
-          <StoredImage imageHash={imageHash} fit="contain" style={styles.image} />
-          <ButtonRow>
-            <Button
-              variant="plain"
-              label={t('images.change')}
-              icon={ImageIcon}
-              onPress={picker.openPicker}
-            />
-            <Button
-              variant="plain"
-              label={t('images.crop')}
-              icon={Crop}
-              onPress={() => setIsCropping(true)}
-            />
-            <Button
-              variant="plain"
-              label={t('images.rotate')}
-              icon={RotateCw}
-              onPress={() => void field.rotateImage(imageHash)}
-            />
-          </ButtonRow>
-        </RowGroup>
-      )}
-      {field.isBusy && (
-        <View style={StyleSheet.absoluteFill}>
-          <Spinner />
-        </View>
-      )}
+            onPress={picker.openPicker}
+            style={[styles.dropZone, isInvalid && styles.invalid]}
+          >
+            {!field.isBusy && (
+              <>
+                <Icon icon={ImagePlus} color="primary" size={SIZES.iconHero} />
+                <Text variant="heading" color="primary">
+                  {t('images.add')}
+                </Text>
+              </>
+            )}
+          </Touchable>
+        ) : (
+          <RowGroup>
+            <StoredImage imageHash={imageHash} fit="contain" style={styles.image} />
+            <ButtonRow>
+              <Button
+                variant="plain"
+                label={t('images.change')}
+                icon={ImageIcon}
+                onPress={picker.openPicker}
+              />
+              <Button
+                variant="plain"
+                label={t('images.crop')}
+                icon={Crop}
+                onPress={() => setIsCropping(true)}
+              />
+              <Button
+                variant="plain"
+                label={t('images.rotate')}
+                icon={RotateCw}
+                onPress={() => void field.rotateImage(imageHash)}
+              />
+            </ButtonRow>
+          </RowGroup>
+        )}
+        {field.isBusy && <Spinner variant="overlay" />}
+      </View>
       <FieldError
         message={field.errorMessage ?? (isInvalid ? t('cards.imageRequired') : undefined)}
       />
       {isMultiple && (
-        <Text variant="caption" color="secondaryText" isCentered>
+        <Text variant="caption" color="secondaryText" style={styles.hint}>
           {t('cards.multipleImagesHint')}
         </Text>
       )}
@@ -125,4 +127,5 @@ const useStyles = createStyles((colors) => ({
   },
   invalid: { borderColor: colors.error },
   image: { height: IMAGE_HEIGHT_PT },
+  hint: { paddingHorizontal: SPACING.xs },
 }));

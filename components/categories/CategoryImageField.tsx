@@ -15,6 +15,7 @@ import { useImagePicker } from '@/components/images/useImagePicker';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { FieldError } from '@/components/ui/FieldError';
 import { Icon } from '@/components/ui/Icon';
+import { Spinner } from '@/components/ui/Spinner';
 import { createStyles, getTintColor, useTheme } from '@/components/ui/theme';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { Touchable } from '@/components/ui/Touchable';
@@ -64,6 +65,7 @@ export function CategoryImageField({
           ) : (
             <Icon icon={ImagePlus} color="secondaryText" size={SIZES.iconHero} />
           )}
+          {field.isBusy && <Spinner variant="overlay" />}
           <View style={styles.badge}>
             <Icon icon={Pencil} color="primary" size={SIZES.iconSmall} />
           </View>

@@ -53,9 +53,9 @@ export function PrintLessonSheet({ lesson, onClose }: PrintLessonSheetProps): Re
       footer={
         <>
           <Button
-            label={t('lessons.print.action')}
+            label={t(status === 'printing' ? 'lessons.print.preparing' : 'lessons.print.action')}
             icon={Printer}
-            isDisabled={status === 'printing'}
+            isBusy={status === 'printing'}
             onPress={() => void printLesson().catch(showFailure)}
           />
           <Button label={t('common.cancel')} variant="plain" onPress={onClose} />

@@ -53,7 +53,7 @@ export function PreviewSheet({
         {errorMessage !== undefined && <Notice tone="error" title={errorMessage} />}
         <Button
           label={t(isSaving ? 'share.import.saving' : 'share.import.confirm')}
-          isDisabled={isSaving}
+          isBusy={isSaving}
           onPress={() => startCommit(createThunk)}
         />
         <Button

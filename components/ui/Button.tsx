@@ -7,6 +7,7 @@ import { RADIUS, SIZES, SPACING, type ColorRole } from '@/constants/theme';
 
 import { Icon } from './Icon';
 import { getInteractionStyle } from './interactionStyle';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { createStyles, useTheme } from './theme';
 
@@ -32,6 +33,8 @@ export interface ButtonProps {
   size?: 'compact' | 'regular' | 'large';
   icon?: LucideIcon;
   isDisabled?: boolean;
+  /** Ignores presses and shows a spinner. The label stays legible, because it names the work. */
+  isBusy?: boolean;
   maxTextScale?: number;
   ref?: Ref<View>;
   /** Positions the button in its parent. */
@@ -45,6 +48,7 @@ export function Button({
   size = 'regular',
   icon,
   isDisabled = false,
+  isBusy = false,
   maxTextScale,
   style,
   ...pressProps
@@ -55,7 +59,7 @@ export function Button({
   return (
     <BaseButton
       aria-label={label}
-      isDisabled={isDisabled}
+      isDisabled={isDisabled || isBusy}
       onPress={() => onPress()}
       style={[styles.button, style]}
       {...pressProps}
@@ -69,7 +73,8 @@ export function Button({
             getInteractionStyle(state, { feedback: 'scale', isDisabled, theme }),
           ]}
         >
-          {icon && <Icon icon={icon} color={color} />}
+          {isBusy && <Spinner variant="icon" color={color} />}
+          {!isBusy && icon && <Icon icon={icon} color={color} />}
           <Text
             variant={size === 'compact' ? 'bodyStrong' : 'button'}
             color={color}

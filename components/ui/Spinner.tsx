@@ -1,16 +1,23 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { SPINNER_DELAY_MS } from '@/constants/motion';
-import { SPACING } from '@/constants/theme';
+import { OPACITY, RADIUS, SIZES, SPACING, type ColorRole } from '@/constants/theme';
 
-import { useTheme } from './theme';
+import { createStyles, useTheme } from './theme';
+
+interface SpinnerProps {
+  /** `overlay` covers its parent and blocks presses on it. `icon` replaces a control's icon. */
+  variant?: 'block' | 'overlay' | 'icon';
+  color?: ColorRole;
+}
 
 /** Appears after SPINNER_DELAY_MS, so that quick work does not flash it. */
-export function Spinner(): ReactNode {
+export function Spinner({ variant = 'block', color = 'primary' }: SpinnerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const styles = useStyles();
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
@@ -19,14 +26,28 @@ export function Spinner(): ReactNode {
   }, []);
 
   return (
-    <View style={styles.container}>
+    <View
+      style={[
+        styles.container,
+        styles[variant],
+        isVisible && variant === 'overlay' && styles.backdrop,
+      ]}
+    >
       {isVisible && (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} size="large" />
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors[color]}
+          size={variant === 'icon' ? 'small' : 'large'}
+        />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  container: { alignItems: 'center', flexGrow: 1, justifyContent: 'center', padding: SPACING.xl },
-});
+const useStyles = createStyles((colors) => ({
+  container: { alignItems: 'center', justifyContent: 'center' },
+  block: { flexGrow: 1, padding: SPACING.xl },
+  overlay: { borderRadius: RADIUS.card, inset: 0, position: 'absolute' },
+  icon: { width: SIZES.iconLarge },
+  backdrop: { backgroundColor: colors.surface, opacity: OPACITY.backdrop },
+}));

@@ -38,6 +38,7 @@ defineScreens([
     url: '/category/fruit',
     states: ['stalledImages'],
     runSteps: pressInOrder('Category picture', 'Rotate'),
+    expectedText: 'Loading',
   },
   {
     name: 'category-delete',

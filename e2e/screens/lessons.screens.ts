@@ -42,6 +42,7 @@ defineScreens([
     url: '/',
     states: ['stalledExports'],
     runSteps: pressInOrder(MENU_BUTTON_NAME, 'Print', 'Print'),
+    expectedText: 'Loading',
   },
   {
     name: 'lesson-print-failure',

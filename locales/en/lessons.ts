@@ -54,6 +54,7 @@ export const lessons = {
     contents_other: '{{count}} cards to cut out, and a sorting mat for each category',
     paperSize: 'Paper size',
     singleSided: 'Print on one side of the paper only, so that the cards can be cut out.',
+    preparing: 'Preparing…',
     a4: 'A4',
     letter: 'Letter',
     failed: "Couldn't open the print dialog. Try again.",

@@ -103,7 +103,7 @@ export const share = {
       backup: 'Restore a backup',
     },
     confirm: 'Import',
-    saving: 'Saving',
+    saving: 'Saving…',
     mergeChoice: 'How to import',
     lessonTitle: '“{{title}}”',
     add: 'Add to this device',

@@ -60,6 +60,7 @@ export const lessons: Translation['lessons'] = {
     contents_other: '{{count}} tarjetas para recortar y un tablero por categoría',
     paperSize: 'Tamaño del papel',
     singleSided: 'Imprime a una sola cara para poder recortar las tarjetas.',
+    preparing: 'Preparando…',
     a4: 'A4',
     letter: 'Carta',
     failed: 'No se pudo abrir el diálogo de impresión. Inténtalo de nuevo.',

@@ -111,7 +111,7 @@ export const share: Translation['share'] = {
       backup: 'Restaurar una copia',
     },
     confirm: 'Importar',
-    saving: 'Guardando',
+    saving: 'Guardando…',
     mergeChoice: 'Cómo importar',
     lessonTitle: '«{{title}}»',
     add: 'Añadir a este dispositivo',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { MessageDialog } from '@/components/ui/MessageDialog';
+import { Spinner } from '@/components/ui/Spinner';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { usePaperSize } from '@/hooks/usePaperSize';
 import { useServices } from '@/hooks/useServices';
@@ -19,7 +20,7 @@ export function PrintReportRow({ request }: { request: ReportRequest | undefined
   const [status, setStatus] = useState<'idle' | 'preparing' | 'failed'>('idle');
 
   function printReport(): void {
-    if (!request) return;
+    if (!request || status === 'preparing') return;
     setStatus('preparing');
     dispatch(exportReport(request, paperSize, i18n)).then(
       () => setStatus('idle'),
@@ -43,10 +44,11 @@ export function PrintReportRow({ request }: { request: ReportRequest | undefined
     <>
       <ListRow
         icon={FileText}
+        {...(status === 'preparing' && { leading: <Spinner variant="icon" /> })}
         title={title}
         description={getDescription()}
         hasChevron
-        isDisabled={!request?.periodSummaries.length || status === 'preparing'}
+        isDisabled={!request?.periodSummaries.length}
         onPress={printReport}
       />
       {status === 'failed' && (
