@@ -35,6 +35,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { isShort, isStacked } = useLayout();
   const titleRef = useRef<View>(null);
+  const scrollRef = useRef<ScrollView>(null);
 
   // Above the keyboard the height is too small for both a searchable list and its footer.
   const isFooterHidden = useIsKeyboardVisible() && isFullHeight;
@@ -57,7 +58,14 @@ export function Sheet({
           {isFullHeight ? (
             <View style={[styles.fill, styles.content]}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
+              style={isFooterScrolled && styles.fullBleed}
+              contentContainerStyle={isFooterScrolled && styles.bottomInset}
+            >
               <View style={styles.content}>{children}</View>
               {isFooterScrolled && footerView}
             </ScrollView>
@@ -71,6 +79,9 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Content that is clipped above the panel's padding looks complete, not scrollable.
+  fullBleed: { marginBottom: -SPACING.lg },
+  bottomInset: { paddingBottom: SPACING.lg },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });

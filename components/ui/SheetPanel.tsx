@@ -95,7 +95,8 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
-    boxShadow: SHADOWS.floating,
+    // The outline separates the panel from a black page, where a shadow is invisible.
+    boxShadow: `0 0 0 1px ${colors.divider}, ${SHADOWS.floating}`,
     flexShrink: 1,
   },
   dialog: {
