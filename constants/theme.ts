@@ -2,6 +2,8 @@ export const LIGHT_COLORS = {
   background: '#F3F5F6',
   surface: '#FFFFFF',
   fill: '#E9EDEF',
+  /** A control that stands above `fill`, so it is the lighter of the two in both themes. */
+  raisedFill: '#FFFFFF',
   divider: '#DDE2E5',
   inputBorder: '#7F898F',
   text: '#22282B',
@@ -29,6 +31,7 @@ export const DARK_COLORS: Colors = {
   background: '#000000',
   surface: '#171B1D',
   fill: '#23292C',
+  raisedFill: '#3D464B',
   divider: '#30373B',
   inputBorder: '#737D83',
   text: '#EEF1F2',

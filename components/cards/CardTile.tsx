@@ -48,7 +48,7 @@ export const CardTile = memo(function CardTile({
       </Text>
       {isSelected !== undefined && (
         <View style={styles.mark}>
-          <SelectionMark role="checkbox" isSelected={isSelected} />
+          <SelectionMark role="checkbox" isSelected={isSelected} isOnImage />
         </View>
       )}
     </Touchable>

@@ -62,7 +62,7 @@ const useStyles = createStyles((colors) => ({
     padding: SPACING.xs,
   },
   selected: {
-    backgroundColor: colors.surface,
+    backgroundColor: colors.raisedFill,
     borderColor: colors.inputBorder,
     boxShadow: SHADOWS.resting,
   },

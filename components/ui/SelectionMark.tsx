@@ -10,12 +10,21 @@ import { createStyles } from './theme';
 interface SelectionMarkProps {
   role: 'radio' | 'checkbox';
   isSelected: boolean;
+  /** Keeps an empty mark white in the dark theme, where a dark one would look selected. */
+  isOnImage?: boolean;
 }
 
-export function SelectionMark({ role, isSelected }: SelectionMarkProps): ReactNode {
+export function SelectionMark({ role, isSelected, isOnImage }: SelectionMarkProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.mark, styles[role], isSelected && styles.selected]}>
+    <View
+      style={[
+        styles.mark,
+        styles[role],
+        isOnImage && styles.onImage,
+        isSelected && styles.selected,
+      ]}
+    >
       {isSelected && role === 'radio' && <View style={styles.dot} />}
       {isSelected && role === 'checkbox' && (
         <Icon icon={Check} color="onPrimary" size={SIZES.iconSmall} />
@@ -37,6 +46,11 @@ const useStyles = createStyles((colors) => ({
   },
   radio: { borderRadius: RADIUS.pill },
   checkbox: { borderRadius: RADIUS.small },
+  onImage: {
+    backgroundColor: colors.imageBackground,
+    borderColor: colors.onImageBackground,
+    boxShadow: `0 0 0 1px ${colors.imageBackground}`,
+  },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   dot: {
     backgroundColor: colors.onPrimary,

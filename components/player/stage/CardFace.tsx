@@ -8,6 +8,7 @@ import { RADIUS, SHADOWS, SIZES, SPACING, type TextVariant } from '@/constants/t
 import type { Card } from '@/lib/library/schemas';
 import type { TeachingOptions } from '@/lib/player/teachingOptions';
 
+import { useAccess } from '../useAccess';
 import { useViewFocus } from '../useViewFocus';
 import { getCardAccessibleName } from './messages';
 import { useIsImageMissing } from './useIsImageMissing';
@@ -38,6 +39,7 @@ export const CardFace = memo(function CardFace({
   isFocused,
 }: CardFaceProps): ReactNode {
   const styles = useStyles();
+  const { background } = useAccess();
   const viewRef = useViewFocus(isFocused);
   const isImageMissing = useIsImageMissing(content === 'image' ? card.imageHash : undefined);
   const hasImage = content !== 'label';
@@ -62,7 +64,13 @@ export const CardFace = memo(function CardFace({
           {card.label}
         </Text>
       )}
-      {hasImage && <StoredImage imageHash={card.imageHash} fit="contain" style={styles.image} />}
+      {hasImage && (
+        <StoredImage
+          imageHash={card.imageHash}
+          fit="contain"
+          style={[styles.image, background === 'black' && styles.unframed]}
+        />
+      )}
     </View>
   );
 });
@@ -81,11 +89,11 @@ const useStyles = createStyles((colors) => ({
     padding: SPACING.md,
   },
   invisible: { opacity: 0, pointerEvents: 'none' },
-  // A stored image is an opaque JPEG. A white frame around it would glare on a dark card.
   image: {
-    backgroundColor: 'transparent',
     borderRadius: RADIUS.card,
     flexGrow: 1,
     minHeight: SIZES.studentTouchTarget,
   },
+  // A stored image is an opaque JPEG. A white frame around it would glare on plain black.
+  unframed: { backgroundColor: 'transparent' },
 }));
