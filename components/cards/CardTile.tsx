@@ -66,7 +66,7 @@ const useStyles = createStyles((colors) => ({
     overflow: 'hidden',
   },
   selected: { borderColor: colors.primary, boxShadow: `0 0 0 2px ${colors.primary}` },
-  image: { aspectRatio: 1.08, borderBottomColor: colors.divider, borderBottomWidth: SIZES.border },
+  image: { aspectRatio: 1, borderBottomColor: colors.divider, borderBottomWidth: SIZES.border },
   label: { marginHorizontal: SPACING.xs, marginVertical: SPACING.sm },
   mark: { position: 'absolute', right: SPACING.sm, top: SPACING.sm },
 }));

@@ -7,6 +7,8 @@ import { NewRecordButton } from '@/components/navigation/NewRecordButton';
 import { TabPage } from '@/components/navigation/TabPage';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useTheme } from '@/components/ui/theme';
+import { useLayout } from '@/components/ui/useLayout';
 import { BAR_MAX_TEXT_SCALE } from '@/constants/theme';
 import type { Card } from '@/lib/library/schemas';
 
@@ -21,6 +23,8 @@ import { useMinCardTileWidth } from './useMinCardTileWidth';
 export function CardsScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
+  const { isWide } = useLayout();
+  const { textScale } = useTheme();
   const search = useCardSearch();
   const selection = useCardSelection();
   const minTileWidth = useMinCardTileWidth();
@@ -81,7 +85,12 @@ export function CardsScreen(): ReactNode {
           />
         ),
         minItemWidth: minTileWidth,
-        header: hasCards && <CardSearchControls search={search} />,
+        header: hasCards && (
+          <CardSearchControls
+            search={search}
+            isSideBySide={isWide && textScale <= BAR_MAX_TEXT_SCALE}
+          />
+        ),
         emptyState: !hasCards && (
           <EmptyState
             illustration="cards"

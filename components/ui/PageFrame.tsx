@@ -8,6 +8,7 @@ import { Heading } from './Heading';
 import { PageFocusEffects } from './PageFocusEffects';
 import { PageHeader, type PageHeaderOptions } from './PageHeader';
 import { createStyles } from './theme';
+import { useLayout } from './useLayout';
 import { usePageColumn, type PageColumn } from './usePageColumn';
 
 const LARGE_TITLE_MAX_TEXT_SCALE = 1.4;
@@ -45,6 +46,7 @@ export function PageFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const column = usePageColumn(maxWidth);
+  const { hasSidebar } = useLayout();
   const titleRef = useRef<View>(null);
   const [isCollapsed, setIsCollapsed] = useState(false);
 
@@ -59,7 +61,7 @@ export function PageFrame({
       >
         {header.title}
       </Heading>
-      {titleActions}
+      {titleActions ? <View style={styles.titleActions}>{titleActions}</View> : null}
     </View>
   );
   // iOS can inset the scroll view itself, but that would leave a footer under the keyboard.
@@ -82,7 +84,12 @@ export function PageFrame({
       style={styles.page}
     >
       <View style={{ paddingTop: insets.top, paddingLeft, paddingRight }}>
-        <PageHeader {...header} isCollapsed={isCollapsed} titleRef={titleRef} />
+        {/* Beside the sidebar, which names the tab and has its controls, a header would be empty. */}
+        {hasSidebar && header.variant === 'tab' ? (
+          <View style={styles.topMargin} />
+        ) : (
+          <PageHeader {...header} isCollapsed={isCollapsed} titleRef={titleRef} />
+        )}
         {banner ? <View style={styles.banner}>{banner}</View> : null}
       </View>
       {renderContent({
@@ -100,8 +107,17 @@ export function PageFrame({
 
 const useStyles = createStyles((colors) => ({
   page: { backgroundColor: colors.background, flex: 1 },
-  titleRow: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  topMargin: { height: SPACING.lg },
+  titleRow: {
+    alignContent: 'center',
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    minHeight: SIZES.touchTarget,
+  },
   title: { flexGrow: 1 },
+  titleActions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, maxWidth: '100%' },
   banner: { gap: SPACING.sm, paddingBottom: SPACING.md },
   footer: {
     borderTopColor: colors.divider,
