@@ -74,6 +74,8 @@ export function CardEditorScreen(): ReactNode {
         name="description"
         label={t('cards.description')}
         characterLimit={MAX_CARD_DESCRIPTION_LENGTH}
+        multiline
+        blurOnSubmit
         onSubmit={submitForm}
         trailing={<IconButton icon={Volume2} label={t('cards.listen')} onPress={speakCard} />}
       />

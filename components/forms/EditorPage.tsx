@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { useLayout } from '@/components/ui/useLayout';
@@ -20,7 +20,7 @@ interface EditorPageProps {
   /** Disables Save while an image is being prepared. */
   isBusy?: boolean;
   onSave: () => void;
-  secondaryAction?: ReactNode;
+  secondaryAction?: Pick<ButtonProps, 'label' | 'isDisabled' | 'onPress'>;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
@@ -44,7 +44,14 @@ export function EditorPage({
         variant="form"
         actions={
           <>
-            {!isNarrow && secondaryAction}
+            {!isNarrow && secondaryAction && (
+              <Button
+                {...secondaryAction}
+                variant="plain"
+                size="compact"
+                maxTextScale={BAR_MAX_TEXT_SCALE}
+              />
+            )}
             <Button
               label={t('common.save')}
               size="compact"
@@ -56,7 +63,9 @@ export function EditorPage({
         }
         banner={errorMessage && <Notice tone="error" title={errorMessage} />}
       >
-        {isNarrow && secondaryAction}
+        {isNarrow && secondaryAction && (
+          <Button {...secondaryAction} variant="secondary" size="compact" />
+        )}
         {children}
         <DiscardDialog exitGuard={exitGuard} />
       </Page>

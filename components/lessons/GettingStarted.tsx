@@ -15,6 +15,7 @@ import { RowContent } from '@/components/ui/RowContent';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/components/ui/theme';
+import { useLayout } from '@/components/ui/useLayout';
 import { MIN_LESSON_CATEGORY_COUNT } from '@/constants/limits';
 import { RADIUS, SIZES } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -40,6 +41,7 @@ function getNextActionName(cardCount: number, categoryCount: number): keyof type
 export function GettingStarted(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
+  const { isShort, isStacked } = useLayout();
   const { cards, categories } = useAppSelector(selectLibrary);
   const actionName = getNextActionName(cards.length, categories.length);
   const action = NEXT_ACTIONS[actionName];
@@ -53,8 +55,19 @@ export function GettingStarted(): ReactNode {
     return t(`lessons.empty.steps.${name}.description`);
   }
 
+  // With little height, the steps would push the button under the dock.
+  const isActionFirst = isShort || isStacked;
+  const actionButton = (
+    <Button
+      label={t(`lessons.empty.actions.${actionName}`)}
+      icon={action.icon}
+      onPress={() => router.navigate(action.href)}
+    />
+  );
+
   return (
     <EmptyState illustration="sorting" title={t('lessons.empty.title')}>
+      {isActionFirst && actionButton}
       <RowGroup>
         {STEP_NAMES.map((name, index) => (
           <RowContent
@@ -65,11 +78,7 @@ export function GettingStarted(): ReactNode {
           />
         ))}
       </RowGroup>
-      <Button
-        label={t(`lessons.empty.actions.${actionName}`)}
-        icon={action.icon}
-        onPress={() => router.navigate(action.href)}
-      />
+      {!isActionFirst && actionButton}
       <ImportFileButton />
     </EmptyState>
   );

@@ -9,13 +9,11 @@ import { useEditedRecord } from '@/components/forms/useEditedRecord';
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { TeachingOptionsRow } from '@/components/player/TeachingOptionsRow';
 import { useOpenPreview } from '@/components/player/useOpenPreview';
-import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { MAX_LESSON_TITLE_LENGTH } from '@/constants/limits';
-import { BAR_MAX_TEXT_SCALE } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { listUniqueCards, resolveLesson } from '@/lib/library/resolveLesson';
 import type { Lesson } from '@/lib/library/schemas';
@@ -49,16 +47,11 @@ export function LessonEditorScreen(): ReactNode {
       exitGuard={exitGuard}
       errorMessage={errorMessage}
       onSave={submitForm}
-      secondaryAction={
-        <Button
-          label={t('lessons.preview')}
-          variant="plain"
-          size="compact"
-          maxTextScale={BAR_MAX_TEXT_SCALE}
-          isDisabled={isDraft}
-          onPress={() => openPreview(editedLesson)}
-        />
-      }
+      secondaryAction={{
+        label: t('lessons.preview'),
+        isDisabled: isDraft,
+        onPress: () => openPreview(editedLesson),
+      }}
     >
       <FormTextField
         control={form.control}

@@ -8,6 +8,7 @@ import { Heading } from '@/components/ui/Heading';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { createStyles, useTheme } from '@/components/ui/theme';
+import { useLayout } from '@/components/ui/useLayout';
 import { usePageColumn } from '@/components/ui/usePageColumn';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
@@ -27,6 +28,7 @@ interface RecoveryScreenProps {
 export function RecoveryScreen({ icon, title, message, children }: RecoveryScreenProps): ReactNode {
   const { device, screenReader } = useServices();
   const { isDark } = useTheme();
+  const { isShort } = useLayout();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, ...padding } = usePageColumn(MAX_WIDTH_PT);
@@ -42,9 +44,11 @@ export function RecoveryScreen({ icon, title, message, children }: RecoveryScree
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <ScrollView contentContainerStyle={[styles.content, padding]}>
         <View style={styles.summary}>
-          <View style={styles.badge}>
-            <Icon icon={icon} color="primary" size={SIZES.iconHero} />
-          </View>
+          {!isShort && (
+            <View style={styles.badge}>
+              <Icon icon={icon} color="primary" size={SIZES.iconHero} />
+            </View>
+          )}
           <Heading
             ref={titleRef}
             level={1}

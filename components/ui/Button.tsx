@@ -10,6 +10,7 @@ import { getInteractionStyle } from './interactionStyle';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { createStyles, useTheme } from './theme';
+import { useLayout } from './useLayout';
 
 // gluestack forwards the ref to a Pressable, but declares it as a ref to the props.
 const BaseButton = GluestackButton as unknown as ComponentType<
@@ -55,7 +56,10 @@ export function Button({
 }: ButtonProps): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
+  const { isStacked } = useLayout();
   const color = CONTENT_COLORS[variant];
+  // A very large label needs the icon's width. A student, who may not read, keeps the icon.
+  const canFitIcon = !isStacked || maxTextScale !== undefined || size === 'large';
   return (
     <BaseButton
       aria-label={label}
@@ -74,7 +78,7 @@ export function Button({
           ]}
         >
           {isBusy && <Spinner variant="icon" color={color} />}
-          {!isBusy && icon && <Icon icon={icon} color={color} />}
+          {!isBusy && canFitIcon && icon && <Icon icon={icon} color={color} />}
           <Text
             variant={size === 'compact' ? 'bodyStrong' : 'button'}
             color={color}
@@ -104,7 +108,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   compact: { minHeight: SIZES.touchTarget },
   regular: { minHeight: SIZES.control },
   large: { minHeight: SIZES.studentTouchTarget },

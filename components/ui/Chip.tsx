@@ -72,5 +72,5 @@ const useStyles = createStyles((colors) => ({
   },
   selected: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
   dot: { borderRadius: RADIUS.pill, height: DOT_SIZE_PT, width: DOT_SIZE_PT },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));

@@ -9,6 +9,7 @@ import { Text } from './Text';
 import { useLayout } from './useLayout';
 
 const MAX_WIDTH_PT = 420;
+const TITLE_MAX_TEXT_SCALE = 1.6;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -24,7 +25,7 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
     <View style={styles.container}>
       <View style={styles.summary}>
         {!isShort && !isStacked && <Illustration name={illustration} />}
-        <Heading variant="title" isCentered>
+        <Heading variant="title" maxScale={TITLE_MAX_TEXT_SCALE} isCentered>
           {title}
         </Heading>
         {message !== undefined && (
@@ -40,5 +41,5 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
 
 const styles = StyleSheet.create({
   container: { alignSelf: 'center', gap: SPACING.md, maxWidth: MAX_WIDTH_PT, width: '100%' },
-  summary: { alignItems: 'center', gap: SPACING.sm },
+  summary: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.xs },
 });

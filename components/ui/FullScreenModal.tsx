@@ -35,7 +35,7 @@ export function FullScreenModal({
 }: FullScreenModalProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isShort } = useLayout();
+  const { isShort, isStacked } = useLayout();
   const insets = useSafeAreaInsets();
   const titleRef = useRef<View>(null);
   const safeAreaPadding = {
@@ -56,7 +56,7 @@ export function FullScreenModal({
           contentContainerStyle={styles.scrollContent}
         >
           <View style={styles.content}>
-            {!isShort && <Icon icon={icon} color="primary" size={SIZES.iconHero} />}
+            {!isShort && !isStacked && <Icon icon={icon} color="primary" size={SIZES.iconHero} />}
             <Heading
               ref={titleRef}
               level={1}

@@ -1,7 +1,7 @@
 import { FormControl } from '@gluestack-ui/themed/build/components/FormControl';
 import { Input, InputField } from '@gluestack-ui/themed/build/components/Input';
 import { useId, useState, type ComponentType, type ReactNode, type Ref } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
 
 import { RADIUS, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { countCharacters } from '@/lib/text/normalizeText';
@@ -16,6 +16,8 @@ const BaseTextInput = InputField as unknown as ComponentType<
 >;
 
 const COUNTER_THRESHOLD_FRACTION = 0.7;
+/** Makes a browser's multiline field grow with its text, as a phone's does by default. */
+const AUTO_SIZE_STYLE = Platform.select<object>({ web: { fieldSizing: 'content' } });
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   label: string;
@@ -46,6 +48,19 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const isInvalid = errorMessage !== undefined;
   const characterCount = countCharacters(inputProps.value);
+  const isAutoSized = inputProps.multiline && inputProps.numberOfLines === undefined;
+  const counter = characterLimit !== undefined &&
+    characterCount > characterLimit * COUNTER_THRESHOLD_FRACTION && (
+      <Text
+        aria-hidden
+        variant="caption"
+        color={characterCount > characterLimit ? 'error' : 'secondaryText'}
+        maxScale={1}
+        style={styles.counter}
+      >
+        {`${characterCount}/${characterLimit}`}
+      </Text>
+    );
 
   return (
     <FormControl id={id} isInvalid={isInvalid} style={styles.field}>
@@ -69,23 +84,17 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, { fontSize: TYPOGRAPHY.input.fontSize * textScale }]}
+          style={[
+            styles.input,
+            isAutoSized && AUTO_SIZE_STYLE,
+            { fontSize: TYPOGRAPHY.input.fontSize * textScale },
+          ]}
           {...inputProps}
         />
-        {characterLimit !== undefined &&
-          characterCount > characterLimit * COUNTER_THRESHOLD_FRACTION && (
-            <Text
-              aria-hidden
-              variant="caption"
-              color={characterCount > characterLimit ? 'error' : 'secondaryText'}
-              maxScale={1}
-              style={styles.counter}
-            >
-              {`${characterCount}/${characterLimit}`}
-            </Text>
-          )}
+        {!inputProps.multiline && counter}
         {trailing}
       </Input>
+      {inputProps.multiline && counter}
       <FieldError message={errorMessage} />
     </FormControl>
   );
@@ -118,5 +127,5 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: 0,
     paddingVertical: SPACING.md,
   },
-  counter: { paddingRight: SPACING.md },
+  counter: { paddingRight: SPACING.md, textAlign: 'right' },
 }));

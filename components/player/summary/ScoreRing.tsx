@@ -5,6 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
+import { useLayout } from '@/components/ui/useLayout';
 import type { Score } from '@/lib/player/buildSummary';
 
 const DIAMETER_PT = 170;
@@ -24,7 +25,9 @@ const MAX_DISPLAY_LENGTH = 4;
 export function ScoreRing({ score }: { score: Score }): ReactNode {
   const { t } = useTranslation();
   const { colors, textScale } = useTheme();
-  const size = DIAMETER_PT * Math.min(textScale, MAX_SCALE);
+  // On the smallest phones a larger ring would be cut off by the buttons.
+  const maxScale = useLayout().isNarrow ? 1 : MAX_SCALE;
+  const size = DIAMETER_PT * Math.min(textScale, maxScale);
   const fraction = t('player.summary.fraction', { ...score });
   return (
     <View
@@ -49,11 +52,11 @@ export function ScoreRing({ score }: { score: Score }): ReactNode {
       <View style={[StyleSheet.absoluteFill, styles.figures]}>
         <Text
           variant={fraction.length > MAX_DISPLAY_LENGTH ? 'largeTitle' : 'display'}
-          maxScale={MAX_SCALE}
+          maxScale={maxScale}
         >
           {fraction}
         </Text>
-        <Text variant="heading" color="secondaryText" maxScale={MAX_SCALE}>
+        <Text variant="heading" color="secondaryText" maxScale={maxScale}>
           {t('player.summary.percentage', { ...score })}
         </Text>
       </View>
