@@ -14,7 +14,7 @@ export function ReadErrorNotice({
   const { t } = useTranslation();
   return (
     <Notice tone="error" title={title}>
-      <Button label={t('results.tryAgain')} variant="secondary" onPress={onRetry} />
+      <Button label={t('results.tryAgain')} variant="secondary" size="compact" onPress={onRetry} />
     </Notice>
   );
 }

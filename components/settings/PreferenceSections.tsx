@@ -1,3 +1,4 @@
+import Play from 'lucide-react-native/icons/play';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,13 +28,14 @@ export function SoundSection({ preferences, onChange }: PreferenceSectionProps):
     <Section title={t('settings.sound.title')}>
       <RowGroup>
         <SwitchRow
+          icon={Volume2}
           title={t('settings.sound.toggle')}
           description={t('settings.sound.description')}
           value={preferences.soundOn}
           onChange={(soundOn) => onChange({ soundOn })}
         />
         <ListRow
-          icon={Volume2}
+          icon={Play}
           title={t('settings.sound.test')}
           description={t('settings.sound.testDescription')}
           onPress={() => void speakText(t('settings.sound.testPhrase'))}

@@ -9,7 +9,7 @@ import { ListPage } from '@/components/ui/ListPage';
 import { Page } from '@/components/ui/Page';
 import { Section } from '@/components/ui/Section';
 import { Surface } from '@/components/ui/Surface';
-import { SPACING } from '@/constants/theme';
+import { VirtualRow } from '@/components/ui/VirtualRow';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { selectResolvedLessons } from '@/store/librarySelectors';
@@ -50,14 +50,16 @@ export function ExportLessonsScreen(): ReactNode {
         }
         list={{
           items: lessons,
-          gap: SPACING.sm,
+          gap: 0,
           getItemKey: (lesson) => lesson.id,
-          renderItem: (lesson) => (
-            <LessonChoiceRow
-              lesson={lesson}
-              isSelected={selection.selectedLessonIds.includes(lesson.id)}
-              onPress={() => selection.toggleLesson(lesson.id)}
-            />
+          renderItem: (lesson, index) => (
+            <VirtualRow isFirst={index === 0} isLast={index === lessons.length - 1}>
+              <LessonChoiceRow
+                lesson={lesson}
+                isSelected={selection.selectedLessonIds.includes(lesson.id)}
+                onPress={() => selection.toggleLesson(lesson.id)}
+              />
+            </VirtualRow>
           ),
           header: (
             <>

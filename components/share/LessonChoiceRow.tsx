@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CategoryThumbnail } from '@/components/categories/CategoryThumbnail';
+import { formatLessonSize } from '@/components/lessons/lessonText';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { Surface } from '@/components/ui/Surface';
-import { Thumbnail } from '@/components/ui/Thumbnail';
 import type { ResolvedLesson } from '@/lib/library/resolveLesson';
 import { isDraftLesson } from '@/lib/library/validateLesson';
-
-import { formatRecordCounts } from './formatRecordCounts';
 
 interface LessonChoiceRowProps {
   lesson: ResolvedLesson;
@@ -17,19 +15,17 @@ interface LessonChoiceRowProps {
 
 export function LessonChoiceRow({ lesson, ...rowProps }: LessonChoiceRowProps): ReactNode {
   const { t } = useTranslation();
-  const cards = lesson.categories.flatMap((category) => category.cards);
+  const [firstCategory] = lesson.categories;
   const description = isDraftLesson(lesson)
     ? t('share.lessons.draft')
-    : formatRecordCounts({ categories: lesson.categories.length, cards: cards.length }, t);
+    : formatLessonSize(lesson, t);
   return (
-    <Surface>
-      <ChoiceRow
-        role="checkbox"
-        title={lesson.title}
-        description={description}
-        trailing={cards[0] && <Thumbnail imageHash={cards[0].imageHash} />}
-        {...rowProps}
-      />
-    </Surface>
+    <ChoiceRow
+      role="checkbox"
+      title={lesson.title}
+      description={description}
+      trailing={firstCategory && <CategoryThumbnail category={firstCategory} />}
+      {...rowProps}
+    />
   );
 }

@@ -1,3 +1,5 @@
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -45,11 +47,13 @@ export function StudentNameField({ student }: { student: Student | undefined }):
           title={t(`students.${question}.title`, names)}
           actions={[
             {
+              icon: UserCheck,
               title: t('students.rename.same'),
               description: t(`students.${question}.sameDescription`, names),
               onPress: () => runWrite(renameStudent(student.id, ambiguousName)),
             },
             {
+              icon: UserPlus,
               title: t('students.rename.new'),
               description: t(`students.${question}.newDescription`, names),
               onPress: () =>

@@ -1,18 +1,29 @@
 import { Switch } from '@gluestack-ui/themed/build/components/Switch';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 
+import { SIZES } from '@/constants/theme';
+
+import { Icon } from './Icon';
 import { RowContent } from './RowContent';
 import { useTheme } from './theme';
 
 interface SwitchRowProps {
   title: string;
   description?: string;
+  icon?: LucideIcon;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ title, description, value, onChange }: SwitchRowProps): ReactNode {
+export function SwitchRow({
+  title,
+  description,
+  icon,
+  value,
+  onChange,
+}: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   const platformProps = Platform.select<object>({
     web: { 'aria-label': title, activeThumbColor: colors.imageBackground, style: styles.webSwitch },
@@ -25,6 +36,7 @@ export function SwitchRow({ title, description, value, onChange }: SwitchRowProp
       <RowContent
         title={title}
         description={description}
+        leading={icon && <Icon icon={icon} color="primary" size={SIZES.iconLarge} />}
         trailing={
           <Switch
             value={value}

@@ -3,7 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import X from 'lucide-react-native/icons/x';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SendResultsButton } from '@/components/share/SendResultsButton';
 import { SendResultsFlow } from '@/components/share/SendResultsFlow';
@@ -27,6 +27,9 @@ import type { SessionRecorder } from '../useSessionRecorder';
 import { ReviewList } from './ReviewList';
 import { SummaryHeader } from './SummaryHeader';
 import { useSummary } from './useSummary';
+
+/** Keeps the buttons near the score on a tall tablet. */
+const MAX_HEIGHT_PT = 880;
 
 interface SummaryViewProps {
   title: string;
@@ -67,62 +70,65 @@ export function SummaryView({
 
   return (
     <StudentFrame title={title} scanner={scanner}>
-      <ReviewList
-        summary={content.summary}
-        column={column}
-        header={
-          <>
-            <SummaryHeader {...content} title={title} isSideBySide={isSideBySide} />
-            {isPreview && <Notice tone="info" title={t('player.summary.previewNote')} />}
-            {recorder.errorMessage !== undefined && (
-              <Notice
-                tone="error"
-                title={t('player.saveFailure.title')}
-                message={recorder.errorMessage}
-              >
-                <Button
-                  label={t('player.saveFailure.retry')}
-                  variant="secondary"
-                  onPress={() => recorder.saveSession('completed')}
-                />
-              </Notice>
+      <View style={styles.content}>
+        <ReviewList
+          summary={content.summary}
+          column={column}
+          header={
+            <>
+              <SummaryHeader {...content} title={title} isSideBySide={isSideBySide} />
+              {isPreview && <Notice tone="info" title={t('player.summary.previewNote')} />}
+              {recorder.errorMessage !== undefined && (
+                <Notice
+                  tone="error"
+                  title={t('player.saveFailure.title')}
+                  message={recorder.errorMessage}
+                >
+                  <Button
+                    label={t('player.saveFailure.retry')}
+                    variant="secondary"
+                    onPress={() => recorder.saveSession('completed')}
+                  />
+                </Notice>
+              )}
+            </>
+          }
+        />
+        <GuardedView
+          acceptsInputAtMs={acceptsInputAtMs}
+          style={[
+            styles.footer,
+            { paddingLeft: column.paddingLeft, paddingRight: column.paddingRight },
+          ]}
+        >
+          <ActionGroup>
+            {actions.map(({ id, text, icon, onSelect }) => (
+              <StudentButton
+                key={id}
+                label={text}
+                icon={icon}
+                variant={id === 'replay' ? 'primary' : 'secondary'}
+                maxTextScale={BAR_MAX_TEXT_SCALE}
+                isHighlighted={scanner.highlightedId === id}
+                onActivate={onSelect}
+              />
+            ))}
+            {isStudentMode && (
+              <SendResultsButton
+                Flow={SendResultsFlow}
+                variant="plain"
+                size={isSideBySide ? 'large' : 'compact'}
+                maxTextScale={BAR_MAX_TEXT_SCALE}
+              />
             )}
-          </>
-        }
-      />
-      <GuardedView
-        acceptsInputAtMs={acceptsInputAtMs}
-        style={[
-          styles.footer,
-          { paddingLeft: column.paddingLeft, paddingRight: column.paddingRight },
-        ]}
-      >
-        <ActionGroup>
-          {actions.map(({ id, text, icon, onSelect }) => (
-            <StudentButton
-              key={id}
-              label={text}
-              icon={icon}
-              variant={id === 'replay' ? 'primary' : 'secondary'}
-              maxTextScale={BAR_MAX_TEXT_SCALE}
-              isHighlighted={scanner.highlightedId === id}
-              onActivate={onSelect}
-            />
-          ))}
-          {isStudentMode && (
-            <SendResultsButton
-              Flow={SendResultsFlow}
-              variant="plain"
-              size={isSideBySide ? 'large' : 'compact'}
-              maxTextScale={BAR_MAX_TEXT_SCALE}
-            />
-          )}
-        </ActionGroup>
-      </GuardedView>
+          </ActionGroup>
+        </GuardedView>
+      </View>
     </StudentFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1, marginVertical: 'auto', maxHeight: MAX_HEIGHT_PT },
   footer: { gap: SPACING.md, paddingVertical: SPACING.md },
 });

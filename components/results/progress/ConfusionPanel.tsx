@@ -8,6 +8,7 @@ import { joinLabelParts } from '@/components/ui/RowContent';
 import { Surface } from '@/components/ui/Surface';
 import { Text } from '@/components/ui/Text';
 import { createStyles, useTheme } from '@/components/ui/theme';
+import { useLayout } from '@/components/ui/useLayout';
 import { usePageColumn } from '@/components/ui/usePageColumn';
 import { MAX_LESSON_CATEGORY_COUNT } from '@/constants/limits';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
@@ -16,7 +17,7 @@ import { describeMostFrequentError, formatCategoryName } from '@/lib/results/des
 
 /** At 100% text size. A matrix whose columns would be narrower is shown as text. */
 const MIN_COLUMN_WIDTH_PT = 70;
-const ROW_HEADER_WIDTH_PT = 88;
+const ROW_HEADER_WIDTHS_PT = { narrow: 88, wide: 136 };
 
 const CELL_TEXT_COLORS = {
   correctCell: 'primary',
@@ -71,7 +72,8 @@ export function ConfusionPanel({ matrix }: MatrixProps): ReactNode {
 function MatrixGrid({ matrix }: MatrixProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const rowHeaderSize = { width: ROW_HEADER_WIDTH_PT * useTheme().textScale };
+  const rowHeaderWidth = ROW_HEADER_WIDTHS_PT[useLayout().isWide ? 'wide' : 'narrow'];
+  const rowHeaderSize = { width: rowHeaderWidth * useTheme().textScale };
   // A narrow column would break its header inside a word. The row headers have the whole names.
   const headerLineCount = matrix.rows.length < MAX_LESSON_CATEGORY_COUNT ? 2 : 1;
   return (

@@ -1,3 +1,4 @@
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Table from 'lucide-react-native/icons/table';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -72,6 +73,7 @@ export function ReportSheet({
           <PrintReportRow request={request} />
           {request && periodSummaries.some(({ note }) => note) && (
             <SwitchRow
+              icon={PencilLine}
               title={t('share.results.includeNotes')}
               description={t('progress.report.notesDescription')}
               value={hasNotes}
