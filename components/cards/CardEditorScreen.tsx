@@ -80,6 +80,7 @@ export function CardEditorScreen(): ReactNode {
         trailing={<IconButton icon={Volume2} label={t('cards.listen')} onPress={speakCard} />}
       />
       <VoiceClipField
+        label={t('voice.record')}
         onRecordingStart={stopSpeech}
         audioHash={audioHash}
         onChange={(hash) => setField('audioHash', hash)}

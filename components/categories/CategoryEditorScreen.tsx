@@ -75,7 +75,11 @@ export function CategoryEditorScreen(): ReactNode {
         scrollRef={scrollRef}
         onChange={(ids) => setField('cardIds', ids)}
       />
-      <VoiceClipField audioHash={audioHash} onChange={(hash) => setField('audioHash', hash)} />
+      <VoiceClipField
+        label={t('voice.recordName')}
+        audioHash={audioHash}
+        onChange={(hash) => setField('audioHash', hash)}
+      />
       {lessons.length > 0 && (
         <Text variant="caption" color="secondaryText">
           {t('categories.usedIn', { titles: formatLessonTitles(lessons, t) })}

@@ -12,8 +12,8 @@ export function DeleteLessonDialog({
   const { t } = useTranslation();
   return (
     <DeleteDialog
-      title={t('common.deleteTitle', { name: title })}
-      message={t('lessons.delete.message')}
+      title={t('lessons.delete.title')}
+      message={t('lessons.delete.message', { title })}
       createThunk={() => deleteLesson(id, { undoMessage: t('common.deleted', { name: title }) })}
       {...callbacks}
     />

@@ -18,6 +18,8 @@ import { RecordingSheet } from './RecordingSheet';
 import type { RecordingResult } from './useVoiceRecorder';
 
 interface VoiceClipFieldProps {
+  /** The label of the button that makes the first recording. */
+  label: string;
   audioHash: string | undefined;
   onChange: (audioHash: string | undefined) => void;
   /** Called before the microphone opens, to silence the editor's own speech. */
@@ -27,6 +29,7 @@ interface VoiceClipFieldProps {
 type FieldState = RecordingResult | { status: 'idle' | 'recording' };
 
 export function VoiceClipField({
+  label,
   audioHash,
   onChange,
   onRecordingStart,
@@ -63,7 +66,7 @@ export function VoiceClipField({
   return (
     <>
       {audioHash === undefined ? (
-        <Button label={t('voice.record')} variant="secondary" icon={Mic} onPress={startRecording} />
+        <Button label={label} variant="secondary" icon={Mic} onPress={startRecording} />
       ) : (
         <Section title={t('voice.title')} footnote={t('voice.explanation')}>
           <Surface>

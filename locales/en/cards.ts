@@ -26,8 +26,8 @@ export const cards = {
     selectAll: 'Select all',
     clear: 'Clear',
     addToCategory: 'Add to category',
-    addTitle_one: 'Add {{count}} card to',
-    addTitle_other: 'Add {{count}} cards to',
+    addTitle_one: 'Add {{count}} card to a category',
+    addTitle_other: 'Add {{count}} cards to a category',
     delete: 'Delete…',
   },
   delete: {

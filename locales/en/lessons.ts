@@ -46,7 +46,11 @@ export const lessons = {
     hiddenLessons_other: '{{titles}} will become drafts, so students will no longer see them.',
     confirm: 'Save anyway',
   },
-  delete: { action: 'Delete lesson', message: 'Its cards, categories and results stay.' },
+  delete: {
+    action: 'Delete lesson',
+    title: 'Delete this lesson?',
+    message: '“{{title}}” will be deleted. Its cards, categories and results stay.',
+  },
   print: {
     action: 'Print',
     title: 'Print for table work',

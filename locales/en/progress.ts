@@ -89,7 +89,7 @@ export const progress = {
     third: 'Favours the third position',
     fourth: 'Favours the fourth position',
     message:
-      "{{choiceCount}} of the {{opportunityCount}} cards that belonged somewhere else went there. “Shuffle category positions”, in the lesson's teaching options, shows whether the student prefers the position or the category.",
+      "{{choiceCount}} of the {{opportunityCount}} cards that belonged somewhere else went there. Turn on “Shuffle category positions” in the lesson's teaching options to see whether the student prefers the position or the category.",
   },
   report: {
     title: 'Report',
@@ -99,7 +99,7 @@ export const progress = {
     shareDescription: 'A PDF to send or print',
     printDescription: 'Print it, or save it as a PDF',
     preparing: 'Preparing the report…',
-    notesDescription: 'In the progress report, which may then list fewer sessions',
+    notesDescription: 'Adds them to the progress report. Fewer sessions may fit.',
     chooseStudent: 'Choose a student first',
     failed: "The report couldn't be made. Try again.",
     heading: 'Progress report for {{name}}',

@@ -37,7 +37,7 @@ export const recovery = {
   collectionsReset: {
     title: 'Some of your saved work was damaged',
     message:
-      'Cubby Sort opened the rest. If you have a backup, choose Import a file to bring back what is missing.',
+      'Cubby Sort opened the rest. If you have a backup, choose “Import a file” to bring back what is missing. If you use a PIN, check in Settings that it is still set.',
   },
   unreadableSessions: {
     title_one: "{{count}} session couldn't be read",

@@ -15,7 +15,7 @@ export const settings = {
   },
   appearance: 'Appearance',
   theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
-  language: { title: 'Language', system: 'Automatic' },
+  language: { title: 'Language', system: 'Device language' },
   reduceMotion: 'Reduce motion',
   reduceMotionDescription: 'Turns animations off',
   about: {

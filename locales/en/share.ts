@@ -92,7 +92,7 @@ export const share = {
     action: 'Import a file',
     description: 'Lessons, results or a backup',
     addLessons: 'Add lessons',
-    chooseMessage: 'Find the file that you were sent. Its name usually ends in .cubbysort.',
+    chooseMessage: 'Find the file that you were sent. Its name usually ends in “.cubbysort”.',
     choose: 'Choose a file',
     chooseAnother: 'Choose another file',
     progress_one: 'Reading the file',

@@ -2,6 +2,7 @@ export const voice = {
   title: 'Your voice',
   explanation: 'Lessons play this instead of the built-in voice.',
   record: 'Record your own voice',
+  recordName: 'Record the name in your voice',
   recording: 'Recording',
   wait: 'One moment',
   speakNow: 'Speak now',

@@ -28,8 +28,8 @@ export const cards: Translation['cards'] = {
     selectAll: 'Elegir todas',
     clear: 'Ninguna',
     addToCategory: 'Añadir a categoría',
-    addTitle_one: 'Añadir {{count}} tarjeta a',
-    addTitle_other: 'Añadir {{count}} tarjetas a',
+    addTitle_one: 'Añadir {{count}} tarjeta a una categoría',
+    addTitle_other: 'Añadir {{count}} tarjetas a una categoría',
     delete: 'Eliminar…',
   },
   delete: {

@@ -51,7 +51,8 @@ export const lessons: Translation['lessons'] = {
   },
   delete: {
     action: 'Eliminar lección',
-    message: 'Sus tarjetas, categorías y resultados se conservan.',
+    title: '¿Eliminar esta lección?',
+    message: 'Se eliminará «{{title}}». Sus tarjetas, categorías y resultados se conservan.',
   },
   print: {
     action: 'Imprimir',

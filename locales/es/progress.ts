@@ -91,7 +91,7 @@ export const progress: Translation['progress'] = {
     third: 'Prefiere la tercera posición',
     fourth: 'Prefiere la cuarta posición',
     message:
-      'Ahí acabaron {{choiceCount}} de las {{opportunityCount}} tarjetas que iban en otro sitio. Mezclar las posiciones, en las opciones de enseñanza de la lección, muestra si prefiere la posición o la categoría.',
+      'Ahí acabaron {{choiceCount}} de las {{opportunityCount}} tarjetas que iban en otro sitio. Activa «Mezclar las posiciones» en las opciones de enseñanza de la lección para ver si prefiere la posición o la categoría.',
   },
   report: {
     title: 'Informe',
@@ -101,7 +101,7 @@ export const progress: Translation['progress'] = {
     shareDescription: 'Un PDF para enviar o imprimir',
     printDescription: 'Imprímelo o guárdalo como PDF',
     preparing: 'Preparando el informe…',
-    notesDescription: 'En el informe de progreso, que así puede mostrar menos sesiones',
+    notesDescription: 'Las añade al informe de progreso. Pueden caber menos sesiones.',
     chooseStudent: 'Elige primero un estudiante',
     failed: 'No se pudo crear el informe. Inténtalo de nuevo.',
     heading: 'Informe de progreso de {{name}}',

@@ -39,7 +39,7 @@ export const recovery: Translation['recovery'] = {
   collectionsReset: {
     title: 'Parte de tu trabajo estaba dañada',
     message:
-      'Cubby Sort ha abierto el resto. Si tienes una copia de seguridad, elige «Importar un archivo» para recuperar lo que falta.',
+      'Cubby Sort ha abierto el resto. Si tienes una copia de seguridad, elige «Importar un archivo» para recuperar lo que falta. Si usas un PIN, comprueba en Ajustes que sigue activado.',
   },
   unreadableSessions: {
     title_one: 'No se pudo leer {{count}} sesión',

@@ -18,7 +18,7 @@ export const settings: Translation['settings'] = {
   },
   appearance: 'Aspecto',
   theme: { title: 'Tema', system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
-  language: { title: 'Idioma', system: 'Automático' },
+  language: { title: 'Idioma', system: 'Idioma del dispositivo' },
   reduceMotion: 'Reducir movimiento',
   reduceMotionDescription: 'Desactiva las animaciones',
   about: {

@@ -100,7 +100,7 @@ export const share: Translation['share'] = {
     action: 'Importar un archivo',
     description: 'Lecciones, resultados o una copia',
     addLessons: 'Añadir lecciones',
-    chooseMessage: 'Busca el archivo que te enviaron. Su nombre suele terminar en .cubbysort.',
+    chooseMessage: 'Busca el archivo que te enviaron. Su nombre suele terminar en «.cubbysort».',
     choose: 'Elegir un archivo',
     chooseAnother: 'Elegir otro archivo',
     progress_one: 'Leyendo el archivo',

@@ -4,6 +4,7 @@ export const voice: Translation['voice'] = {
   title: 'Tu voz',
   explanation: 'Las lecciones usan esta grabación en vez de la voz del dispositivo.',
   record: 'Grabar tu propia voz',
+  recordName: 'Grabar el nombre con tu voz',
   recording: 'Grabando',
   wait: 'Un momento',
   speakNow: 'Habla ahora',
