@@ -14,7 +14,7 @@ async function scrollToText(page: Page, text: string): Promise<void> {
 
 defineScreens([
   { name: 'results', url: '/results', states: ['classroom'] },
-  { name: 'results-empty', url: '/results', viewports: ['phone', 'small'] },
+  { name: 'results-empty', url: '/results' },
   { name: 'results-session', url: '/session/sam-habitats-11', states: ['classroom'] },
   {
     name: 'results-report',
