@@ -166,4 +166,14 @@ defineScreens([
     runSteps: pressInOrder('Record your own voice'),
     expectedText: "Couldn't record",
   },
+  {
+    name: 'add-pictures-invalid',
+    url: '/cards',
+    async runSteps(page) {
+      await pickImages(page);
+      await page.getByLabel('Label for picture 3').clear();
+      await pressButton(page, 'Save 3 cards');
+    },
+    expectedText: 'Enter a label',
+  },
 ]);

@@ -54,4 +54,14 @@ defineScreens([
       await pressInOrder('More options for Road', 'Delete category')(page);
     },
   },
+  {
+    name: 'categories-no-matches',
+    url: '/category/new',
+    // The search field appears with the thirteenth category.
+    async runSteps(page) {
+      await page.getByRole('textbox').fill('Shapes');
+      await pressInOrder('Save', 'Categories')(page);
+      await page.getByLabel('Search categories').fill('xylophone');
+    },
+  },
 ]);

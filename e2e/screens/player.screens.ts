@@ -111,4 +111,11 @@ defineScreens([
     states: ['corruptData'],
     runSteps: pressInOrder('Try it'),
   },
+  {
+    name: 'player-scanning-paused',
+    url: '/play/road-or-sky',
+    states: ['studentMode'],
+    accessSettings: { scanMode: 'oneSwitch', scanIntervalMs: 50, soundOn: false },
+    expectedText: 'Press your switch to carry on',
+  },
 ]);

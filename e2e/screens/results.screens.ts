@@ -148,4 +148,17 @@ defineScreens([
       await scrollToText(page, 'Mix-ups');
     },
   },
+  {
+    name: 'progress-empty',
+    url: '/session/sam-habitats-11',
+    states: ['results'],
+    async runSteps(page) {
+      await page.getByRole('switch', { name: 'Leave out of progress' }).click();
+      await pressInOrder('Back', 'Results')(page);
+      await openProgress(page, /^Where does it live/);
+      await page.getByRole('radio', { name: '7 days' }).click();
+    },
+    expectedText: 'Nothing to chart',
+  },
+  { name: 'progress-lessons', url: '/results', states: ['results'], runSteps: openProgress },
 ]);

@@ -115,4 +115,10 @@ defineScreens([
     runSteps: pressInOrder('Author mode', 'Forgot the PIN?', 'Remove the PIN'),
     expectedText: 'The PIN was reset',
   },
+  {
+    name: 'student-assigned-lessons',
+    url: '/students/sam',
+    states: ['classroom', 'longContent'],
+    runSteps: (page) => page.getByRole('switch', { name: 'All lessons' }).click(),
+  },
 ]);

@@ -7,14 +7,19 @@ import { defineScreens } from '../support/defineScreens';
 import { createJsonFile, renderLessonsJson } from '../support/packageFiles';
 import { chooseFiles, getButton, pressButton, pressInOrder } from '../support/pageActions';
 
+const STORED_SESSION = createSession({ id: 'sam-habitats-10' });
 const SESSIONS = [
   createSession({ id: 'sam-at-home' }),
   createSession({ id: 'noor-at-home', studentId: 'other-noor', studentName: 'Noor' }),
-  createSession({ id: 'sam-habitats-10' }),
+  STORED_SESSION,
 ];
 
-async function openImport(page: Page, json: object): Promise<void> {
+async function pickImportFile(page: Page, json: object): Promise<void> {
   await chooseFiles(getButton(page, /^Import a file/), createJsonFile(json));
+}
+
+async function openImport(page: Page, json: object): Promise<void> {
+  await pickImportFile(page, json);
   await getButton(page, /^(Import|Choose another file)$/).waitFor();
 }
 
@@ -103,8 +108,7 @@ defineScreens([
     name: 'share-import-reading',
     url: '/share',
     states: ['stalledMediaWrites'],
-    runSteps: async (page) =>
-      chooseFiles(getButton(page, /^Import a file/), createJsonFile(await renderLessonsJson())),
+    runSteps: async (page) => pickImportFile(page, await renderLessonsJson()),
     expectedText: 'Reading the file',
   },
   {
@@ -175,5 +179,12 @@ defineScreens([
     states: ['results', 'failingSessionIndex'],
     runSteps: pressInOrder(/^Export results/),
     expectedText: 'Try again',
+  },
+  {
+    name: 'share-import-nothing-new',
+    url: '/share',
+    states: ['results'],
+    runSteps: (page) => pickImportFile(page, { formatVersion: 1, sessions: [STORED_SESSION] }),
+    expectedText: 'Nothing new in this file',
   },
 ]);
