@@ -1,5 +1,5 @@
 import { defineScreens } from '../support/defineScreens';
-import { pressButton, pressInOrder } from '../support/pageActions';
+import { pressInOrder } from '../support/pageActions';
 
 defineScreens([
   { name: 'categories', url: '/categories' },
@@ -42,17 +42,10 @@ defineScreens([
   },
   {
     name: 'category-delete',
-    url: '/',
-    async runSteps(page) {
-      await pressInOrder(
-        'More options for Road or sky?',
-        'Delete lesson',
-        'Delete',
-        'Dismiss',
-      )(page);
-      await pressButton(page, 'Categories');
-      await pressInOrder('More options for Road', 'Delete category')(page);
-    },
+    url: '/category/road',
+    // Without its lessons, the category can be deleted.
+    states: ['corruptData'],
+    runSteps: pressInOrder('Delete category'),
   },
   {
     name: 'categories-no-matches',
