@@ -80,6 +80,7 @@ function ExportOutcome({ state }: { state: ExportState }): ReactNode {
   if (state.status !== 'delivered') return null;
   return (
     <>
+      <WarningList title={t('share.export.incomplete')} warnings={state.omissions} />
       <Notice
         // A share sheet does not report whether the file was sent.
         tone={state.destination === 'shareSheet' ? 'info' : 'success'}
@@ -87,7 +88,6 @@ function ExportOutcome({ state }: { state: ExportState }): ReactNode {
         message={state.fileName}
         isAnnounced
       />
-      <WarningList title={t('share.export.incomplete')} warnings={state.omissions} />
     </>
   );
 }

@@ -76,8 +76,6 @@ export function SummaryView({
           column={column}
           header={
             <>
-              <SummaryHeader {...content} title={title} isSideBySide={isSideBySide} />
-              {isPreview && <Notice tone="info" title={t('player.summary.previewNote')} />}
               {recorder.errorMessage !== undefined && (
                 <Notice
                   tone="error"
@@ -91,6 +89,8 @@ export function SummaryView({
                   />
                 </Notice>
               )}
+              <SummaryHeader {...content} title={title} isSideBySide={isSideBySide} />
+              {isPreview && <Notice tone="info" title={t('player.summary.previewNote')} />}
             </>
           }
         />
