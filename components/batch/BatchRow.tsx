@@ -10,6 +10,7 @@ import { Surface } from '@/components/ui/Surface';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { Thumbnail } from '@/components/ui/Thumbnail';
+import { useLayout } from '@/components/ui/useLayout';
 import { MAX_CARD_LABEL_LENGTH } from '@/constants/limits';
 import { SPACING } from '@/constants/theme';
 
@@ -40,6 +41,7 @@ export function BatchRow({
   onNext,
 }: BatchRowProps): ReactNode {
   const { t } = useTranslation();
+  const { isStacked } = useLayout();
   const inputRef = useRef<TextInput>(null);
   const { cardId, existingCard } = item;
   const errorMessage =
@@ -57,9 +59,9 @@ export function BatchRow({
       {hasCategoryHeading && (
         <Heading style={styles.heading}>{item.categoryName || t('batch.otherImages')}</Heading>
       )}
-      <Surface style={styles.row}>
+      <Surface style={isStacked ? styles.stackedRow : styles.row}>
         <Thumbnail imageHash={item.imageHash} size={THUMBNAIL_SIZE_PT} />
-        <View style={styles.content}>
+        <View style={!isStacked && styles.content}>
           {existingCard ? (
             <>
               <Text variant="bodyStrong">{existingCard.label}</Text>
@@ -96,6 +98,7 @@ export function BatchRow({
           label={t('batch.remove', { position })}
           color="secondaryText"
           onPress={() => onRemove(cardId)}
+          style={isStacked && styles.cornerButton}
         />
       </Surface>
     </>
@@ -110,6 +113,8 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     paddingRight: SPACING.xs,
   },
+  stackedRow: { gap: SPACING.sm, padding: SPACING.sm },
+  cornerButton: { position: 'absolute', right: SPACING.xs, top: SPACING.xs },
   content: { flex: 1, paddingLeft: SPACING.md, paddingRight: SPACING.xs },
   inlineButton: { alignSelf: 'flex-start', marginLeft: -SPACING.sm },
 });

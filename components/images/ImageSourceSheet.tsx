@@ -4,7 +4,6 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
@@ -54,11 +53,7 @@ export function ImageSourceSheet({ title, picker }: ImageSourceSheetProps): Reac
           />
         ))}
       </RowGroup>
-      {pickState.status === 'picking' && (
-        <View style={StyleSheet.absoluteFill}>
-          <Spinner />
-        </View>
-      )}
+      {pickState.status === 'picking' && <Spinner variant="overlay" />}
     </Sheet>
   );
 }

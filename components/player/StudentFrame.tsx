@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/Text';
 import { createStyles, useTheme } from '@/components/ui/theme';
-import { BAR_MAX_TEXT_SCALE, RADIUS, SPACING } from '@/constants/theme';
+import { BAR_MAX_TEXT_SCALE, RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useWindowTitle } from '@/hooks/useWindowTitle';
 
 import { ScreenSwitch } from './input/ScreenSwitch';
@@ -59,9 +59,12 @@ const useStyles = createStyles((colors) => ({
   pauseHint: {
     alignSelf: 'center',
     backgroundColor: colors.primary,
-    borderRadius: RADIUS.pill,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.playerCard,
+    justifyContent: 'center',
+    // Leaves the player's exit button visible.
+    marginHorizontal: SPACING.lg + SIZES.touchTarget + SPACING.xs,
+    minHeight: SIZES.touchTarget + SPACING.xs,
+    paddingHorizontal: SPACING.md,
     pointerEvents: 'none',
     position: 'absolute',
   },

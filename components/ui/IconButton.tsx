@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { RADIUS, SHADOWS, SIZES, type ColorRole } from '@/constants/theme';
 
@@ -14,19 +15,22 @@ interface IconButtonProps {
   color?: ColorRole;
   isOutlined?: boolean;
   isDisabled?: boolean;
+  /** Positions the button in its parent. */
+  style?: StyleProp<ViewStyle>;
 }
 
 export function IconButton({
   icon,
   color = 'primary',
   isOutlined,
+  style,
   ...props
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       feedback="highlight"
-      style={[styles.button, isOutlined && styles.outlined]}
+      style={[styles.button, isOutlined && styles.outlined, style]}
       {...props}
     >
       <Icon icon={icon} color={color} size={SIZES.iconLarge} />

@@ -34,5 +34,5 @@ export function TaskProgress({ label, fraction, onStop }: TaskProgressProps): Re
 const styles = StyleSheet.create({
   surface: { padding: SPACING.lg, paddingTop: SPACING.xs },
   row: { alignItems: 'center', flexDirection: 'row' },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: SPACING.sm },
 });

@@ -16,8 +16,6 @@ const BaseTextInput = InputField as unknown as ComponentType<
 >;
 
 const COUNTER_THRESHOLD_FRACTION = 0.7;
-/** Makes a browser's multiline field grow with its text, as a phone's does by default. */
-const AUTO_SIZE_STYLE = Platform.select<object>({ web: { fieldSizing: 'content' } });
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   label: string;
@@ -86,7 +84,7 @@ export function TextField({
           }}
           style={[
             styles.input,
-            isAutoSized && AUTO_SIZE_STYLE,
+            isAutoSized && styles.autoSized,
             { fontSize: TYPOGRAPHY.input.fontSize * textScale },
           ]}
           {...inputProps}
@@ -126,6 +124,11 @@ const useStyles = createStyles((colors) => ({
     outlineWidth: 0,
     paddingHorizontal: 0,
     paddingVertical: SPACING.md,
+  },
+  // A phone's multiline field grows with its text by default. A browser's needs `fieldSizing`.
+  autoSized: {
+    alignSelf: 'center',
+    ...Platform.select<object>({ web: { fieldSizing: 'content' } }),
   },
   counter: { paddingRight: SPACING.md, textAlign: 'right' },
 }));

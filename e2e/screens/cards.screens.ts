@@ -115,7 +115,12 @@ defineScreens([
     url: '/cards',
     runSteps: pressInOrder('Select', 'Select all', 'Delete…'),
   },
-  { name: 'card-editor-long-content', url: '/card/watermelon', states: ['longContent'] },
+  {
+    name: 'card-editor-long-content',
+    url: '/card/watermelon',
+    states: ['longContent'],
+    runSteps: (page) => getButton(page, 'Add to category').scrollIntoViewIfNeeded(),
+  },
   {
     name: 'card-image-picking',
     url: '/card/new',

@@ -19,7 +19,11 @@ export const share = {
     sessions_one: 'Session',
     sessions_other: 'Sessions',
   },
-  size: { kilobytes: '{{size}} KB', megabytes: '{{size}} MB', gigabytes: '{{size}} GB' },
+  size: {
+    kilobytes: '{{size}}\u00A0KB',
+    megabytes: '{{size}}\u00A0MB',
+    gigabytes: '{{size}}\u00A0GB',
+  },
   export: {
     destinations: { shareSheet: 'Share', directory: 'Save to a folder', download: 'Download' },
     delivered: {

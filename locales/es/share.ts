@@ -21,7 +21,11 @@ export const share: Translation['share'] = {
     sessions_one: 'Sesión',
     sessions_other: 'Sesiones',
   },
-  size: { kilobytes: '{{size}} KB', megabytes: '{{size}} MB', gigabytes: '{{size}} GB' },
+  size: {
+    kilobytes: '{{size}}\u00A0KB',
+    megabytes: '{{size}}\u00A0MB',
+    gigabytes: '{{size}}\u00A0GB',
+  },
   export: {
     destinations: {
       shareSheet: 'Compartir',
