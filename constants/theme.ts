@@ -71,6 +71,9 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+/** The mean width of a bold Montserrat letter, as a fraction of the font size. */
+export const BOLD_CHARACTER_WIDTH_FRACTION = 0.66;
+
 /** The largest text scale inside a bar whose height or columns are fixed. */
 export const BAR_MAX_TEXT_SCALE = 1.2;
 

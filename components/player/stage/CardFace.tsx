@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { StoredImage } from '@/components/ui/StoredImage';
 import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/components/ui/theme';
-import { RADIUS, SHADOWS, SIZES, SPACING, type TextVariant } from '@/constants/theme';
+import { RADIUS, SHADOWS, SIZES, SPACING, TYPOGRAPHY, type TextVariant } from '@/constants/theme';
 import type { Card } from '@/lib/library/schemas';
+import { calculateLabelScale } from '@/lib/player/calculateLabelScale';
 import type { TeachingOptions } from '@/lib/player/teachingOptions';
 
 import { useAccess } from '../useAccess';
@@ -20,6 +21,7 @@ const LABEL_MAX_TEXT_SCALE = 1.4;
 
 interface CardFaceProps {
   card: Card;
+  width: number;
   content: TeachingOptions['cardContent'];
   /** A preloading card is invisible. It is mounted early so that its image is decoded in time. */
   isPreloading: boolean;
@@ -34,6 +36,7 @@ function getLabelVariant({ length }: string, hasImage: boolean): TextVariant {
 
 export const CardFace = memo(function CardFace({
   card,
+  width,
   content,
   isPreloading,
   isFocused,
@@ -44,6 +47,10 @@ export const CardFace = memo(function CardFace({
   const isImageMissing = useIsImageMissing(content === 'image' ? card.imageHash : undefined);
   const hasImage = content !== 'label';
   const labelVariant = getLabelVariant(card.label, hasImage);
+  const labelMaxScale = Math.min(
+    labelVariant === 'display' ? 1 : LABEL_MAX_TEXT_SCALE,
+    calculateLabelScale(card.label, TYPOGRAPHY[labelVariant].fontSize, width - 2 * SPACING.md),
+  );
   return (
     <View
       ref={viewRef}
@@ -56,11 +63,7 @@ export const CardFace = memo(function CardFace({
       style={[styles.card, isPreloading && [StyleSheet.absoluteFill, styles.invisible]]}
     >
       {(content !== 'image' || isImageMissing) && (
-        <Text
-          variant={labelVariant}
-          maxScale={labelVariant === 'display' ? 1 : LABEL_MAX_TEXT_SCALE}
-          isCentered
-        >
+        <Text variant={labelVariant} maxScale={labelMaxScale} isCentered>
           {card.label}
         </Text>
       )}

@@ -15,6 +15,7 @@ const MIN_HEIGHT_PT = 120;
 
 interface CardSlotProps {
   state: PlayerState;
+  width: number;
   isAnswerable: boolean;
   gesture: PanGesture;
   cardStyle: AnimatedStyle<ViewStyle>;
@@ -24,6 +25,7 @@ interface CardSlotProps {
 /** The card over the outline that it leaves. The slot stays still, so it receives the gesture. */
 export function CardSlot({
   state,
+  width,
   isAnswerable,
   gesture,
   cardStyle,
@@ -47,6 +49,7 @@ export function CardSlot({
               <CardFace
                 key={trialIndex + offset}
                 card={card}
+                width={width}
                 content={rules.teachingOptions.cardContent}
                 isPreloading={offset > 0}
                 isFocused={offset === 0 && isAnswerable}

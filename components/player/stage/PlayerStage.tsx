@@ -75,6 +75,7 @@ export function PlayerStage({ title, player, ...headerProps }: PlayerStageProps)
             <View style={[styles.cardColumn, layout.isSideBySide && styles.narrowCardColumn]}>
               <CardSlot
                 ref={slotRef}
+                width={layout.cardWidth}
                 state={state}
                 isAnswerable={isAnswerable}
                 gesture={drag.gesture}

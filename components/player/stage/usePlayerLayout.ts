@@ -9,6 +9,7 @@ import type { Target } from '@/lib/player/buildDeck';
 import { calculatePlayerLayout, type PlayerLayout } from '@/lib/player/calculatePlayerLayout';
 
 interface StageLayout extends PlayerLayout {
+  cardWidth: number;
   padding: ViewStyle;
   /** The height that is visible below the header without scrolling. */
   height: number;
@@ -30,8 +31,10 @@ export function usePlayerLayout(targets: readonly Target[]): StageLayout {
     [height, targets, textScale, width],
   );
 
+  const cardColumnWidth = layout.isSideBySide ? width - layout.gridWidth - SPACING.lg : width;
   return {
     ...layout,
+    cardWidth: Math.min(cardColumnWidth, SIZES.dialogWidth),
     height,
     padding: { paddingLeft, paddingRight, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
     onLayout: (event) => setStageHeight(event.nativeEvent.layout.height),
