@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 
@@ -17,7 +18,13 @@ export function CategorySearchField({ search }: { search: CategorySearch }): Rea
           illustration="search"
           title={t('categories.noMatches')}
           message={t('common.noMatchesHint')}
-        />
+        >
+          <Button
+            label={t('categories.showAll')}
+            variant="secondary"
+            onPress={() => search.setQuery('')}
+          />
+        </EmptyState>
       )}
     </>
   );

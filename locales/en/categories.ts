@@ -25,6 +25,7 @@ export const categories = {
   usedIn: 'Used in {{titles}}',
   search: 'Search categories',
   noMatches: 'No categories match',
+  showAll: 'Show all categories',
   empty: {
     title: 'No categories yet',
     message: 'A category is a group of cards that belong together, like Fruit or Vehicles.',

@@ -27,6 +27,7 @@ export const categories: Translation['categories'] = {
   usedIn: 'Se usa en {{titles}}',
   search: 'Buscar categorías',
   noMatches: 'Ninguna categoría coincide',
+  showAll: 'Ver todas las categorías',
   empty: {
     title: 'Aún no hay categorías',
     message: 'Una categoría es un grupo de tarjetas que van juntas, como Fruta o Vehículos.',
