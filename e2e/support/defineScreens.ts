@@ -32,7 +32,8 @@ async function openScreen(page: Page, screen: ScreenState, viewport: ViewportNam
   await page.getByRole('heading').or(page.getByTestId('player-card')).first().waitFor();
   await runSteps?.(page);
   if (expectedText) {
-    await page.getByText(expectedText).or(page.getByLabel(expectedText)).first().waitFor();
+    const matches = page.getByText(expectedText).or(page.getByLabel(expectedText));
+    await matches.filter({ visible: true }).first().waitFor();
   }
   // The pointer would leave a hover style on the control that it last clicked.
   await page.mouse.move(0, 0);
