@@ -7,6 +7,8 @@ import { VIEWPORTS } from './support/viewports';
 
 const POSITIONS = Array.from({ length: ROAD_OR_SKY_CARD_COUNT }, (_, index) => index + 1);
 const NO_DELAY = { advanceDelayMs: 0 };
+/** Exceeds the test timeout, so that a timer of the app cannot race with a test's steps. */
+const ENDLESS_DELAY_MS = 600_000;
 const MAX_TAB_COUNT = 12;
 
 function openStudentUrl(page, url, { accessSettings = {}, states = [] } = {}) {
@@ -52,7 +54,11 @@ test.describe('keyboard', () => {
       page,
     }) => {
       await openStudentUrl(page, '/play/road-or-sky', {
-        accessSettings: { ...NO_DELAY, scanMode: key === 'Space' ? 'oneSwitch' : 'off' },
+        accessSettings: {
+          ...NO_DELAY,
+          scanMode: key === 'Space' ? 'oneSwitch' : 'off',
+          scanIntervalMs: ENDLESS_DELAY_MS,
+        },
       });
 
       for (const position of POSITIONS) {
@@ -190,7 +196,9 @@ test.describe('layout', () => {
 
   test('moves nothing when feedback appears', async ({ page }) => {
     await page.setViewportSize(VIEWPORTS.small);
-    await openStudentUrl(page, '/play/house', { accessSettings: { advanceDelayMs: 600_000 } });
+    await openStudentUrl(page, '/play/house', {
+      accessSettings: { advanceDelayMs: ENDLESS_DELAY_MS },
+    });
     const label = await waitForCard(page, 1);
     const measureParts = () =>
       page
