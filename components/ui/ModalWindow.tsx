@@ -1,11 +1,21 @@
-import { useEffect, useState, type ReactNode, type RefObject } from 'react';
-import { Modal, type View } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { Modal, Platform, type View } from 'react-native';
 
 import { useBrowserBack } from '@/hooks/useBrowserBack';
 import { useInterruptionLock } from '@/hooks/useInterruptionLock';
 import { useServices } from '@/hooks/useServices';
 
 import { useModalRegistration } from './openModals';
+
+/** Tells the enclosing modal whether a nested one covers it. */
+const SetIsCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
 
 interface ModalWindowProps {
   title: string;
@@ -20,6 +30,8 @@ interface ModalWindowProps {
 export function ModalWindow({ title, titleRef, onClose, children }: ModalWindowProps): ReactNode {
   const { screenReader } = useServices();
   const [isPresented, setIsPresented] = useState(false);
+  const [isCovered, setIsCovered] = useState(false);
+  const setIsParentCovered = useContext(SetIsCoveredContext);
   useModalRegistration();
   useInterruptionLock();
   useBrowserBack(true, onClose);
@@ -30,9 +42,16 @@ export function ModalWindow({ title, titleRef, onClose, children }: ModalWindowP
     return () => cancelAnimationFrame(frameId);
   }, []);
 
+  useEffect(() => {
+    setIsParentCovered?.(true);
+    return () => setIsParentCovered?.(false);
+  }, [setIsParentCovered]);
+
   return (
     <Modal
       aria-label={title}
+      // react-native-web removes a covered modal's role but keeps aria-modal, which is invalid.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       visible={isPresented}
       transparent
       statusBarTranslucent
@@ -41,7 +60,7 @@ export function ModalWindow({ title, titleRef, onClose, children }: ModalWindowP
       onRequestClose={onClose}
       onShow={() => titleRef.current && screenReader.focusView(titleRef.current)}
     >
-      {children}
+      <SetIsCoveredContext value={setIsCovered}>{children}</SetIsCoveredContext>
     </Modal>
   );
 }

@@ -96,6 +96,16 @@ defineScreens([
     expectedText: 'No sessions match',
   },
   {
+    name: 'results-report-filter',
+    url: '/results',
+    states: ['classroom'],
+    async runSteps(page) {
+      await pressButton(page, 'Report');
+      await pressButton(page.getByRole('dialog'), /All students/);
+      await page.getByRole('radio', { name: 'Noor' }).waitFor();
+    },
+  },
+  {
     name: 'results-report-preparing',
     url: '/results',
     states: ['results', 'stalledExports'],
