@@ -59,7 +59,9 @@ const useStyles = createStyles((colors) => ({
   pauseHint: {
     alignSelf: 'center',
     backgroundColor: colors.primary,
-    borderRadius: RADIUS.playerCard,
+    borderRadius: RADIUS.control,
+    // Separates the hint from the progress bar under it, which has the same color.
+    boxShadow: `0 0 0 ${SPACING.xs}px ${colors.background}`,
     justifyContent: 'center',
     // Leaves the player's exit button visible.
     marginHorizontal: SPACING.lg + SIZES.touchTarget + SPACING.xs,

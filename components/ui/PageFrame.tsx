@@ -46,7 +46,7 @@ export function PageFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const column = usePageColumn(maxWidth);
-  const { hasSidebar } = useLayout();
+  const { hasSidebar, isStacked } = useLayout();
   const titleRef = useRef<View>(null);
   const [isCollapsed, setIsCollapsed] = useState(false);
 
@@ -61,7 +61,9 @@ export function PageFrame({
       >
         {header.title}
       </Heading>
-      {titleActions ? <View style={styles.titleActions}>{titleActions}</View> : null}
+      {titleActions ? (
+        <View style={isStacked ? styles.ungrouped : styles.titleActions}>{titleActions}</View>
+      ) : null}
     </View>
   );
   // iOS can inset the scroll view itself, but that would leave a footer under the keyboard.
@@ -118,6 +120,8 @@ const useStyles = createStyles((colors) => ({
   },
   title: { flexGrow: 1 },
   titleActions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, maxWidth: '100%' },
+  // Very large buttons wrap one by one, so that the first can stay beside the title.
+  ungrouped: { display: 'contents' },
   banner: { gap: SPACING.sm, paddingBottom: SPACING.md },
   footer: {
     borderTopColor: colors.divider,

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: SPACING.xl,
     paddingBottom: SPACING.sm,
-    paddingTop: SPACING.lg,
+    paddingTop: SPACING.xs,
   },
   column: { alignItems: 'center', flex: 1, gap: SPACING.lg },
   titles: { alignItems: 'center', alignSelf: 'stretch' },

@@ -129,6 +129,6 @@ export function SummaryView({
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, marginVertical: 'auto', maxHeight: MAX_HEIGHT_PT },
+  content: { flex: 1, marginVertical: 'auto', maxHeight: MAX_HEIGHT_PT, paddingTop: SPACING.md },
   footer: { gap: SPACING.md, paddingVertical: SPACING.md },
 });
