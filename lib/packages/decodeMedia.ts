@@ -8,10 +8,16 @@ import { MAX_PACKAGE_IMAGE_EDGE_PX } from './packageLimits';
 import type { MediaField } from './packageMedia';
 
 const JPEG_SIGNATURE_BYTES = 3;
+/** Holds the dimensions of a JPEG without metadata, as the app writes it. */
+const JPEG_HEADER_BYTES = 4096;
 
 function isSupportedImage(bytes: Uint8Array): boolean {
   if (detectImageFormat(bytes.subarray(0, JPEG_SIGNATURE_BYTES)) !== 'jpeg') return false;
-  const { width = 0, height = 0 } = imageDimensionsFromData(bytes) ?? {};
+  // imageDimensionsFromData copies its argument, so the header is tried before the whole file.
+  const { width = 0, height = 0 } =
+    imageDimensionsFromData(bytes.subarray(0, JPEG_HEADER_BYTES)) ??
+    imageDimensionsFromData(bytes) ??
+    {};
   return Math.max(width, height) <= MAX_PACKAGE_IMAGE_EDGE_PX;
 }
 
