@@ -35,7 +35,7 @@ test('goes from a fresh install to the first card of a lesson within 20 inputs',
   ]) {
     const files = await Promise.all(emojiNames.map(createImageFile));
     await countInputs(1, pressButton(page, 'New category'));
-    await countInputs(1, page.getByLabel('Name').fill(name));
+    await countInputs(1, page.getByRole('textbox', { name: 'Name' }).fill(name));
     await countInputs(2, chooseFiles(getButton(page, 'Add pictures'), files));
     await countInputs(1, pressButton(page, 'Save 3 cards'));
     await countInputs(1, pressButton(page, 'Save'));

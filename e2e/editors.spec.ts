@@ -61,7 +61,7 @@ test.describe('browser back in a changed editor', () => {
     await openWithSampleData(page, '/');
     await pressButton(page, 'Cards');
     await pressButton(page, 'Apple');
-    await page.getByLabel('Label').fill('Apple pie');
+    await page.getByRole('textbox', { name: 'Label' }).fill('Apple pie');
   });
 
   test('asks each time and keeps the URL', async ({ page }) => {
@@ -71,7 +71,7 @@ test.describe('browser back in a changed editor', () => {
     }
 
     await expect(page).toHaveURL(/\/card\//);
-    await expect(page.getByLabel('Label')).toHaveValue('Apple pie');
+    await expect(page.getByRole('textbox', { name: 'Label' })).toHaveValue('Apple pie');
   });
 
   test('returns to the list after Discard', async ({ page }) => {
@@ -89,7 +89,7 @@ test.describe('browser back in a changed editor', () => {
     await page.goBack();
 
     await expect(page.getByRole('dialog')).toHaveCount(0);
-    await expect(page.getByLabel('Label')).toHaveValue('Apple pie');
+    await expect(page.getByRole('textbox', { name: 'Label' })).toHaveValue('Apple pie');
   });
 });
 
