@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { BYTES_PER_MEGABYTE } from '@/constants/limits';
 import { saveSnapshot } from '@/lib/storage/snapshots';
 import { encodeValue, STORAGE_VERSION } from '@/lib/storage/storedValue';
 import { createPlatformServices } from '@/services/createPlatformServices';
@@ -62,6 +63,7 @@ export function createDevEnvironment(): DevEnvironment {
     newerData: () =>
       keyValueStore.values.set('cards', JSON.stringify({ version: STORAGE_VERSION + 1 })),
     openElsewhere: () => (writerLock.isHeldElsewhere = true),
+    oversizedImages: () => (services.fileStore.getSizeBytes = async () => 3 * BYTES_PER_MEGABYTE),
     renderError: () => keyValueStore.values.set('lessons', encodeValue([{ id: 'invalid' }])),
     async wipedStore() {
       await saveSnapshot(services, await readStoredData(services));

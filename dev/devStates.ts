@@ -9,6 +9,8 @@ export const DEV_STATES = [
   'classroom',
   'longContent',
   'missingImages',
+  'oversizedImages',
+  'unnamedStudent',
   'studentMode',
   'pin',
   'pinResetDue',

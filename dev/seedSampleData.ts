@@ -30,11 +30,16 @@ function selectCatalog(states: DevState[]): Catalog {
   return states.includes('longContent') ? LONG_CONTENT_CATALOG : SAMPLE_CATALOG;
 }
 
+function selectStudentName(states: DevState[]): string {
+  if (states.includes('unnamedStudent')) return '';
+  return states.includes('longContent') ? LONG_STUDENT_NAME : 'Sam';
+}
+
 function createStudents({ states, accessSettings }: DevOptions): Student[] {
   if (states.includes('empty')) return [];
   const activeStudent = createStudent({
     id: 'sam',
-    name: states.includes('longContent') ? LONG_STUDENT_NAME : 'Sam',
+    name: selectStudentName(states),
     accessSettings: { ...DEFAULT_ACCESS_SETTINGS, ...accessSettings },
   });
   return states.includes('classroom') ? [activeStudent, ...CLASSMATES] : [activeStudent];

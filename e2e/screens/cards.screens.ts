@@ -181,4 +181,15 @@ defineScreens([
     },
     expectedText: 'Enter a label',
   },
+  {
+    name: 'add-pictures-duplicate',
+    url: '/cards',
+    async runSteps(page) {
+      await pickImages(page);
+      await page.getByLabel('Label for picture 3').waitFor();
+      await pressButton(page, 'Save 3 cards');
+      await pickImages(page);
+    },
+    expectedText: 'You already have this card',
+  },
 ]);

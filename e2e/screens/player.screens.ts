@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { defineScreens } from '../support/defineScreens';
 import { getButton, pressButton, pressInOrder } from '../support/pageActions';
-import { answerSampleCard, playRoadOrSky } from '../support/sampleLessons';
+import { dragCardOver, waitForCard } from '../support/playerActions';
+import { answerSampleCard, playRoadOrSky, ROAD_OR_SKY_CARD_COUNT } from '../support/sampleLessons';
 
 const LONG_FEEDBACK_SETTINGS = { advanceDelayMs: 600_000 };
 const LONG_SCAN_SETTINGS = { scanMode: 'oneSwitch', scanIntervalMs: 600_000 } as const;
@@ -117,5 +118,42 @@ defineScreens([
     states: ['studentMode'],
     accessSettings: { scanMode: 'oneSwitch', scanIntervalMs: 50 },
     expectedText: 'Press your switch to carry on',
+  },
+  {
+    name: 'player-dragging',
+    url: '/play/road-or-sky',
+    states: ['studentMode'],
+    async runSteps(page) {
+      await waitForCard(page, 1);
+      await dragCardOver(page, page.getByTestId('target-0'));
+    },
+    isDragging: true,
+  },
+  {
+    name: 'player-retry',
+    url: '/lesson/road-or-sky',
+    async runSteps(page) {
+      await page.getByRole('switch', { name: 'Retry wrong cards' }).click();
+      await pressButton(page, 'Preview');
+      for (let position = 1; position <= ROAD_OR_SKY_CARD_COUNT; position += 1) {
+        await answerSampleCard(page, { position, isCorrect: position > 2 });
+      }
+      await page.getByRole('progressbar', { name: 'Try again: 1 of 2' }).waitFor();
+    },
+  },
+  {
+    name: 'summary-preview-prompted',
+    url: '/lesson/road-or-sky',
+    async runSteps(page) {
+      await page.getByRole('radio', { name: 'Immediate' }).click();
+      await chooseShowMe(page);
+      await pressButton(page, 'Done');
+      await pressButton(page, 'Preview');
+      await page.getByTestId('prompted-badge').waitFor();
+      for (let position = 1; position <= ROAD_OR_SKY_CARD_COUNT; position += 1) {
+        await answerSampleCard(page, { position, isCorrect: true });
+      }
+    },
+    expectedText: 'With help',
   },
 ]);

@@ -187,4 +187,27 @@ defineScreens([
     runSteps: (page) => pickImportFile(page, { formatVersion: 1, sessions: [STORED_SESSION] }),
     expectedText: 'Nothing new in this file',
   },
+  {
+    name: 'share-ask-name',
+    url: '/student',
+    states: ['studentMode', 'results', 'unnamedStudent'],
+    runSteps: pressInOrder('Send results'),
+    expectedText: 'What is your name?',
+  },
+  {
+    name: 'share-export-email-limit',
+    url: '/export/lessons?lessonId=road-or-sky',
+    states: ['oversizedImages'],
+    expectedText: 'Too large for most email',
+  },
+  {
+    name: 'share-export-size-limit',
+    url: '/export/lessons',
+    states: ['oversizedImages'],
+    async runSteps(page) {
+      await page.getByRole('checkbox', { name: 'Everything' }).click();
+      await pressButton(page, 'Continue');
+    },
+    expectedText: '200 MB',
+  },
 ]);

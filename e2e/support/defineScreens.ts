@@ -17,6 +17,8 @@ interface ScreenState extends Partial<DevOptions>, Partial<TestOptions> {
   runSteps?: (page: Page) => Promise<unknown>;
   /** Visible text or an accessible name that appears once an asynchronous state is reached. */
   expectedText?: string;
+  /** Leaves the pointer where `runSteps` left it. */
+  isDragging?: boolean;
 }
 
 const THEMES = ['light', 'dark'] as const;
@@ -36,7 +38,7 @@ async function openScreen(page: Page, screen: ScreenState, viewport: ViewportNam
     await matches.filter({ visible: true }).first().waitFor();
   }
   // The pointer would leave a hover style on the control that it last clicked.
-  await page.mouse.move(0, 0);
+  if (!screen.isDragging) await page.mouse.move(0, 0);
 }
 
 async function applyTheme(page: Page, colorScheme: (typeof THEMES)[number]): Promise<void> {
