@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 
-import { SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { BOLD_CHARACTER_WIDTH_FRACTION, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 
 export const TARGET_GAP_PT = SPACING.md;
 export const TARGET_PADDING_PT = SPACING.sm;
@@ -13,8 +13,6 @@ const MAX_TARGET_HEIGHT_PT = 240;
 const MIN_IMAGE_SIZE_PT = 36;
 const MAX_IMAGE_SIZE_PT = 150;
 const IMAGE_WIDTH_FRACTION = 0.85;
-/** The mean width of a bold Montserrat letter, as a fraction of the font size. */
-const CHARACTER_WIDTH_FRACTION = 0.66;
 const MAX_NAME_LINE_COUNT = 2;
 /** A name that is broken into shorter lines than this is hard to read. */
 const MIN_LINE_LENGTH = 10;
@@ -65,7 +63,7 @@ function getTargetWidth(gridWidth: number, columnCount: number): number {
 /** Estimates how many characters of a name fit on one line. */
 function estimateLineLength({ width, textScale }: LayoutInput, grid: Grid): number {
   const characterWidth =
-    TYPOGRAPHY[grid.nameVariant].fontSize * textScale * CHARACTER_WIDTH_FRACTION;
+    TYPOGRAPHY[grid.nameVariant].fontSize * textScale * BOLD_CHARACTER_WIDTH_FRACTION;
   return Math.floor((getTargetWidth(width, grid.columnCount) - TARGET_INSET_PT) / characterWidth);
 }
 
