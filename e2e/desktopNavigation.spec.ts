@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { getButton, pressButton } from './support/pageActions';
 import { VIEWPORTS } from './support/viewports';
+import { waitForStablePage } from './support/waitForStablePage';
 
 test.use({ viewport: VIEWPORTS.desktop });
 
@@ -35,7 +36,9 @@ test('draws a focus ring on the control that Tab reaches', async ({ page }) => {
 test('closes a dialog with Escape', async ({ page }) => {
   await openEditedCategory(page);
   await pressButton(page, 'Close');
-  await expect(page.getByText('Discard your changes?')).toBeVisible();
+  // react-native-web adds the role, and then its Escape listener, after the content has appeared.
+  await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
+  await waitForStablePage(page);
 
   await page.keyboard.press('Escape');
 
