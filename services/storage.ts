@@ -17,6 +17,7 @@ export interface FileStore {
   /** Like `readBase64`, but encodes off the main thread, which phones cannot. */
   readBase64Blob?: (path: string) => Promise<Blob | null>;
   writeText(path: string, text: string): Promise<void>;
+  /** Takes ownership of `bytes`: desktop transfers its buffer to a worker, which leaves it empty. */
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   getSizeBytes(path: string): Promise<number | null>;
   /** Does nothing when the file is missing. */

@@ -12,7 +12,7 @@ function saveMedia(
     const hash = await crypto.hashBytes(bytes);
     const path = getPath(hash);
     persistence.editorMediaPaths.add(path);
-    await dispatch(enqueueWrite((writer) => writeMediaFile(writer, path, bytes)));
+    await dispatch(enqueueWrite((writer) => writeMediaFile(writer, path, bytes.slice())));
     return hash;
   };
 }

@@ -8,7 +8,7 @@ import type { PackageContent } from './packageContent';
 
 export const MEDIA_FIELDS = ['images', 'audioClips'] as const;
 
-/** Files that are read or written concurrently. Eight typical photos are about 1 MB. */
+/** Files that an export reads concurrently. Eight typical photos are about 1 MB. */
 export const MEDIA_BATCH_SIZE = 8;
 export const BASE64_CHARACTERS_PER_BYTE = 4 / 3;
 

@@ -82,6 +82,7 @@ export async function parsePackage(
 
   const readEntries =
     file.sizeBytes > MAX_BUFFERED_PACKAGE_BYTES ? readStreamedEntries : readBufferedEntries;
+  // The last writes must settle even after a rejection, because the caller then deletes their files.
   await readEntries(file, async (entry, fraction) => {
     const { field, value } = entry;
     if (field === 'formatVersion') assertVersionIsNotNewer(value);

@@ -31,7 +31,13 @@ export function createFileStore(): FileStore {
       : runFileWorker('readFiles', paths),
   );
   const writeTextInBatch = batchCalls((entries: [string, string][]) => setMany(entries, store));
-  const writeBytesInBatch = batchCalls((files: BinaryFile[]) => runFileWorker('writeFiles', files));
+  const writeBytesInBatch = batchCalls((files: BinaryFile[]) =>
+    runFileWorker(
+      'writeFiles',
+      files,
+      files.map(({ bytes }) => bytes.buffer),
+    ),
+  );
   const objectUrls = createObjectUrlCache(MAX_OBJECT_URL_COUNT);
   // Firefox prompts for this, so it waits until there is something to keep.
   const requestPersistence = once(() => {

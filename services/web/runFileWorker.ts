@@ -33,6 +33,7 @@ function startWorker(): Worker {
   worker.onmessageerror = () =>
     rejectPendingRequests(new RangeError(`A result of ${WORKER_URL} is too deeply nested to copy`));
   worker.onerror = () => {
+    worker.terminate();
     sharedWorker = undefined;
     rejectPendingRequests(new Error(`Worker ${WORKER_URL} failed`));
   };
@@ -43,11 +44,12 @@ function startWorker(): Worker {
 export async function runFileWorker<Name extends keyof Operations>(
   operationName: Name,
   input: Operations[Name]['input'],
+  transferredBuffers: Transferable[] = [],
 ): Promise<Operations[Name]['result']> {
   const worker = (sharedWorker ??= startWorker());
   const requestId = uniqueId();
   const outcome = await new Promise<Outcome>((resolve) => {
-    worker.postMessage({ requestId, operationName, input });
+    worker.postMessage({ requestId, operationName, input }, transferredBuffers);
     outcomeHandlersByRequestId.set(requestId, resolve);
   });
   outcomeHandlersByRequestId.delete(requestId);
