@@ -8,7 +8,7 @@ import { VIEWPORTS } from './support/viewports';
 const POSITIONS = Array.from({ length: ROAD_OR_SKY_CARD_COUNT }, (_, index) => index + 1);
 const NO_DELAY = { advanceDelayMs: 0 };
 /** Exceeds the test timeout, so that a timer of the app cannot race with a test's steps. */
-const ENDLESS_DELAY_MS = 600_000;
+const MAX_DELAY_MS = 600_000;
 const MAX_TAB_COUNT = 12;
 
 function openStudentUrl(page, url, { accessSettings = {}, states = [] } = {}) {
@@ -57,7 +57,7 @@ test.describe('keyboard', () => {
         accessSettings: {
           ...NO_DELAY,
           scanMode: key === 'Space' ? 'oneSwitch' : 'off',
-          scanIntervalMs: ENDLESS_DELAY_MS,
+          scanIntervalMs: MAX_DELAY_MS,
         },
       });
 
@@ -197,7 +197,7 @@ test.describe('layout', () => {
   test('moves nothing when feedback appears', async ({ page }) => {
     await page.setViewportSize(VIEWPORTS.small);
     await openStudentUrl(page, '/play/house', {
-      accessSettings: { advanceDelayMs: ENDLESS_DELAY_MS },
+      accessSettings: { advanceDelayMs: MAX_DELAY_MS },
     });
     const label = await waitForCard(page, 1);
     const measureParts = () =>

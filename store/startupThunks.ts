@@ -1,5 +1,5 @@
 import { loadAppData, readAvailableData } from '@/lib/storage/loadAppData';
-import { finishRecovery, type StorageNotice } from '@/lib/storage/notices';
+import { deleteRecoveryData, type StorageNotice } from '@/lib/storage/notices';
 import { StorageError } from '@/lib/storage/StorageError';
 
 import { setData } from './dataSlice';
@@ -75,6 +75,6 @@ export function openReadOnly(): AppThunk<Promise<void>> {
 export function dismissNotice(type: StorageNotice['type']): AppThunk<Promise<void>> {
   return async (dispatch) => {
     dispatch(removeNotice(type));
-    if (type !== 'unreadableSessions') await dispatch(runMaintenance(finishRecovery));
+    if (type !== 'unreadableSessions') await dispatch(runMaintenance(deleteRecoveryData));
   };
 }

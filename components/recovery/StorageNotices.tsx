@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Notice } from '@/components/ui/Notice';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import type { StorageNotice } from '@/lib/storage/notices';
@@ -28,6 +29,19 @@ export function StorageNotices(): ReactNode {
   const dispatch = useAppDispatch();
   const { status, notices } = useAppSelector((state) => state.storage);
   const canDismiss = useAppSelector((state) => selectSettings(state).mode === 'author');
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  /** Without a snapshot, dismissing the notice deletes the only copy of the damaged data. */
+  function requestDismissal(type: StorageNotice['type']): void {
+    if (type === 'collectionsReset') setIsConfirming(true);
+    else void dispatch(dismissNotice(type));
+  }
+
+  function confirmDismissal(): void {
+    setIsConfirming(false);
+    void dispatch(dismissNotice('collectionsReset'));
+  }
+
   return (
     <>
       {status === 'readOnly' && (
@@ -49,10 +63,20 @@ export function StorageNotices(): ReactNode {
           key={notice.type}
           tone="warning"
           isAnnounced
-          onDismiss={canDismiss ? () => void dispatch(dismissNotice(notice.type)) : undefined}
+          onDismiss={canDismiss ? () => requestDismissal(notice.type) : undefined}
           {...getNoticeText(notice, t)}
         />
       ))}
+      {isConfirming && (
+        <ConfirmDialog
+          title={t('recovery.deleteDamagedData.title')}
+          message={t('recovery.deleteDamagedData.message')}
+          confirmLabel={t('common.delete')}
+          isDestructive
+          onConfirm={confirmDismissal}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

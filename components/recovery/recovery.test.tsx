@@ -109,6 +109,17 @@ describe('start-up', () => {
     expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
   });
 
+  it('asks before it deletes the only copy of a damaged collection', async () => {
+    const services = await createSeededServices();
+    services.keyValueStore.values.set('cards', '{damaged');
+    await renderApp({ services });
+
+    await pressButton('Dismiss');
+
+    expect(screen.getByText('Delete the damaged work?')).toBeOnTheScreen();
+    expect([...services.keyValueStore.values.values()]).toContain('{damaged');
+  });
+
   it('reports damaged settings in Student mode', async () => {
     const services = await createSeededServices();
     services.keyValueStore.values.set('settings', '{');

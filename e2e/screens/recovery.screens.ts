@@ -1,5 +1,5 @@
 import { defineScreens } from '../support/defineScreens';
-import { getButton, pressButton } from '../support/pageActions';
+import { getButton, pressButton, pressInOrder } from '../support/pageActions';
 
 defineScreens([
   {
@@ -33,4 +33,11 @@ defineScreens([
     },
   },
   { name: 'recovery-corrupt-data', url: '/', states: ['corruptData'] },
+  {
+    name: 'recovery-delete-damaged-data',
+    url: '/',
+    states: ['corruptData'],
+    runSteps: pressInOrder('Dismiss'),
+    expectedText: 'Delete the damaged work?',
+  },
 ]);

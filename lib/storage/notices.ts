@@ -21,7 +21,7 @@ export async function readStoredNotices(stores: Stores): Promise<StorageNotice[]
 }
 
 /** Deletes the stored notice and the recovery keys that it reports, so media clean-up resumes. */
-export async function finishRecovery(stores: Stores): Promise<void> {
+export async function deleteRecoveryData(stores: Stores): Promise<void> {
   // The notice goes last, so that it is shown again after a failure.
   for (const key of [...(await listCollectionRecoveryKeys(stores)), RECOVERY_NOTICE_KEY]) {
     await stores.keyValueStore.removeItem(key);

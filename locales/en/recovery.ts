@@ -39,6 +39,11 @@ export const recovery = {
     message:
       'Cubby Sort opened the rest. If you have a backup, choose “Import a file” to bring back what is missing. If you use a PIN, check in Settings that it is still set.',
   },
+  deleteDamagedData: {
+    title: 'Delete the damaged work?',
+    message:
+      'Closing this notice deletes what could not be opened, with its pictures and recordings. After that, only a backup can bring them back.',
+  },
   unreadableSessions: {
     title_one: "{{count}} session couldn't be read",
     title_other: "{{count}} sessions couldn't be read",

@@ -41,6 +41,11 @@ export const recovery: Translation['recovery'] = {
     message:
       'Cubby Sort ha abierto el resto. Si tienes una copia de seguridad, elige «Importar un archivo» para recuperar lo que falta. Si usas un PIN, comprueba en Ajustes que sigue activado.',
   },
+  deleteDamagedData: {
+    title: '¿Eliminar el trabajo dañado?',
+    message:
+      'Al cerrar este aviso se elimina lo que no se pudo abrir, con sus imágenes y grabaciones. Después, solo podrás recuperarlo con una copia de seguridad.',
+  },
   unreadableSessions: {
     title_one: 'No se pudo leer {{count}} sesión',
     title_other: 'No se pudieron leer {{count}} sesiones',
