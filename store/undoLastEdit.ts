@@ -3,7 +3,7 @@ import type { AppData } from '@/lib/storage/appData';
 import { commitEdit } from './commitThunks';
 import { enqueueWrite } from './enqueueWrite';
 import type { AppThunk } from './types';
-import type { UndoEntry } from './undoSlice';
+import { setUndoEntry, type UndoEntry } from './undoSlice';
 
 /** Keeps settings that have changed since the edit, so Undo never reverts the PIN or the mode. */
 function revertData(current: AppData, { data, settingsAfterEdit }: UndoEntry): AppData {
@@ -23,5 +23,6 @@ export function undoLastEdit(): AppThunk<Promise<void>> {
         deletedSessionIds: savedSessionIds,
       }),
     );
+    dispatch(setUndoEntry(null));
   });
 }
