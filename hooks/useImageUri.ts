@@ -2,26 +2,37 @@ import { useEffect, useState } from 'react';
 
 import { getImagePath } from '@/lib/storage/filePaths';
 
+import { useAppSelector } from './useAppStore';
 import { useServices } from './useServices';
 
-/** Returns a stored image's URI: undefined while it loads, null when the file cannot be read. */
-export function useImageUri(imageHash: string): string | null | undefined {
+interface ImageUri {
+  /** Undefined while it loads, and null when the file cannot be read or displayed. */
+  uri: string | null | undefined;
+  reportFailure: () => void;
+}
+
+/** Returns a stored image's URI. A failed load is repeated after an import has restored files. */
+export function useImageUri(imageHash: string): ImageUri {
   const { fileStore } = useServices();
   const path = getImagePath(imageHash);
-  const [loaded, setLoaded] = useState<{ path: string; uri: string | null }>();
+  const loadKey = `${path} ${useAppSelector((state) => state.storage.mediaRevision)}`;
+  const [outcome, setOutcome] = useState<{ loadKey: string; uri: string | null }>();
   const cachedUri = fileStore.getCachedUri(path);
 
   useEffect(() => {
     if (cachedUri !== undefined) return;
     let isCurrent = true;
     const setUri = (uri: string | null): void => {
-      if (isCurrent) setLoaded({ path, uri });
+      if (isCurrent) setOutcome({ loadKey, uri });
     };
     fileStore.loadUri(path).then(setUri, () => setUri(null));
     return () => {
       isCurrent = false;
     };
-  }, [cachedUri, fileStore, path]);
+  }, [cachedUri, fileStore, loadKey, path]);
 
-  return cachedUri ?? (loaded?.path === path ? loaded.uri : undefined);
+  return {
+    uri: outcome?.loadKey === loadKey ? outcome.uri : cachedUri,
+    reportFailure: () => setOutcome({ loadKey, uri: null }),
+  };
 }

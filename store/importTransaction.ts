@@ -13,17 +13,21 @@ import {
   saveCurrentSnapshot,
   selectLiveDatasets,
 } from './maintenanceThunks';
+import { incrementMediaRevision } from './storageSlice';
 import type { AppThunk } from './types';
 
 export interface ImportTransaction {
-  /** The caller has verified that `hash` is the digest of `bytes`. */
+  /** The caller has verified that `hash` is the digest of `bytes`, and must not use `bytes` again. */
   writeImage(hash: string, bytes: Uint8Array): Promise<void>;
   writeAudioClip(hash: string, bytes: Uint8Array): Promise<void>;
   /** The created files that stored records referred to while the files were missing. */
   listRestoredPaths(): string[];
   /** Stores the records, all or nothing. May be called again after a failure. */
   commitImport(edit: Edit): Promise<void>;
-  /** Deletes the created files that no record uses, and the restored ones without a commit. Never rejects. */
+  /**
+   * Deletes the files that this import created and no record uses. If nothing was committed, it
+   * also deletes the restored files. Never rejects.
+   */
   closeImport(): Promise<void>;
 }
 
@@ -76,6 +80,7 @@ export function beginImport(): AppThunk<ImportTransaction> {
       await dispatch(saveCurrentSnapshot(writer));
       await dispatch(commitEdit(writer, edit));
       isCommitted = true;
+      if (listRestoredPaths().length > 0) dispatch(incrementMediaRevision());
     }
 
     async function deleteUnusedFiles(writer: Writer): Promise<void> {

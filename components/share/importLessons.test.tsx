@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import range from 'lodash/range';
 
 import { SPINNER_DELAY_MS } from '@/constants/motion';
@@ -11,11 +11,12 @@ import {
   createLessonsJson,
   createPackageFile,
   listContentFiles,
+  storeCardImages,
 } from '@/test/packages';
 import { createCard, createCategory, createLesson, createLibrary } from '@/test/records';
-import { advanceTime } from '@/test/renderApp';
+import { advanceTime, renderApp } from '@/test/renderApp';
 import { readStoredData } from '@/test/seedStorage';
-import { pickFromShare } from '@/test/shareActions';
+import { pickFiles, pickFromShare } from '@/test/shareActions';
 import { pressButton } from '@/test/userActions';
 
 const ALL_RECORDS = '1 lesson, 2 categories and 6 cards';
@@ -65,14 +66,29 @@ describe('lessons', () => {
     ).toBeOnTheScreen();
   });
 
+  it('shows a restored image on a screen that had its placeholder', async () => {
+    const { services } = await renderApp({ url: '/cards', data: assignImageHashes() });
+    fireEvent(screen.getAllByTestId('stored-image', { includeHiddenElements: true })[0], 'error', {
+      nativeEvent: { error: 'File not found' },
+    });
+    await pressButton('Share');
+    await pickFiles(services, [createLessonsFile()]);
+
+    await pressButton('Import');
+
+    expect(screen.queryByTestId('image-placeholder', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('warns before overwriting a more recent edit', async () => {
     const data = assignImageHashes(
       createLibrary({ title: 'Mine', updatedAt: '2027-02-01T00:00:00Z' }),
     );
+    const services = createFakeServices();
+    storeCardImages(services, data);
 
-    await pickFromShare([createLessonsFile()], { data });
+    await pickFromShare([createLessonsFile()], { data, services });
 
-    expect(await screen.findByText(/^Overwrites 1 lesson you already have\./)).toBeOnTheScreen();
+    expect(await screen.findByText('Overwrites 1 lesson you already have.')).toBeOnTheScreen();
     expect(screen.getByText(/1 item was edited here more recently/)).toBeOnTheScreen();
   });
 

@@ -1,5 +1,5 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SIZES } from '@/constants/theme';
@@ -37,11 +37,10 @@ function ImageContent({
   fit = 'cover',
   onLoad,
 }: StoredImageProps & { imageHash: string }): ReactNode {
-  const uri = useImageUri(imageHash);
-  const [failedUri, setFailedUri] = useState<string>();
+  const { uri, reportFailure } = useImageUri(imageHash);
   if (uri === undefined) return null;
-  if (uri === null || uri === failedUri) return <Placeholder fit={fit} />;
-  return <FileImage uri={uri} fit={fit} onLoad={onLoad} onError={() => setFailedUri(uri)} />;
+  if (uri === null) return <Placeholder fit={fit} />;
+  return <FileImage uri={uri} fit={fit} onLoad={onLoad} onError={reportFailure} />;
 }
 
 function Placeholder({ fit }: Pick<StoredImageProps, 'fit'>): ReactNode {
