@@ -106,6 +106,7 @@ module.exports = defineConfig([
           property: 'formState',
           message: 'The React Compiler caches this read. Use useFormState.',
         },
+        { property: 'watch', message: 'The React Compiler caches this call. Use useWatch.' },
         { property: 'toSorted', message: HERMES_MESSAGE },
         { property: 'toBase64', message: HERMES_MESSAGE },
         ...[

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import { useAppSelector } from '@/hooks/useAppStore';
+import { useSelectorWhileFocused } from '@/hooks/useSelectorWhileFocused';
 import type { Card } from '@/lib/library/schemas';
 import { filterCards, searchCards, type CardFilter } from '@/lib/library/searchCards';
 import { selectSortedCards, selectSortedCategories } from '@/store/librarySelectors';
@@ -24,8 +24,8 @@ export function getFilterKey(filter: CardFilter): string {
 }
 
 export function useCardSearch(): CardSearch {
-  const allCards = useAppSelector(selectSortedCards);
-  const categories = useAppSelector(selectSortedCategories);
+  const allCards = useSelectorWhileFocused(selectSortedCards);
+  const categories = useSelectorWhileFocused(selectSortedCategories);
   const [query, setQuery] = useState('');
   const [filterKey, setFilterKey] = useState<string>();
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useAppSelector } from '@/hooks/useAppStore';
+import { useSelectorWhileFocused } from '@/hooks/useSelectorWhileFocused';
 import type { Category } from '@/lib/library/schemas';
 import { foldText } from '@/lib/text/foldText';
 import { selectSortedCategories } from '@/store/librarySelectors';
@@ -16,7 +16,7 @@ export interface CategorySearch {
 }
 
 export function useCategorySearch(): CategorySearch {
-  const allCategories = useAppSelector(selectSortedCategories);
+  const allCategories = useSelectorWhileFocused(selectSortedCategories);
   const [query, setQuery] = useState('');
   const isSearchable = allCategories.length >= MIN_SEARCHABLE_CATEGORY_COUNT;
   const foldedQuery = isSearchable ? foldText(query) : '';

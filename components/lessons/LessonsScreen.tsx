@@ -7,7 +7,7 @@ import { TabPage } from '@/components/navigation/TabPage';
 import { PinResetNotice } from '@/components/pin/PinResetNotice';
 import { StorageNotices } from '@/components/recovery/StorageNotices';
 import { BackupReminder } from '@/components/share/BackupReminder';
-import { useAppSelector } from '@/hooks/useAppStore';
+import { useSelectorWhileFocused } from '@/hooks/useSelectorWhileFocused';
 import type { ResolvedLesson } from '@/lib/library/resolveLesson';
 import { selectResolvedLessons } from '@/store/librarySelectors';
 
@@ -21,7 +21,7 @@ const MIN_TILE_WIDTH_PT = 300;
 /** Author Home. */
 export function LessonsScreen(): ReactNode {
   const { t } = useTranslation();
-  const lessons = useAppSelector(selectResolvedLessons);
+  const lessons = useSelectorWhileFocused(selectResolvedLessons);
   const [menuLesson, setMenuLesson] = useState<ResolvedLesson>();
   return (
     <>

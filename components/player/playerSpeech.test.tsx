@@ -8,7 +8,7 @@ import { advanceTime } from '@/test/renderApp';
 import { renderPlayer } from '@/test/renderStudentApp';
 import { pressButton } from '@/test/userActions';
 
-function createServicesWithEndlessSpeech() {
+function createServicesWithPendingSpeech() {
   const services = createFakeServices();
   services.speech.isAutoFinishing = false;
   return services;
@@ -36,7 +36,7 @@ describe('speech', () => {
 
   it('stops a long description when the card is answered', async () => {
     const library = createLibraryWithCardFields({ description: 'a'.repeat(200) });
-    const { speech } = await renderPlayer({ library, services: createServicesWithEndlessSpeech() });
+    const { speech } = await renderPlayer({ library, services: createServicesWithPendingSpeech() });
 
     await pressButton('Fruit');
 
@@ -44,7 +44,7 @@ describe('speech', () => {
   });
 
   it('waits for the outcome to be spoken before the next card', async () => {
-    const { speech } = await renderPlayer({ services: createServicesWithEndlessSpeech() });
+    const { speech } = await renderPlayer({ services: createServicesWithPendingSpeech() });
     await answerCard();
     expect(getProgressLabel()).toBe('Card 1 of 6');
 
@@ -55,7 +55,7 @@ describe('speech', () => {
   });
 
   it('advances when speech never reports its end', async () => {
-    await renderPlayer({ services: createServicesWithEndlessSpeech() });
+    await renderPlayer({ services: createServicesWithPendingSpeech() });
     await pressButton('Fruit');
 
     await advanceTime(6000);

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,8 +13,10 @@ export function ReadErrorNotice({
   onRetry: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  // The Results tab mounts while it is hidden.
+  const isFocused = useIsFocused();
   return (
-    <Notice tone="error" title={title}>
+    <Notice tone="error" title={title} isAnnounced={isFocused}>
       <Button label={t('results.tryAgain')} variant="secondary" size="compact" onPress={onRetry} />
     </Notice>
   );

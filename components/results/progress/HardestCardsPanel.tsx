@@ -32,7 +32,10 @@ export function HardestCardsPanel({ cards }: { cards: CardDifficulty[] }): React
           <View
             key={card.key}
             accessible
-            style={[styles.tile, { width: `${100 / Math.min(columnCount, cards.length)}%` }]}
+            style={[
+              styles.tile,
+              { width: `${Math.floor(100 / Math.min(columnCount, cards.length))}%` },
+            ]}
           >
             <Thumbnail imageHash={cardsByKey.get(card.key)?.imageHash} size={IMAGE_SIZE_PT} />
             <Text variant="captionStrong" isCentered style={styles.label}>
