@@ -15,7 +15,7 @@ interface ImageUri {
 export function useImageUri(imageHash: string): ImageUri {
   const { fileStore } = useServices();
   const path = getImagePath(imageHash);
-  const loadKey = `${path} ${useAppSelector((state) => state.storage.mediaRevision)}`;
+  const loadKey = `${path} ${useAppSelector((state) => state.mediaRevision)}`;
   const [outcome, setOutcome] = useState<{ loadKey: string; uri: string | null }>();
   const cachedUri = fileStore.getCachedUri(path);
 

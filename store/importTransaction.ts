@@ -13,7 +13,7 @@ import {
   saveCurrentSnapshot,
   selectLiveDatasets,
 } from './maintenanceThunks';
-import { incrementMediaRevision } from './storageSlice';
+import { incrementMediaRevision } from './mediaRevisionSlice';
 import type { AppThunk } from './types';
 
 export interface ImportTransaction {

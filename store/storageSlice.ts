@@ -10,11 +10,9 @@ interface StorageState {
   status: StorageStatus;
   /** At most one of each type. */
   notices: StorageNotice[];
-  /** Increments when missing media files are restored, so that failed loads are repeated. */
-  mediaRevision: number;
 }
 
-const initialState: StorageState = { status: 'loading', notices: [], mediaRevision: 0 };
+const initialState: StorageState = { status: 'loading', notices: [] };
 
 export const storageSlice = createSlice({
   name: 'storage',
@@ -28,14 +26,10 @@ export const storageSlice = createSlice({
         state.notices = [...state.notices.filter(({ type }) => type !== notice.type), notice];
       }
     },
-    incrementMediaRevision: (state) => {
-      state.mediaRevision += 1;
-    },
     removeNotice: (state, action: PayloadAction<StorageNotice['type']>) => {
       state.notices = state.notices.filter(({ type }) => type !== action.payload);
     },
   },
 });
 
-export const { setStorageStatus, addNotices, incrementMediaRevision, removeNotice } =
-  storageSlice.actions;
+export const { setStorageStatus, addNotices, removeNotice } = storageSlice.actions;
