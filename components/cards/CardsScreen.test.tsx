@@ -1,8 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { createLessonsFile } from '@/test/packages';
 import { createCard, createLibrary } from '@/test/records';
 import { renderApp } from '@/test/renderApp';
 import { readStoredData } from '@/test/seedStorage';
+import { pickFromShare } from '@/test/shareActions';
 import { enterText, pressButton, pressControl } from '@/test/userActions';
 
 async function openCards() {
@@ -104,4 +106,25 @@ it('deletes all cards that match the filter', async () => {
     'train',
     'pina',
   ]);
+});
+
+describe('after Undo removes a selected card', () => {
+  async function selectImportedCardAndUndo(data) {
+    await pickFromShare([createLessonsFile()], { data });
+    for (const name of ['Import', 'Done', 'Back', 'Cards', 'Select']) await pressButton(name);
+    await pressControl('checkbox', 'Apple');
+    await pressButton('Undo');
+  }
+
+  it('no longer counts that card', async () => {
+    await selectImportedCardAndUndo({ cards: [createCard({ id: 'pear', label: 'Pear' })] });
+
+    expect(screen.getByText('0 selected')).toBeOnTheScreen();
+  });
+
+  it('ends the selection when no card is left', async () => {
+    await selectImportedCardAndUndo({});
+
+    expect(screen.queryByText(/selected/)).toBeNull();
+  });
 });

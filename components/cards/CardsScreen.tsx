@@ -31,6 +31,7 @@ export function CardsScreen(): ReactNode {
   const [isSelecting, setIsSelecting] = useState(false);
   const { selectedIds, toggleCard } = selection;
   const hasCards = search.totalCount > 0;
+  if (isSelecting && !hasCards) setIsSelecting(false);
 
   const openCard = useCallback((card: Card) => router.navigate(`/card/${card.id}`), [router]);
   const toggleCardSelection = useCallback(
