@@ -114,6 +114,14 @@ describe('several students', () => {
     expect(screen.queryByLabelText('Student name')).toBeNull();
   });
 
+  it('cannot be added while a typed name is unsaved', async () => {
+    await renderApp({ url: '/settings' });
+    await enterText('Student name', 'Ana');
+    expect(
+      screen.getByRole('button', { name: 'Add a student, Save the name first' }),
+    ).toBeDisabled();
+  });
+
   it('cannot be given the same name', async () => {
     await openStudent();
     await enterText('Student name', 'noor');

@@ -21,8 +21,14 @@ function UnsavedNameGuard(): ReactNode {
   return <DiscardDialog exitGuard={useExitGuard(true)} />;
 }
 
-/** `student` is absent until a name is entered or a lesson is played. */
-export function StudentNameField({ student }: { student: Student | undefined }): ReactNode {
+interface StudentNameFieldProps {
+  /** Absent until a name is entered or a lesson is played. */
+  student: Student | undefined;
+  /** Renders the controls below the field. */
+  renderFooter?: (hasUnsavedName: boolean) => ReactNode;
+}
+
+export function StudentNameField({ student, renderFooter }: StudentNameFieldProps): ReactNode {
   const { t } = useTranslation();
   const form = useStudentNameForm(student);
   const { isDirty } = useFormState({ control: form.control });
@@ -64,6 +70,7 @@ export function StudentNameField({ student }: { student: Student | undefined }):
         />
       )}
       {isDirty && <UnsavedNameGuard />}
+      {renderFooter?.(isDirty)}
     </>
   );
 }

@@ -35,15 +35,19 @@ function SingleStudent({ student }: { student: Student | undefined }): ReactNode
   const { runWrite, errorMessage } = useWriteAction();
   return (
     <>
-      <StudentNameField student={student} />
-      <RowGroup>
-        <AccessSettingsRow
-          onPress={() =>
-            runWrite(ensureActiveStudent(), ({ id }) => router.navigate(`/access/${id}`))
-          }
-        />
-        <AddStudentRow />
-      </RowGroup>
+      <StudentNameField
+        student={student}
+        renderFooter={(hasUnsavedName) => (
+          <RowGroup>
+            <AccessSettingsRow
+              onPress={() =>
+                runWrite(ensureActiveStudent(), ({ id }) => router.navigate(`/access/${id}`))
+              }
+            />
+            <AddStudentRow hasUnsavedName={hasUnsavedName} />
+          </RowGroup>
+        )}
+      />
       <FieldError message={errorMessage} />
     </>
   );
@@ -81,7 +85,8 @@ function StudentList({ students }: { students: Student[] }): ReactNode {
   );
 }
 
-function AddStudentRow(): ReactNode {
+/** Adding a student replaces the name field, so its text must be saved first. */
+function AddStudentRow({ hasUnsavedName }: { hasUnsavedName?: boolean }): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const closeDialog = (): void => setIsOpen(false);
@@ -90,7 +95,8 @@ function AddStudentRow(): ReactNode {
       <ListRow
         icon={UserPlus}
         title={t('students.add')}
-        description={t('students.addDescription')}
+        description={t(hasUnsavedName ? 'students.saveNameFirst' : 'students.addDescription')}
+        isDisabled={hasUnsavedName}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

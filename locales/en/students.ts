@@ -7,6 +7,7 @@ export const students = {
   nameInUse: 'Another student has this name. Add an initial to tell them apart.',
   someoneElse: 'Someone else',
   saveName: 'Save name',
+  saveNameFirst: 'Save the name first',
   add: 'Add a student',
   addDescription: 'For a device that several students share',
   whoIsPlaying: 'Who is playing?',

@@ -8,6 +8,7 @@ export const students: Translation['students'] = {
   nameRequired: 'Escribe un nombre.',
   nameInUse: 'Otro estudiante se llama así. Añade una inicial para distinguirlos.',
   saveName: 'Guardar el nombre',
+  saveNameFirst: 'Guarda primero el nombre',
   add: 'Añadir estudiante',
   addDescription: 'Para un dispositivo que comparten varios estudiantes',
   whoIsPlaying: '¿Quién juega?',
