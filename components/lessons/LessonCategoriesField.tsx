@@ -156,6 +156,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     height: SIZES.row,
     justifyContent: 'center',
+    touchAction: 'none',
     width: SIZES.touchTarget,
   },
   rowContent: { flex: 1, marginHorizontal: -SPACING.lg, pointerEvents: 'none' },
