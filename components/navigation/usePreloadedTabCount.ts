@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, usePathname } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import { loadDeferredScreens } from '@/components/deferred/loadDeferredScreens';
@@ -6,7 +6,7 @@ import { createFailureLogger } from '@/services/shared/createFailureLogger';
 
 import { TABS } from './tabs';
 
-/** Follows `useScreenPreload`, which loads the code and the data of the tabs. */
+/** Lets the tab that has just opened show its images first. */
 const INITIAL_PRELOAD_DELAY_MS = 1500;
 /** Lets input through between two tabs. */
 const PRELOAD_INTERVAL_MS = 200;
@@ -16,20 +16,25 @@ const PRELOAD_INTERVAL_MS = 200;
  * and not while an editor or another screen covers the tabs.
  */
 export function usePreloadedTabCount(): number {
-  const [tabCount, setTabCount] = useState(0);
+  const pathname = usePathname();
+  const [{ tabCount, previousPathname }, setProgress] = useState({
+    tabCount: 0,
+    previousPathname: '',
+  });
   useFocusEffect(
     useCallback(() => {
       if (tabCount === TABS.length) return;
-      const delayMs = tabCount === 0 ? INITIAL_PRELOAD_DELAY_MS : PRELOAD_INTERVAL_MS;
+      const delayMs =
+        pathname === previousPathname ? PRELOAD_INTERVAL_MS : INITIAL_PRELOAD_DELAY_MS;
       // A hidden tab that mounted without its code would replace a working screen with the error.
       const preloadNextTab = (): Promise<void> =>
         loadDeferredScreens().then(
-          () => setTabCount(tabCount + 1),
+          () => setProgress({ tabCount: tabCount + 1, previousPathname: pathname }),
           createFailureLogger('preloadNextTab'),
         );
       const timerId = setTimeout(preloadNextTab, delayMs);
       return () => clearTimeout(timerId);
-    }, [tabCount]),
+    }, [pathname, previousPathname, tabCount]),
   );
   return tabCount;
 }
