@@ -8,12 +8,16 @@ importScripts('/vendor/idb-keyval.js');
 const store = idbKeyval.createStore('cubby-sort-files', 'files');
 
 /** Returns `value` unchanged unless it is base64 and this browser has a native decoder. */
-function decodeBase64(value) {
+async function decodeFile(value, transferredBuffers) {
+  let bytes;
   try {
-    return Uint8Array.fromBase64(value);
+    bytes = Uint8Array.fromBase64(value);
   } catch {
     return value;
   }
+  const hash = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)).toHex();
+  transferredBuffers.push(bytes.buffer);
+  return { bytes, hash };
 }
 
 function readDataUrl(blob) {
@@ -30,10 +34,7 @@ const OPERATIONS = {
     const root = JSON.parse(await blob.text());
     for (const members of base64Fields.map((field) => root[field])) {
       if (typeof members !== 'object') continue;
-      for (const key in members) {
-        members[key] = decodeBase64(members[key]);
-        if (members[key] instanceof Uint8Array) transferredBuffers.push(members[key].buffer);
-      }
+      for (const key in members) members[key] = await decodeFile(members[key], transferredBuffers);
     }
     return root;
   },

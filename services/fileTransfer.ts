@@ -1,3 +1,9 @@
+export interface DecodedFile {
+  bytes: Uint8Array;
+  /** The SHA-256 digest of `bytes`, if the decoder has calculated it. */
+  hash?: string;
+}
+
 /** A file from outside the app: picked, dropped, pasted or opened from another app. */
 export interface InputFile {
   /** Empty when the platform reports no name. */
@@ -11,7 +17,7 @@ export interface InputFile {
   readText(): Promise<string>;
   /**
    * Runs `JSON.parse` off the main thread, which phones cannot. Members of the top-level
-   * `base64Fields` may arrive already decoded, as a Uint8Array.
+   * `base64Fields` may arrive as a `DecodedFile`.
    */
   parseJson?: (base64Fields: readonly string[]) => Promise<unknown>;
   /** Frees the app's temporary copy or handle. The user's own file is never changed. */

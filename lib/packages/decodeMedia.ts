@@ -3,6 +3,8 @@ import attempt from 'lodash/attempt';
 
 import { detectAudioFormat } from '@/lib/audio/detectAudioFormat';
 import { detectImageFormat } from '@/lib/images/detectImageFormat';
+import { isObject } from '@/lib/storage/storedValue';
+import type { DecodedFile } from '@/services/fileTransfer';
 
 import { MAX_PACKAGE_IMAGE_EDGE_PX } from './packageLimits';
 import type { MediaField } from './packageMedia';
@@ -31,11 +33,17 @@ function decodeBase64(base64: string): Uint8Array | undefined {
   return bytes;
 }
 
-/** Returns undefined unless `value` is a file, as base64 or bytes, in a format that `field` allows. */
-export function decodeMedia(field: MediaField, value: unknown): Uint8Array | undefined {
-  const bytes = typeof value === 'string' ? decodeBase64(value) : value;
-  if (!(bytes instanceof Uint8Array)) return undefined;
+/** JSON cannot hold a Uint8Array, so a package cannot supply its own `hash` this way. */
+function isDecodedFile(value: unknown): value is DecodedFile {
+  return isObject(value) && value.bytes instanceof Uint8Array;
+}
+
+/** Returns undefined unless `value` is a file, in base64 or decoded, of a format that `field` allows. */
+export function decodeMedia(field: MediaField, value: unknown): DecodedFile | undefined {
+  const file = typeof value === 'string' ? { bytes: decodeBase64(value) } : value;
+  if (!isDecodedFile(file)) return undefined;
+  const { bytes } = file;
   const isSupported =
     field === 'images' ? isSupportedImage(bytes) : detectAudioFormat(bytes) !== undefined;
-  return isSupported ? bytes : undefined;
+  return isSupported ? file : undefined;
 }

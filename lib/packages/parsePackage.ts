@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy';
 
 import { BYTES_PER_MEGABYTE } from '@/constants/limits';
 import { mapInBatches } from '@/lib/storage/mapInBatches';
+import type { DecodedFile } from '@/services/fileTransfer';
 
 import { createRecordCollector, type ParsedPackage } from './createRecordCollector';
 import { decodeMedia } from './decodeMedia';
@@ -19,8 +20,8 @@ const OBJECT_PREFIX_PATTERN = /^\s*\{/;
 const BACKUP_PREFIX_PATTERN = /^\s*\{\s*"packageType"\s*:\s*"backup"/;
 
 /** Media are verified and written in batches, each of which ends at the first of these limits. */
-export const MAX_BATCH_FILE_COUNT = 32;
-const MAX_BATCH_BYTES = 3 * BYTES_PER_MEGABYTE;
+export const MAX_BATCH_FILE_COUNT = 100;
+const MAX_BATCH_BYTES = 16 * BYTES_PER_MEGABYTE;
 
 interface ParseOptions {
   hashBytes: (bytes: Uint8Array) => Promise<string>;
@@ -29,10 +30,9 @@ interface ParseOptions {
   reportProgress: ProgressReporter;
 }
 
-interface MediaFile {
+interface MediaFile extends DecodedFile {
   field: MediaField;
-  hash: string;
-  bytes: Uint8Array;
+  expectedHash: string;
 }
 
 function isBatchFull(batch: MediaFile[]): boolean {
@@ -70,11 +70,16 @@ export async function parsePackage(
   /** Verifies this batch while the previous one is written. */
   async function flushMediaBatch(): Promise<void> {
     const batch = mediaBatch.splice(0);
-    const actualHashes = await mapInBatches(batch, ({ bytes }) => hashBytes(bytes));
-    const validFiles = batch.filter(({ hash }, index) => hash === actualHashes[index]);
+    const actualHashes = await mapInBatches(
+      batch,
+      async ({ bytes, hash }) => hash ?? hashBytes(bytes),
+    );
+    const validFiles = batch.filter(
+      ({ expectedHash }, index) => expectedHash === actualHashes[index],
+    );
     await pendingWrites;
-    pendingWrites = mapInBatches(validFiles, ({ field, hash, bytes }) =>
-      writeMedia(field, hash, bytes),
+    pendingWrites = mapInBatches(validFiles, ({ field, expectedHash, bytes }) =>
+      writeMedia(field, expectedHash, bytes),
     );
     // A failure is thrown by the next `await pendingWrites`, and is not unhandled until then.
     pendingWrites.catch(noop);
@@ -87,8 +92,8 @@ export async function parsePackage(
     const { field, value } = entry;
     if (field === 'formatVersion') assertVersionIsNotNewer(value);
     if (entry.type === 'member' && isMediaField(field)) {
-      const bytes = decodeMedia(field, value);
-      if (bytes) mediaBatch.push({ field, hash: entry.key, bytes });
+      const decodedFile = decodeMedia(field, value);
+      if (decodedFile) mediaBatch.push({ ...decodedFile, field, expectedHash: entry.key });
     } else {
       records.addEntry(entry);
     }
