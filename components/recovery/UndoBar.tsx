@@ -4,7 +4,6 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useWriteAction } from '@/components/forms/useWriteAction';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,8 +13,9 @@ import { usePageColumn } from '@/components/ui/usePageColumn';
 import { BAR_MAX_TEXT_SCALE, RADIUS, SHADOWS, SIZES, SPACING } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import { undoLastEdit } from '@/store/undoLastEdit';
 import { setUndoEntry, type UndoEntry } from '@/store/undoSlice';
+
+import { useUndoAction } from './useUndoAction';
 
 interface UndoBarProps {
   /** Reports the height that a list must leave free below its last row: 0 without an undo entry. */
@@ -39,14 +39,8 @@ function useUndoAnnouncement(visibleEntry: UndoEntry | null): void {
 function UndoPanel({ message }: { message: string }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { screenReader } = useServices();
-  const { runWrite, errorMessage } = useWriteAction();
+  const { undoEdit, errorMessage } = useUndoAction();
   const styles = useStyles();
-
-  function undoEdit(): void {
-    runWrite(undoLastEdit(), () => void screenReader.announceText(t('recovery.undo.done')));
-  }
-
   return (
     <View role="region" aria-label={t('recovery.undo.region')} style={styles.panel}>
       <View style={styles.row}>

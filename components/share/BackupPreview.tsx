@@ -11,7 +11,7 @@ import { selectSessionSummaries } from '@/store/selectors';
 
 import { describeImportPlan } from './describeImportPlan';
 import { listImportWarnings } from './listWarnings';
-import { PreviewSheet, type PreviewProps } from './PreviewSheet';
+import { PreviewLayout, type PreviewProps } from './PreviewLayout';
 import { WarningList } from './WarningList';
 
 export function BackupPreview({
@@ -25,7 +25,7 @@ export function BackupPreview({
     previewImport(data, planBackupRestore(data, summaries, content)),
   );
   return (
-    <PreviewSheet
+    <PreviewLayout
       {...props}
       content={content}
       createThunk={(options) => restoreBackup(content, options)}
@@ -40,6 +40,6 @@ export function BackupPreview({
       <Text color="secondaryText" isCentered>
         {t('share.import.backupEffect')}
       </Text>
-    </PreviewSheet>
+    </PreviewLayout>
   );
 }

@@ -1,86 +1,106 @@
-import { useState, type ReactNode } from 'react';
+import noop from 'lodash/noop';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Sheet } from '@/components/ui/Sheet';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { hasChanges } from '@/lib/packages/importPlan';
 import { planRedundantImport } from '@/lib/packages/mergeResults';
-import type { StagedPackage } from '@/lib/packages/stagedPackage';
-import type { ImportTransaction } from '@/store/importTransaction';
 import { selectSessionSummaries } from '@/store/selectors';
 
-import { BackupPreview } from './BackupPreview';
 import { ImportReport } from './ImportReport';
-import { LessonsPreview } from './LessonsPreview';
+import { ImportReportActions } from './ImportReportActions';
 import { listImportOmissions } from './listWarnings';
-import type { PreviewProps } from './PreviewSheet';
-import { ResultsPreview } from './ResultsPreview';
+import { PackagePreview } from './PackagePreview';
+import { ReadProgress } from './ReadProgress';
+import { RejectedFileNotices } from './RejectedFiles';
 import { usePackageCommit } from './usePackageCommit';
+import type { OpenImport } from './useStagedImport';
 import { WarningList } from './WarningList';
 
-interface PackageImportProps {
-  staged: StagedPackage;
-  transaction: ImportTransaction;
-  /** Shown at the top of the preview. */
-  notices: ReactNode;
-  hasNextPackage: boolean;
+interface ImportSheetProps {
+  fileCount: number;
+  /** Absent while the files are read. */
+  openImport: OpenImport | undefined;
+  packageIndex: number;
+  onNextPackage: () => void;
   onClose: () => void;
 }
 
-/** The preview of one package, then its report. Results with nothing new skip the preview. */
-export function PackageImport({
-  staged,
-  transaction,
-  notices,
-  hasNextPackage,
+/**
+ * The progress, the preview and the report of one package. Every step returns a Sheet, so React
+ * keeps one modal open. Results with nothing new skip the preview.
+ */
+export function ImportSheet({
+  fileCount,
+  openImport,
+  packageIndex,
+  onNextPackage,
   onClose,
-}: PackageImportProps): ReactNode {
+}: ImportSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { content, restoredMediaCount } = staged;
-  const reportTitle = t(`share.import.reportTitles.${content.packageType}`);
-  const commit = usePackageCommit({ transaction, undoMessage: reportTitle });
   const summaries = useAppSelector(selectSessionSummaries);
-  const [redundantPlan] = useState(() =>
-    content.packageType === 'results'
-      ? planRedundantImport(summaries, content.sessions)
-      : undefined,
-  );
-  const omissionsNotice = (
-    <WarningList title={t('share.omissions.title')} warnings={listImportOmissions(staged, t)} />
-  );
+  const commit = usePackageCommit();
 
-  const plan = commit.plan ?? redundantPlan;
-  if (plan) {
+  const staged = openImport?.packages[packageIndex];
+  if (!staged) {
     return (
-      <ImportReport
-        title={reportTitle}
-        packageType={content.packageType}
-        plan={plan}
-        restoredMediaCount={restoredMediaCount}
-        hasNextPackage={hasNextPackage}
-        onClose={onClose}
-      >
-        {redundantPlan && notices}
-        {omissionsNotice}
-      </ImportReport>
+      <Sheet stepKey="progress" title={t('share.import.action')} onClose={onClose}>
+        <ReadProgress fileCount={fileCount} onStop={onClose} />
+      </Sheet>
     );
   }
 
-  const previewProps: PreviewProps = {
-    commit,
-    restoredMediaCount,
-    onCancel: onClose,
-    notices: (
-      <>
-        {notices}
+  const { packages, rejectedFiles, transaction } = openImport;
+  const { content, restoredMediaCount } = staged;
+  const hasNextPackage = packageIndex + 1 < packages.length;
+  const closePackage = hasNextPackage ? onNextPackage : onClose;
+  const reportTitle = t(`share.import.reportTitles.${content.packageType}`);
+  const rejectionNotices = packageIndex === 0 && <RejectedFileNotices files={rejectedFiles} />;
+  const omissionsNotice = (
+    <WarningList title={t('share.omissions.title')} warnings={listImportOmissions(staged, t)} />
+  );
+  const redundantPlan = commit.hasStarted ? undefined : planRedundantImport(summaries, content);
+  const plan = commit.plan ?? redundantPlan;
+
+  if (!plan) {
+    return (
+      <Sheet
+        stepKey="preview"
+        title={t(`share.import.previewTitles.${content.packageType}`)}
+        onClose={commit.isSaving ? noop : closePackage}
+      >
+        {rejectionNotices}
         {omissionsNotice}
-      </>
-    ),
-  };
-  switch (content.packageType) {
-    case 'lessons':
-      return <LessonsPreview content={content} {...previewProps} />;
-    case 'results':
-      return <ResultsPreview content={content} {...previewProps} />;
-    case 'backup':
-      return <BackupPreview content={content} {...previewProps} />;
+        <PackagePreview
+          content={content}
+          restoredMediaCount={restoredMediaCount}
+          commit={commit}
+          commitOptions={{ transaction, undoMessage: reportTitle }}
+          onCancel={closePackage}
+        />
+      </Sheet>
+    );
   }
+
+  return (
+    <Sheet
+      stepKey="report"
+      title={
+        hasChanges(plan) || restoredMediaCount > 0 ? reportTitle : t('share.import.nothingNew')
+      }
+      onClose={closePackage}
+      footer={
+        <ImportReportActions plan={plan} hasNextPackage={hasNextPackage} onClose={closePackage} />
+      }
+    >
+      <ImportReport
+        packageType={content.packageType}
+        plan={plan}
+        restoredMediaCount={restoredMediaCount}
+      />
+      {redundantPlan && rejectionNotices}
+      {omissionsNotice}
+    </Sheet>
+  );
 }

@@ -12,7 +12,7 @@ import { importLessons } from '@/store/importThunks';
 
 import { describeImportPlan } from './describeImportPlan';
 import { listImportWarnings } from './listWarnings';
-import { PreviewSheet, type PreviewProps } from './PreviewSheet';
+import { PreviewLayout, type PreviewProps } from './PreviewLayout';
 import { WarningList } from './WarningList';
 
 const MAX_TITLE_COUNT = 5;
@@ -28,7 +28,7 @@ export function LessonsPreview({
   const { hasMatches } = preview;
   const titles = content.lessons.map(({ title }) => t('share.import.lessonTitle', { title }));
   return (
-    <PreviewSheet
+    <PreviewLayout
       {...props}
       content={content}
       createThunk={(options) => importLessons(content, mergeChoice, options)}
@@ -59,6 +59,6 @@ export function LessonsPreview({
           },
         ]}
       />
-    </PreviewSheet>
+    </PreviewLayout>
   );
 }

@@ -1,11 +1,9 @@
-import noop from 'lodash/noop';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/constants/theme';
 import type { PackageContent } from '@/lib/packages/packageContent';
 import type { CommitOptions, ImportThunk } from '@/store/importThunks';
@@ -16,34 +14,30 @@ import type { PackageCommit } from './usePackageCommit';
 
 export interface PreviewProps {
   commit: PackageCommit;
+  commitOptions: CommitOptions;
   restoredMediaCount: number;
-  notices: ReactNode;
   onCancel: () => void;
 }
 
-interface PreviewSheetProps extends PreviewProps {
+interface PreviewLayoutProps extends PreviewProps {
   content: PackageContent;
   createThunk: (options: CommitOptions) => ImportThunk;
   children: ReactNode;
 }
 
-/** What the previews of all package types share: the counts, the notices and the buttons. */
-export function PreviewSheet({
+/** What the previews of all package types share: the counts and the buttons. */
+export function PreviewLayout({
   content,
   commit,
-  notices,
+  commitOptions,
   createThunk,
   onCancel,
   children,
-}: PreviewSheetProps): ReactNode {
+}: PreviewLayoutProps): ReactNode {
   const { t } = useTranslation();
   const { isSaving, errorMessage, startCommit } = commit;
   return (
-    <Sheet
-      title={t(`share.import.previewTitles.${content.packageType}`)}
-      onClose={isSaving ? noop : onCancel}
-    >
-      {notices}
+    <>
       <PackageSummary content={content}>
         {content.packageType !== 'results' && <LibraryCover library={content} />}
       </PackageSummary>
@@ -54,7 +48,7 @@ export function PreviewSheet({
         <Button
           label={t(isSaving ? 'share.import.saving' : 'share.import.confirm')}
           isBusy={isSaving}
-          onPress={() => startCommit(createThunk)}
+          onPress={() => startCommit(createThunk(commitOptions))}
         />
         <Button
           label={t('common.cancel')}
@@ -63,7 +57,7 @@ export function PreviewSheet({
           onPress={onCancel}
         />
       </View>
-    </Sheet>
+    </>
   );
 }
 

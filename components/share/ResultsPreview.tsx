@@ -13,7 +13,7 @@ import { matchStudents } from '@/lib/students/matchStudents';
 import { importResults } from '@/store/importThunks';
 import { selectSessionSummaries, selectStudents } from '@/store/selectors';
 
-import { PreviewSheet, type PreviewProps } from './PreviewSheet';
+import { PreviewLayout, type PreviewProps } from './PreviewLayout';
 
 export function ResultsPreview({
   content,
@@ -25,7 +25,7 @@ export function ResultsPreview({
   const [{ added, skipped }] = useState(() => classifySessions(summaries, content.sessions));
   const [matches, setMatches] = useState(() => matchStudents(added, students));
   return (
-    <PreviewSheet
+    <PreviewLayout
       {...props}
       content={content}
       createThunk={(options) => importResults(content.sessions, matches, options)}
@@ -45,6 +45,6 @@ export function ResultsPreview({
         <Notice tone="info" title={t('share.import.knownSessions', { count: skipped.length })} />
       )}
       <StudentMatchList matches={matches} onChange={setMatches} />
-    </PreviewSheet>
+    </PreviewLayout>
   );
 }

@@ -9,31 +9,29 @@ import { stageImportFiles, type StagedImport } from '@/store/stageImportFiles';
 
 import { createProgressReporter } from './createProgressReporter';
 
+export interface OpenImport extends StagedImport {
+  transaction: ImportTransaction;
+}
+
 /** `starting` lasts at most SPINNER_DELAY_MS, so that a small file shows no progress bar. */
 type StagingState =
-  | { status: 'starting' }
-  | { status: 'reading'; fraction: number }
-  | ({ status: 'staged'; transaction: ImportTransaction } & StagedImport);
+  { status: 'starting' } | { status: 'reading' } | ({ status: 'staged' } & OpenImport);
 
 /** Reads `files` once. Unmounting stops the read and deletes the media that were not imported. */
-export function useStagedImport(files: InputFile[]): StagingState {
+export function useStagedImport(files: InputFile[]): { state: StagingState; readFraction: number } {
   const dispatch = useAppDispatch();
   const { device } = useServices();
   const [state, setState] = useState<StagingState>({ status: 'starting' });
+  const [readFraction, setReadFraction] = useState(0);
 
   useEffect(() => {
     const controller = new AbortController();
     const transaction = dispatch(beginImport());
-    const reportProgress = createProgressReporter(controller.signal, (fraction) =>
-      setState((current) => (current.status === 'reading' ? { ...current, fraction } : current)),
-    );
+    const reportProgress = createProgressReporter(controller.signal, setReadFraction);
 
     async function stageFiles(): Promise<void> {
       const releaseDisplay = device.keepDisplayAwake();
-      const timerId = setTimeout(
-        () => setState({ status: 'reading', fraction: 0 }),
-        SPINNER_DELAY_MS,
-      );
+      const timerId = setTimeout(() => setState({ status: 'reading' }), SPINNER_DELAY_MS);
       try {
         const staged = await dispatch(stageImportFiles(files, transaction, reportProgress));
         if (staged.packages.length === 0) await transaction.closeImport();
@@ -53,5 +51,5 @@ export function useStagedImport(files: InputFile[]): StagingState {
     };
   }, [device, dispatch, files]);
 
-  return state;
+  return { state, readFraction };
 }

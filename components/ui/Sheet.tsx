@@ -1,7 +1,8 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useServices } from '@/hooks/useServices';
 
 import { Heading } from './Heading';
 import { ModalWindow } from './ModalWindow';
@@ -19,6 +20,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** For a virtualized list: the sheet takes the full height and does not scroll its children. */
   isFullHeight?: boolean;
+  /** For a sheet with several steps: a new value resets the scroll offset and focuses the title. */
+  stepKey?: string;
   children?: ReactNode;
 }
 
@@ -31,11 +34,18 @@ export function Sheet({
   onClose,
   footer,
   isFullHeight = false,
+  stepKey,
   children,
 }: SheetProps): ReactNode {
+  const { screenReader } = useServices();
   const { isShort, isStacked } = useLayout();
   const titleRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
+
+  // At the first step the title is not mounted yet, and ModalWindow focuses it.
+  useEffect(() => {
+    if (stepKey && titleRef.current) screenReader.focusView(titleRef.current);
+  }, [screenReader, stepKey]);
 
   // Above the keyboard the height is too small for both a searchable list and its footer.
   const isFooterHidden = useIsKeyboardVisible() && isFullHeight;
@@ -50,7 +60,7 @@ export function Sheet({
           isFullHeight={isFullHeight}
           onClose={onClose}
           header={
-            <Heading ref={titleRef} isCentered maxScale={TITLE_MAX_TEXT_SCALE}>
+            <Heading key={stepKey} ref={titleRef} isCentered maxScale={TITLE_MAX_TEXT_SCALE}>
               {title}
             </Heading>
           }
@@ -59,6 +69,7 @@ export function Sheet({
             <View style={[styles.fill, styles.content]}>{children}</View>
           ) : (
             <ScrollView
+              key={stepKey}
               ref={scrollRef}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}

@@ -4,6 +4,7 @@ import { applyStudentMatches, type StudentMatch } from '@/lib/students/matchStud
 import type { Student } from '@/lib/students/schemas';
 
 import { classifyRecords, type ImportPlan, type RecordChanges } from './importPlan';
+import type { PackageContent } from './packageContent';
 
 interface StoredResults {
   summaries: readonly SessionSummary[];
@@ -21,9 +22,10 @@ export function classifySessions(
 /** Returns the plan that skips all of `sessions`, or undefined if any of them is new. */
 export function planRedundantImport(
   summaries: readonly SessionSummary[],
-  sessions: readonly Session[],
+  content: PackageContent,
 ): ImportPlan | undefined {
-  const changes = classifySessions(summaries, sessions);
+  if (content.packageType !== 'results') return undefined;
+  const changes = classifySessions(summaries, content.sessions);
   return changes.added.length === 0 ? { sessions: changes } : undefined;
 }
 
