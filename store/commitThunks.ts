@@ -1,6 +1,7 @@
 import type { Session } from '@/lib/results/schemas';
 import type { SessionSummary } from '@/lib/results/summarizeSession';
-import { findChangedKeys, markBackupOutdated } from '@/lib/storage/appData';
+import { findChangedKeys, markBackupOutdated, type AppData } from '@/lib/storage/appData';
+import { DELETE_IMPORT_UNDO, planImportUndoWrite } from '@/lib/storage/importUndoFile';
 import { createSessionNotices } from '@/lib/storage/notices';
 import { partitionSessionFiles, readSessionFiles } from '@/lib/storage/sessionFiles';
 import {
@@ -10,6 +11,7 @@ import {
   type SessionChanges,
 } from '@/lib/storage/sessionIndex';
 import { commitTransaction, type Write } from '@/lib/storage/transaction';
+import type { UndoEntry } from '@/lib/storage/undoEntry';
 import type { Writer } from '@/lib/storage/writeQueue';
 
 import { setData } from './dataSlice';
@@ -18,7 +20,7 @@ import { selectSessionSummaries } from './selectors';
 import { setSummaries } from './sessionsSlice';
 import { addNotices } from './storageSlice';
 import type { AppThunk } from './types';
-import { setUndoEntry, type UndoEntry } from './undoSlice';
+import { setUndoEntry } from './undoSlice';
 import { applyUpdate, type DataUpdate, type UndoOptions } from './updateData';
 
 // A thunk that takes a `Writer` is a step of a task that is already in the write queue.
@@ -28,6 +30,8 @@ export interface Edit extends UndoOptions {
   /** Added, or replaced by id. */
   sessions?: readonly Session[];
   deletedSessionIds?: readonly string[];
+  /** Marks an import, which stays undoable after a restart. */
+  importedAt?: string;
 }
 
 interface Changes extends SessionChanges {
@@ -49,14 +53,21 @@ export function ensureSummariesLoaded(writer: Writer): AppThunk<Promise<SessionS
   };
 }
 
+function hasSessionChanges({ saved, removed }: SessionChanges): boolean {
+  return saved.length + removed.length > 0;
+}
+
+function applyChanges(previous: AppData, changes: Changes): AppData {
+  const updated = changes.update ? applyUpdate(previous, changes.update) : previous;
+  return hasSessionChanges(changes) ? markBackupOutdated(updated, new Date()) : updated;
+}
+
 /** Writes collections and sessions in one transaction, then mirrors them in the state. */
 export function commitChanges(writer: Writer, changes: Changes): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { update, saved, removed, extraWrites = [] } = changes;
-    const hasSessionChanges = saved.length + removed.length > 0;
+    const { extraWrites = [] } = changes;
     const previous = getState().data;
-    const updated = update ? applyUpdate(previous, update) : previous;
-    const next = hasSessionChanges ? markBackupOutdated(updated, new Date()) : updated;
+    const next = applyChanges(previous, changes);
 
     await commitTransaction(writer, [
       ...findChangedKeys(previous, next).map((key) => ({ key, data: next[key] })),
@@ -69,36 +80,51 @@ export function commitChanges(writer: Writer, changes: Changes): AppThunk<Promis
       dispatch(scheduleSnapshot());
     }
     const { status, summaries } = getState().sessions;
-    if (hasSessionChanges && status === 'loaded') {
+    if (hasSessionChanges(changes) && status === 'loaded') {
       dispatch(setSummaries(applySessionChanges(summaries, changes)));
     }
   };
 }
 
-/** Commits an edit by the user, all or nothing. Replaces the undo entry unless nothing changed. */
+function planUndoWrites(
+  previous: UndoEntry | null,
+  next: UndoEntry | null,
+  data: AppData,
+): Write[] {
+  if (next?.importedAt) return [planImportUndoWrite(next, data)];
+  return previous?.importedAt ? [DELETE_IMPORT_UNDO] : [];
+}
+
+/** Commits an edit by the user, all or nothing, and replaces the undo entry. */
 export function commitEdit(writer: Writer, edit: Edit): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { update, sessions: saved = [], deletedSessionIds = [], undoMessage } = edit;
+    const { update, sessions: saved = [], deletedSessionIds = [], undoMessage, importedAt } = edit;
     const savedSessionIds = saved.map((session) => session.id);
     const affectedIds = new Set([...savedSessionIds, ...deletedSessionIds]);
     const summaries = affectedIds.size > 0 ? await dispatch(ensureSummariesLoaded(writer)) : [];
     const removed = summaries.filter((summary) => affectedIds.has(summary.id));
-    const previous = getState().data;
+    const { data: previous, undo: previousEntry } = getState();
+    const next = applyChanges(previous, { update, saved, removed });
 
-    let undoEntry: Omit<UndoEntry, 'settingsAfterEdit'> | null = null;
+    let undoEntry: UndoEntry | null = null;
     if (undoMessage) {
       const removedIds = removed.map((summary) => summary.id);
       const files = await readSessionFiles(writer, removedIds);
       const { sessions, unreadableIds } = partitionSessionFiles(files);
       // Undo is not offered if it could not bring every session back.
       if (unreadableIds.length === 0) {
-        undoEntry = { message: undoMessage, data: previous, sessions, savedSessionIds };
+        undoEntry = {
+          message: undoMessage,
+          importedAt,
+          data: previous,
+          settingsAfterEdit: next.settings,
+          sessions,
+          savedSessionIds,
+        };
       }
     }
-    await dispatch(commitChanges(writer, { update, saved, removed }));
-
-    const next = getState().data;
-    if (next === previous && affectedIds.size === 0) return;
-    dispatch(setUndoEntry(undoEntry && { ...undoEntry, settingsAfterEdit: next.settings }));
+    const extraWrites = planUndoWrites(previousEntry, undoEntry, next);
+    await dispatch(commitChanges(writer, { update: () => next, saved, removed, extraWrites }));
+    dispatch(setUndoEntry(undoEntry));
   };
 }

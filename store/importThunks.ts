@@ -21,7 +21,7 @@ import type { ImportTransaction } from './importTransaction';
 import { selectActiveStudent } from './selectors';
 import { loadSessionSummaries } from './sessionThunks';
 import type { AppThunk } from './types';
-import type { UndoOptions } from './updateData';
+import type { DataUpdate, UndoOptions } from './updateData';
 
 export interface CommitOptions extends UndoOptions {
   /** The transaction that the package was staged in. */
@@ -35,11 +35,9 @@ async function commitPlan(
   plan: ImportPlan,
   { transaction, undoMessage }: CommitOptions,
 ): Promise<ImportPlan> {
-  await transaction.commitImport({
-    update: (data) => applyImportPlan(data, plan),
-    sessions: listWrittenRecords(plan.sessions),
-    undoMessage: hasChanges(plan) ? undoMessage : undefined,
-  });
+  const update: DataUpdate = (data) => applyImportPlan(data, plan);
+  const edit = { update, sessions: listWrittenRecords(plan.sessions), undoMessage };
+  await transaction.commitImport(hasChanges(plan) ? edit : undefined);
   return plan;
 }
 

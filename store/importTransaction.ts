@@ -22,8 +22,11 @@ export interface ImportTransaction {
   writeAudioClip(hash: string, bytes: Uint8Array): Promise<void>;
   /** The created files that stored records referred to while the files were missing. */
   listRestoredPaths(): string[];
-  /** Stores the records, all or nothing. May be called again after a failure. */
-  commitImport(edit: Edit): Promise<void>;
+  /**
+   * Stores `edit`, all or nothing, and keeps the restored files. May be called again after a
+   * failure. Without `edit`, the previous edit stays undoable.
+   */
+  commitImport(edit?: Edit): Promise<void>;
   /**
    * Deletes the files that this import created and no record uses. If nothing was committed, it
    * also deletes the restored files. Never rejects.
@@ -76,9 +79,11 @@ export function beginImport(): AppThunk<ImportTransaction> {
       return difference([...createdPaths], findUnreferencedPaths(createdPaths, [initialData]));
     }
 
-    async function commitRecords(writer: Writer, edit: Edit): Promise<void> {
-      await dispatch(saveCurrentSnapshot(writer));
-      await dispatch(commitEdit(writer, edit));
+    async function commitRecords(writer: Writer, edit?: Edit): Promise<void> {
+      if (edit) {
+        await dispatch(saveCurrentSnapshot(writer));
+        await dispatch(commitEdit(writer, { ...edit, importedAt: new Date().toISOString() }));
+      }
       isCommitted = true;
       if (listRestoredPaths().length > 0) dispatch(incrementMediaRevision());
     }

@@ -57,8 +57,8 @@ function createLibraryModel({ cards, categories, lessons }) {
   };
 }
 
-function recordUndo(model, { deletedSessions = {}, addedSessionIds = [] } = {}) {
-  model.undo = { library: cloneDeep(model.library), deletedSessions, addedSessionIds };
+function recordUndo(model, { deletedSessions = {}, addedSessionIds = [], isImport = false } = {}) {
+  model.undo = { library: cloneDeep(model.library), deletedSessions, addedSessionIds, isImport };
 }
 
 function pickId(collection, index) {
@@ -77,7 +77,7 @@ async function importLessons(model, app, mergeChoice) {
   // The ids of copies are random, so the model takes them from the import's report.
   const records = mergeChoice === 'copy' ? mapValues(plan, (changes) => changes.added) : json;
   const imported = createLibraryModel(records);
-  recordUndo(model);
+  recordUndo(model, { isImport: true });
   model.library = mapValues(model.library, (stored, key) => ({ ...stored, ...imported[key] }));
 }
 
@@ -144,7 +144,7 @@ const COMMANDS = {
     const session = createNewSession(app, index, 'in_progress');
     await app.store.dispatch(saveActiveSession(session));
     app.store = await restartStore(app.services);
-    model.undo = undefined;
+    if (!model.undo?.isImport) model.undo = undefined;
     model.sessions[session.id] = 'abandoned';
   },
   async deleteSession(model, { store }, index) {
@@ -159,7 +159,7 @@ const COMMANDS = {
   async importResults(model, app, index) {
     const session = createNewSession(app, index, 'completed');
     await importFile(app.store, createPackageFile(createResultsJson([session])));
-    recordUndo(model, { addedSessionIds: [session.id] });
+    recordUndo(model, { addedSessionIds: [session.id], isImport: true });
     model.sessions[session.id] = 'completed';
   },
   async undoEdit(model, { store }) {
@@ -174,13 +174,14 @@ const COMMANDS = {
   async restartApp(model, app) {
     const expectedData = app.store.getState().data;
     app.store = await restartStore(app.services);
-    model.undo = undefined;
+    if (!model.undo?.isImport) model.undo = undefined;
     expect(app.store.getState().data).toEqual(expectedData);
   },
   async wipeStore(model, app) {
     await runBackgroundTasks();
     app.services.keyValueStore.values.clear();
     await COMMANDS.restartApp(model, app);
+    model.undo = undefined;
   },
 };
 

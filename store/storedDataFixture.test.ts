@@ -9,6 +9,7 @@ import fixture from '@/test/fixtures/storage-v1.json';
 import { restartStore, runBackgroundTasks } from '@/test/startStore';
 
 import { loadSessionSummaries, readSessions } from './sessionThunks';
+import { undoLastEdit } from './undoLastEdit';
 
 jest.useFakeTimers();
 
@@ -63,6 +64,17 @@ describe('stored data of version 1', () => {
     const bytes = services.fileStore.files.get(getPath(hash));
 
     expect(bytes).toEqual(Buffer.from(fixture.base64Files[getPath(hash)], 'base64'));
+  });
+
+  it('undoes its last import', async () => {
+    const { diff, sessions } = fixture.jsonFiles['undo/lastImport.json'].data;
+    const store = await restartStore(createFixtureServices());
+
+    await store.dispatch(undoLastEdit());
+
+    expect(store.getState().data.cards).toContainEqual(diff.cards.replacedRecords[0]);
+    expect(store.getState().data.students).toEqual([]);
+    expect((await store.dispatch(readSessions(['imported']))).sessions).toEqual(sessions);
   });
 
   it('restores its snapshot', async () => {

@@ -62,7 +62,7 @@ describe('undoLastEdit', () => {
 
   it('works after an import that changed nothing', async () => {
     const { store } = await startWithDeletedLesson();
-    await store.dispatch(beginImport()).commitImport({ update: (data) => data });
+    await store.dispatch(beginImport()).commitImport();
 
     await store.dispatch(undoLastEdit());
 

@@ -1,13 +1,17 @@
+import isEqual from 'lodash/isEqual';
+
 import type { AppData } from '@/lib/storage/appData';
+import type { UndoEntry } from '@/lib/storage/undoEntry';
 
 import { commitEdit } from './commitThunks';
 import { enqueueWrite } from './enqueueWrite';
 import type { AppThunk } from './types';
-import { setUndoEntry, type UndoEntry } from './undoSlice';
 
 /** Keeps settings that have changed since the edit, so Undo never reverts the PIN or the mode. */
 function revertData(current: AppData, { data, settingsAfterEdit }: UndoEntry): AppData {
-  return current.settings === settingsAfterEdit ? data : { ...data, settings: current.settings };
+  return isEqual(current.settings, settingsAfterEdit)
+    ? data
+    : { ...data, settings: current.settings };
 }
 
 /** Does nothing if a later edit has cleared the undo entry. The entry survives a failed write. */
@@ -23,6 +27,5 @@ export function undoLastEdit(): AppThunk<Promise<void>> {
         deletedSessionIds: savedSessionIds,
       }),
     );
-    dispatch(setUndoEntry(null));
   });
 }

@@ -1,25 +1,16 @@
 import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Session } from '@/lib/results/schemas';
-import type { AppData } from '@/lib/storage/appData';
-
-/** What the last edit replaced. */
-export interface UndoEntry {
-  /** Translated text that names the edit. */
-  message: string;
-  data: AppData;
-  settingsAfterEdit: AppData['settings'];
-  /** The previous versions of the sessions that the edit replaced or deleted. */
-  sessions: Session[];
-  savedSessionIds: string[];
-}
+import type { UndoEntry } from '@/lib/storage/undoEntry';
 
 export const undoSlice = createSlice({
   name: 'undo',
   initialState: null as UndoEntry | null,
   reducers: {
     setUndoEntry: (_state, action: PayloadAction<UndoEntry | null>) => freeze(action.payload),
+    hideUndoBar(entry) {
+      delete entry?.message;
+    },
   },
 });
 
-export const { setUndoEntry } = undoSlice.actions;
+export const { setUndoEntry, hideUndoBar } = undoSlice.actions;

@@ -1,6 +1,8 @@
 import { findChangedKeys, markBackupOutdated, type AppData } from '@/lib/storage/appData';
+import { deleteImportUndo, planImportUndoWrite } from '@/lib/storage/importUndoFile';
 import { LOCKED_EMPTY_DATA } from '@/lib/storage/loadAppData';
 import { saveAppData } from '@/lib/storage/saveAppData';
+import { applyWrite } from '@/lib/storage/transaction';
 
 import { setData } from './dataSlice';
 import { enqueueWrite } from './enqueueWrite';
@@ -44,9 +46,15 @@ function updateSettingsInMemory(update: DataUpdate): AppThunk<{ isApplied: boole
 
 function saveUpdate(update: DataUpdate, { undoMessage }: UndoOptions): AppThunk<Promise<void>> {
   return enqueueWrite(async (writer, dispatch, getState) => {
-    const previous = getState().data;
+    const { data: previous, undo } = getState();
     const next = applyUpdate(previous, update);
     if (next === previous) return;
+    const isEdit = undoMessage !== undefined || hasChangedRecords(previous, next);
+    if (isEdit && undo?.importedAt) {
+      // It goes first, so that a crash cannot leave it beside records that it does not describe.
+      await deleteImportUndo(writer);
+      writer.addRollback(() => applyWrite(writer, planImportUndoWrite(undo, previous)));
+    }
     await saveAppData(writer, previous, next);
 
     dispatch(setData(next));
@@ -56,7 +64,7 @@ function saveUpdate(update: DataUpdate, { undoMessage }: UndoOptions): AppThunk<
     if (undoMessage) {
       const entry = { message: undoMessage, data: previous, settingsAfterEdit: next.settings };
       dispatch(setUndoEntry({ ...entry, sessions: [], savedSessionIds: [] }));
-    } else if (hasChangedRecords(previous, next)) {
+    } else if (isEdit) {
       dispatch(setUndoEntry(null));
     }
   });

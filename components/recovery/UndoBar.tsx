@@ -13,7 +13,8 @@ import { usePageColumn } from '@/components/ui/usePageColumn';
 import { BAR_MAX_TEXT_SCALE, RADIUS, SHADOWS, SIZES, SPACING } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import { setUndoEntry, type UndoEntry } from '@/store/undoSlice';
+import type { UndoEntry } from '@/lib/storage/undoEntry';
+import { hideUndoBar } from '@/store/undoSlice';
 
 import { useUndoAction } from './useUndoAction';
 
@@ -29,7 +30,7 @@ function useUndoAnnouncement(visibleEntry: UndoEntry | null): void {
   const announcedEntryRef = useRef<UndoEntry>(null);
 
   useEffect(() => {
-    if (!visibleEntry || visibleEntry === announcedEntryRef.current) return;
+    if (!visibleEntry?.message || visibleEntry === announcedEntryRef.current) return;
     announcedEntryRef.current = visibleEntry;
     const { message } = visibleEntry;
     void screenReader.announceText(t('recovery.undo.announcement', { message }));
@@ -63,7 +64,7 @@ function UndoPanel({ message }: { message: string }): ReactNode {
           icon={X}
           label={t('common.dismiss')}
           color="secondaryText"
-          onPress={() => dispatch(setUndoEntry(null))}
+          onPress={() => dispatch(hideUndoBar())}
         />
       </View>
       <FieldError message={errorMessage} />
@@ -83,7 +84,9 @@ export function UndoBar({ onHeightChange }: UndoBarProps): ReactNode {
       style={[styles.container, { width, right: paddingRight, bottom: paddingBottom }]}
       onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height)}
     >
-      {visibleEntry && <UndoPanel key={visibleEntry.message} message={visibleEntry.message} />}
+      {visibleEntry?.message !== undefined && (
+        <UndoPanel key={visibleEntry.message} message={visibleEntry.message} />
+      )}
     </View>
   );
 }

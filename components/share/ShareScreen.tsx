@@ -4,6 +4,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,21 +16,25 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { formatDate } from '@/locales/formatDate';
 
 import { BackupSheet } from './BackupSheet';
 import { ExportResultsSheet } from './ExportResultsSheet';
 import { SummariesGate } from './SummariesGate';
+import { UndoImportDialog } from './UndoImportDialog';
 import { useImport } from './useImport';
 import { useBackupDescription, useResultsDescription } from './useShareDescriptions';
 
 export function ShareScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const router = useRouter();
   const { pickAndImportFiles } = useImport();
   const resultsDescription = useResultsDescription();
   const backupDescription = useBackupDescription();
+  const undoEntry = useAppSelector((state) => state.undo);
   const params = useLocalSearchParams<{ sheet?: 'results' | 'backup' }>();
-  const [openSheet, setOpenSheet] = useState(params.sheet);
+  const [openSheet, setOpenSheet] = useState<typeof params.sheet | 'undoImport'>(params.sheet);
   const closeSheet = (): void => setOpenSheet(undefined);
 
   return (
@@ -61,6 +66,17 @@ export function ShareScreen(): ReactNode {
             hasChevron
             onPress={pickAndImportFiles}
           />
+          {undoEntry?.importedAt !== undefined && (
+            <ListRow
+              icon={Undo2}
+              title={t('share.undoImport.title')}
+              description={t('share.undoImport.description', {
+                date: formatDate(undoEntry.importedAt, 'dateAndTime', i18n.language),
+              })}
+              hasChevron
+              onPress={() => setOpenSheet('undoImport')}
+            />
+          )}
         </RowGroup>
       </Section>
       <Section title={t('share.sections.keepSafe')}>
@@ -80,7 +96,10 @@ export function ShareScreen(): ReactNode {
           {t('share.privacy')}
         </Text>
       </View>
-      {openSheet && (
+      {openSheet === 'undoImport' && undoEntry && (
+        <UndoImportDialog entry={undoEntry} onClose={closeSheet} />
+      )}
+      {(openSheet === 'results' || openSheet === 'backup') && (
         <SummariesGate onCancel={closeSheet}>
           {openSheet === 'results' && <ExportResultsSheet onClose={closeSheet} />}
           {openSheet === 'backup' && <BackupSheet onClose={closeSheet} />}

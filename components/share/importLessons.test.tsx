@@ -14,7 +14,7 @@ import {
   storeCardImages,
 } from '@/test/packages';
 import { createCard, createCategory, createLesson, createLibrary } from '@/test/records';
-import { advanceTime, renderApp } from '@/test/renderApp';
+import { advanceTime, renderApp, restartApp } from '@/test/renderApp';
 import { readStoredData } from '@/test/seedStorage';
 import { pickFiles, pickFromShare } from '@/test/shareActions';
 import { pressButton } from '@/test/userActions';
@@ -130,6 +130,14 @@ describe('lessons', () => {
     expect(screen.getByText('The picture for Apple is missing.')).toBeOnTheScreen();
   });
 
+  it("moves the screen reader's focus to the title of the report", async () => {
+    const { screenReader } = await pickFromShare([createLessonsFile()]);
+
+    await pressButton('Import');
+
+    expect(screenReader.transcript.at(-1)).toEqual({ type: 'focus', text: 'Lessons imported' });
+  });
+
   it('undoes an import from its report', async () => {
     const data = createLibrary({ title: 'Mine' });
     const services = await pickFromShare([createLessonsFile()], { data });
@@ -138,6 +146,36 @@ describe('lessons', () => {
     await pressButton('Undo this import');
 
     expect(await readStoredData(services)).toMatchObject(data);
+  });
+
+  it('undoes an import from Share after its bar is dismissed', async () => {
+    const data = createLibrary({ title: 'Mine' });
+    const services = await pickFromShare([createLessonsFile()], { data });
+    await pressButton('Import');
+    await pressButton('Done');
+    await pressButton('Back');
+    await pressButton('Dismiss');
+    await pressButton('Share');
+
+    await pressButton(/^Undo the last import/);
+    await pressButton('Undo this import');
+
+    expect(await readStoredData(services)).toMatchObject(data);
+  });
+
+  it('says what Undo will remove and restore after a restart', async () => {
+    const data = { ...assignImageHashes(), categories: [createCategory()], lessons: [] };
+    const services = await pickFromShare([createLessonsFile()], { data });
+    await pressButton('Import');
+    await restartApp(services, '/share');
+
+    await pressButton(/^Undo the last import/);
+
+    expect(
+      screen.getByText(
+        /^Removes 1 lesson and 1 category\. Brings back the earlier version of 1 category\./,
+      ),
+    ).toBeOnTheScreen();
   });
 
   it('shows a failed save and lets the user try again', async () => {

@@ -32,6 +32,11 @@ async function confirmLessonsImport(page: Page): Promise<void> {
   await pressButton(page, 'Import');
 }
 
+async function finishLessonsImport(page: Page): Promise<void> {
+  await confirmLessonsImport(page);
+  await pressButton(page, 'Done');
+}
+
 async function openExportSheet(page: Page, buttonName: string | RegExp): Promise<void> {
   await pressButton(page, buttonName);
   await page.getByText('File size').waitFor();
@@ -84,6 +89,21 @@ defineScreens([
       await pressButton(page, 'Import');
       await getButton(page, 'Done').waitFor();
     },
+  },
+  {
+    name: 'share-after-import',
+    url: '/share',
+    runSteps: finishLessonsImport,
+    expectedText: 'Undo the last import',
+  },
+  {
+    name: 'share-undo-import',
+    url: '/share',
+    async runSteps(page) {
+      await finishLessonsImport(page);
+      await pressButton(page, /^Undo the last import/);
+    },
+    expectedText: 'Undo the last import?',
   },
   {
     name: 'share-import-rejected',

@@ -37,6 +37,10 @@ function encodeWrite(write: Write): string | null {
   return 'key' in write ? encodeKeyValue(write.key, write.data) : encodeValue(write.data);
 }
 
+export async function applyWrite(stores: Stores, write: Write): Promise<void> {
+  await writeText(stores, write, encodeWrite(write));
+}
+
 /** Reverts a transaction that failed or was interrupted. Safe to repeat. */
 export async function rollBackTransaction(stores: Stores): Promise<void> {
   const journalText = await stores.fileStore.readText(JOURNAL_PATH);
@@ -69,6 +73,6 @@ export async function commitTransaction(writer: Writer, writes: readonly Write[]
   await writer.fileStore.writeText(JOURNAL_PATH, encodeValue(journal));
   writer.addRollback(() => rollBackTransaction(writer));
 
-  await mapInBatches(writes, async (write) => writeText(writer, write, encodeWrite(write)));
+  await mapInBatches(writes, (write) => applyWrite(writer, write));
   await writer.fileStore.deleteFile(JOURNAL_PATH);
 }

@@ -178,6 +178,14 @@ export const share = {
       unreadable: 'Save it to this device first, then try again.',
     },
   },
+  undoImport: {
+    title: 'Undo the last import',
+    description: 'Imported {{date}}. You can undo it until your next edit.',
+    question: 'Undo the last import?',
+    removes: 'Removes {{added}}.',
+    restores: 'Brings back the earlier version of {{replaced}}.',
+    keepsResults: 'Results of lessons played here since then are kept.',
+  },
   omissions: {
     title: 'Part of this file is missing or damaged',
     images_one: 'The picture for {{names}} is missing.',

@@ -190,6 +190,14 @@ export const share: Translation['share'] = {
       unreadable: 'Guárdalo primero en este dispositivo e inténtalo de nuevo.',
     },
   },
+  undoImport: {
+    title: 'Deshacer la última importación',
+    description: 'Importado el {{date}}. Puedes deshacerlo hasta tu próximo cambio.',
+    question: '¿Deshacer la última importación?',
+    removes: 'Quita {{added}}.',
+    restores: 'Recupera la versión anterior de {{replaced}}.',
+    keepsResults: 'Los resultados de las lecciones jugadas aquí desde entonces se conservan.',
+  },
   omissions: {
     title: 'Parte de este archivo falta o está dañada',
     images_one: 'Falta la imagen de {{names}}.',
