@@ -1,8 +1,13 @@
-import difference from 'lodash/difference';
+import once from 'lodash/once';
 
 import { getAudioPath, getImagePath } from '@/lib/storage/filePaths';
 import { mapInBatches } from '@/lib/storage/mapInBatches';
-import { deleteFiles, findUnreferencedPaths, writeMediaFile } from '@/lib/storage/mediaFiles';
+import {
+  collectReferencedPaths,
+  deleteFiles,
+  findUnreferencedPaths,
+  writeMediaFile,
+} from '@/lib/storage/mediaFiles';
 import type { Writer } from '@/lib/storage/writeQueue';
 
 import { commitEdit, type Edit } from './commitThunks';
@@ -44,6 +49,7 @@ interface MediaBatch {
 export function beginImport(): AppThunk<ImportTransaction> {
   return (dispatch, getState, { persistence }) => {
     const initialData = getState().data;
+    const getInitialPaths = once(() => collectReferencedPaths([initialData]));
     const retainedPaths = new Set<string>();
     const createdPaths = new Set<string>();
     persistence.importMediaPaths.add(retainedPaths);
@@ -76,7 +82,7 @@ export function beginImport(): AppThunk<ImportTransaction> {
     }
 
     function listRestoredPaths(): string[] {
-      return difference([...createdPaths], findUnreferencedPaths(createdPaths, [initialData]));
+      return [...createdPaths].filter((path) => getInitialPaths().has(path));
     }
 
     async function commitRecords(writer: Writer, edit?: Edit): Promise<void> {

@@ -36,11 +36,12 @@ export function runMaintenance(task: (writer: Writer) => Promise<void>): AppThun
 }
 
 export function saveCurrentSnapshot(writer: Writer): AppThunk<Promise<void>> {
-  return async (_dispatch, getState) => {
+  return async (_dispatch, getState, { persistence }) => {
     const { data } = getState();
     if (data === EMPTY_APP_DATA) return;
     await writeMissingCollections(writer, data);
-    await saveSnapshot(writer, data);
+    if (data !== persistence.snapshotData) await saveSnapshot(writer, data);
+    persistence.snapshotData = data;
   };
 }
 

@@ -1,5 +1,6 @@
 import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 
+import type { AppData } from '@/lib/storage/appData';
 import type { Stores } from '@/lib/storage/stores';
 import type { WriteQueue } from '@/lib/storage/writeQueue';
 import type { Services } from '@/services/services';
@@ -11,6 +12,8 @@ export interface Persistence {
   stores: Stores;
   writeQueue: WriteQueue;
   snapshotTimer?: ReturnType<typeof setTimeout>;
+  /** The data of the newest snapshot, once this launch has saved one. */
+  snapshotData?: AppData;
   /** Media that an open editor may refer to: everything that one has saved since launch. */
   editorMediaPaths: Set<string>;
   /** The media of each open import. */

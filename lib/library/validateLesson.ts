@@ -2,6 +2,7 @@ import once from 'lodash/once';
 
 import { MAX_LESSON_CATEGORY_COUNT, MIN_LESSON_CATEGORY_COUNT } from '@/constants/limits';
 
+import { indexById } from './indexById';
 import { indexLibrary, resolveLesson, type ResolvedLesson } from './resolveLesson';
 import type { Card, Category, Lesson, Library } from './schemas';
 
@@ -43,10 +44,11 @@ export function isDraftLesson(lesson: ResolvedLesson): boolean {
 /** Returns the lessons that are playable in `previous` and drafts in `next`. */
 export function findNewDraftLessons(previous: Library, next: Library): Lesson[] {
   const nextIndex = indexLibrary(next);
+  const previousLessonsById = indexById(previous.lessons);
   const getPreviousIndex = once(() => indexLibrary(previous));
   return next.lessons.filter((lesson) => {
     if (!isDraftLesson(resolveLesson(lesson, nextIndex))) return false;
-    const previousLesson = previous.lessons.find(({ id }) => id === lesson.id);
+    const previousLesson = previousLessonsById.get(lesson.id);
     return previousLesson && !isDraftLesson(resolveLesson(previousLesson, getPreviousIndex()));
   });
 }

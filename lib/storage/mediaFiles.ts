@@ -6,14 +6,19 @@ import { listCollectionRecoveryKeys } from './recoveryKeys';
 import { readSnapshots } from './snapshots';
 import type { Stores } from './stores';
 
+export function collectReferencedPaths(datasets: AppData[]): Set<string> {
+  const paths = new Set<string>();
+  for (const { imageHash, audioHash } of datasets.flatMap(listMediaOwners)) {
+    if (imageHash) paths.add(getImagePath(imageHash));
+    if (audioHash) paths.add(getAudioPath(audioHash));
+  }
+  return paths;
+}
+
 /** Returns the members of `paths` that no record in `datasets` refers to. */
 export function findUnreferencedPaths(paths: Iterable<string>, datasets: AppData[]): string[] {
-  const unreferencedPaths = new Set(paths);
-  for (const { imageHash, audioHash } of datasets.flatMap(listMediaOwners)) {
-    if (imageHash) unreferencedPaths.delete(getImagePath(imageHash));
-    if (audioHash) unreferencedPaths.delete(getAudioPath(audioHash));
-  }
-  return [...unreferencedPaths];
+  const referencedPaths = collectReferencedPaths(datasets);
+  return [...paths].filter((path) => !referencedPaths.has(path));
 }
 
 /** `path` contains the hash of `bytes`, so an existing file of the same size is not rewritten. */
