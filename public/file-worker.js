@@ -4,8 +4,12 @@
 
 importScripts('/vendor/idb-keyval.js');
 
-/** The store of services/web/createFileStore.ts. */
-const store = idbKeyval.createStore('cubby-sort-files', 'files');
+let store;
+
+/** Every request names the same store, so its connection is opened once. */
+function openStore({ databaseName, storeName }) {
+  return (store ??= idbKeyval.createStore(databaseName, storeName));
+}
 
 /** Returns `value` unchanged unless it is base64 and this browser has a native decoder. */
 async function decodeFile(value, transferredBuffers) {
@@ -42,11 +46,11 @@ const OPERATIONS = {
     const dataUrl = await readDataUrl(blob);
     return new Blob([dataUrl.slice(dataUrl.indexOf(',') + 1)]);
   },
-  readFiles: (paths) => idbKeyval.getMany(paths, store),
-  writeFiles: (files) =>
+  readFiles: ({ location, paths }) => idbKeyval.getMany(paths, openStore(location)),
+  writeFiles: ({ location, files }) =>
     idbKeyval.setMany(
       files.map(({ path, bytes, type }) => [path, new Blob([bytes], { type })]),
-      store,
+      openStore(location),
     ),
 };
 

@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 
-const BATCH_SIZE = 100;
+export const BATCH_SIZE = 100;
 
 /**
  * Maps `items` with bounded concurrency. Rejects only after every started operation has settled,

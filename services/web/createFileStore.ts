@@ -2,6 +2,7 @@ import { createStore, del, get, getMany, promisifyRequest, setMany } from 'idb-k
 import once from 'lodash/once';
 
 import { detectAudioFormat } from '@/lib/audio/detectAudioFormat';
+import { BATCH_SIZE } from '@/lib/storage/mapInBatches';
 
 import { createFailureLogger } from '../shared/createFailureLogger';
 import type { FileStore } from '../storage';
@@ -9,10 +10,11 @@ import { batchCalls } from './batchCalls';
 import { createObjectUrlCache } from './createObjectUrlCache';
 import { runFileWorker, type BinaryFile, type StoredFile } from './runFileWorker';
 
+const STORE_LOCATION = { databaseName: 'cubby-sort-files', storeName: 'files' };
 /** Several times the number of thumbnails that fit on a large display. */
 const MAX_OBJECT_URL_COUNT = 1000;
-/** A smaller read takes less time than starting the worker. */
-const MIN_WORKER_READ_COUNT = 100;
+/** A read of less than a full batch takes less time than starting the worker. */
+const MIN_WORKER_READ_COUNT = BATCH_SIZE;
 const AUDIO_MIME_TYPES = { m4a: 'audio/mp4', wav: 'audio/wav' };
 
 /** Safari plays a Blob only when it has the right type. */
@@ -23,18 +25,18 @@ function getMimeType(path: string, bytes: Uint8Array): string | undefined {
 }
 
 export function createFileStore(): FileStore {
-  const store = createStore('cubby-sort-files', 'files');
+  const store = createStore(STORE_LOCATION.databaseName, STORE_LOCATION.storeName);
   // A transaction costs more than a small file, so concurrent calls share one.
   const readInBatch = batchCalls((paths: string[]) =>
     paths.length < MIN_WORKER_READ_COUNT
       ? getMany<StoredFile | undefined>(paths, store)
-      : runFileWorker('readFiles', paths),
+      : runFileWorker('readFiles', { location: STORE_LOCATION, paths }),
   );
   const writeTextInBatch = batchCalls((entries: [string, string][]) => setMany(entries, store));
   const writeBytesInBatch = batchCalls((files: BinaryFile[]) =>
     runFileWorker(
       'writeFiles',
-      files,
+      { location: STORE_LOCATION, files },
       files.map(({ bytes }) => bytes.buffer),
     ),
   );

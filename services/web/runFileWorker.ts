@@ -11,11 +11,19 @@ export interface BinaryFile {
   type: string | undefined;
 }
 
+interface StoreLocation {
+  databaseName: string;
+  storeName: string;
+}
+
 interface Operations {
   parseJson: { input: { blob: Blob; base64Fields: readonly string[] }; result: unknown };
   encodeBase64: { input: Blob; result: Blob };
-  readFiles: { input: string[]; result: (StoredFile | undefined)[] };
-  writeFiles: { input: BinaryFile[]; result: void };
+  readFiles: {
+    input: { location: StoreLocation; paths: string[] };
+    result: (StoredFile | undefined)[];
+  };
+  writeFiles: { input: { location: StoreLocation; files: BinaryFile[] }; result: void };
 }
 
 type Outcome = { result: unknown } | { error: unknown };
