@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 import type { EntryReader, PackageEntry, PackageFile } from './packageEntry';
 import { PackageError } from './PackageError';
 import { assertEntryLength, assertJsonDepth, assertRecordCount } from './packageLimits';
@@ -36,7 +38,9 @@ async function parseRoot(file: PackageFile): Promise<object> {
 async function parseEntries(file: PackageFile): Promise<PackageEntry[]> {
   const root = await parseRoot(file);
   assertValueLimits(root, 1);
-  return Object.entries(root).flatMap(([field, value]): PackageEntry[] => [
+  // The arrays of records go last, so that they are validated while the media are written.
+  const fields = sortBy(Object.entries(root), ([, value]) => Array.isArray(value));
+  return fields.flatMap(([field, value]): PackageEntry[] => [
     ...(isContainer(value) ? listMemberEntries(field, value) : []),
     { type: 'field', field, value },
   ]);
