@@ -1,22 +1,12 @@
-import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { createImageFile } from './support/createImageFile';
+import { dropDirectory, writeImageDirectories } from './support/dropDirectory';
 import { expect, test } from './support/fixtures';
 import { chooseFiles, getButton, pressButton } from './support/pageActions';
 
 const CLIP_ART_DIRECTORY = path.resolve('../shared/pictures/clip-art');
-
-/** Drops through the browser's own drag events, the only way to pass a real directory. */
-async function dropDirectory(page, directory) {
-  await page.goto('/');
-  await expect(page.getByText('No lessons yet')).toBeVisible();
-  const session = await page.context().newCDPSession(page);
-  const data = { items: [], files: [directory], dragOperationsMask: 1 };
-  for (const type of ['dragEnter', 'dragOver', 'drop']) {
-    await session.send('Input.dispatchDragEvent', { type, x: 300, y: 300, data });
-  }
-}
 
 test('goes from a fresh install to the first card of a lesson within 20 inputs', async ({
   page,
@@ -49,18 +39,11 @@ test('goes from a fresh install to the first card of a lesson within 20 inputs',
   expect(inputCount).toBeLessThanOrEqual(20);
 });
 
-test('creates one category per dropped subdirectory', async ({ page }, testInfo) => {
-  for (const [directoryName, emojiName] of [
-    ['Fruit', 'banana'],
-    ['sea_animals', 'crab'],
-  ]) {
-    const { name, buffer } = await createImageFile(emojiName);
-    const directory = testInfo.outputPath('pictures', directoryName);
-    mkdirSync(directory, { recursive: true });
-    writeFileSync(path.join(directory, name), buffer);
-  }
+test('creates one category per dropped subdirectory', async ({ page }) => {
+  const directory = await writeImageDirectories({ Fruit: 'banana', sea_animals: 'crab' });
+  await page.goto('/');
 
-  await dropDirectory(page, testInfo.outputPath('pictures'));
+  await dropDirectory(page, directory);
   await pressButton(page, 'Save 2 cards');
   await pressButton(page, 'Categories');
 
@@ -69,6 +52,7 @@ test('creates one category per dropped subdirectory', async ({ page }, testInfo)
 
 test('turns 72 clip-art images into 9 categories in one drop', async ({ page }) => {
   test.skip(!existsSync(CLIP_ART_DIRECTORY), 'The optional image set is absent');
+  await page.goto('/');
 
   await dropDirectory(page, CLIP_ART_DIRECTORY);
   await pressButton(page, 'Save 72 cards');

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createImageFile } from '../support/createImageFile';
 import { defineScreens } from '../support/defineScreens';
+import { dropDirectory, writeImageDirectories } from '../support/dropDirectory';
 import { chooseFiles, getButton, pressButton, pressInOrder } from '../support/pageActions';
 
 const INVALID_IMAGE_FILE = {
@@ -109,6 +110,16 @@ defineScreens([
     states: ['stalledMediaWrites'],
     runSteps: pickImages,
     expectedText: 'Label for picture 2',
+  },
+  {
+    name: 'add-pictures-directories',
+    url: '/',
+    states: ['empty'],
+    async runSteps(page) {
+      const directory = await writeImageDirectories({ Fruit: 'banana', sea_animals: 'crab' });
+      await dropDirectory(page, directory);
+    },
+    expectedText: 'Save 2 cards',
   },
   {
     name: 'cards-delete',

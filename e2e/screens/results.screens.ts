@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
+import range from 'lodash/range';
+
+import { createSession } from '@/test/records';
 
 import { defineScreens } from '../support/defineScreens';
-import { pressButton, pressInOrder } from '../support/pageActions';
+import { createJsonFile } from '../support/packageFiles';
+import { chooseFiles, getButton, pressButton, pressInOrder } from '../support/pageActions';
 
 async function openProgress(page: Page, ...rowNames: RegExp[]): Promise<void> {
   await page.getByRole('radio', { name: 'Progress' }).click();
@@ -46,6 +50,25 @@ defineScreens([
     url: '/results',
     states: ['results'],
     runSteps: pressInOrder(/All lessons/),
+  },
+  {
+    name: 'results-long-filter',
+    url: '/results',
+    async runSteps(page) {
+      const sessions = range(1, 21).map((weekNumber) =>
+        createSession({
+          id: `session-${weekNumber}`,
+          lessonId: `lesson-${weekNumber}`,
+          lessonTitle: `Homework, week ${weekNumber}`,
+        }),
+      );
+      await chooseFiles(
+        getButton(page, /^Import a file/),
+        createJsonFile({ formatVersion: 1, sessions }),
+      );
+      await pressInOrder('Import', 'Done', /All lessons/)(page);
+    },
+    expectedText: 'Cancel',
   },
   {
     name: 'results-csv',
