@@ -31,6 +31,15 @@ describe('share sheet', () => {
     ]);
   });
 
+  it('appends the text of a Blob', async () => {
+    const file = await createFileExporter().createFile('Fruit.cubbysort', 'application/json');
+
+    await file.appendText(new Blob(['"é"']));
+    await file.deliverFile('shareSheet');
+
+    expect(shareSheet.sharedFiles).toMatchObject([{ text: '"é"' }]);
+  });
+
   it('keeps URI syntax in a file name as text', async () => {
     const name = 'Week [2] #1 100% ^ りんご.cubbysort';
 
