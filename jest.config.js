@@ -40,20 +40,7 @@ function createProject(platform, ignoredTests = []) {
       '^@/(.*)$': '<rootDir>/$1',
     },
     transform: {
-      '\\.m?[jt]sx?$': [
-        'babel-jest',
-        {
-          // What Metro tells the Babel preset for a phone build.
-          caller: {
-            name: 'metro',
-            bundler: 'metro',
-            platform,
-            engine: 'hermes',
-            supportsReactCompiler: true,
-          },
-          plugins: ['@babel/plugin-transform-dynamic-import'],
-        },
-      ],
+      '\\.m?[jt]sx?$': ['<rootDir>/test/jest/sharedTransformer.js', { platform }],
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`],
   };
@@ -61,10 +48,9 @@ function createProject(platform, ignoredTests = []) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android', [PLATFORM_INDEPENDENT_TESTS])],
+  testSequencer: '<rootDir>/test/jest/CompileOnceSequencer.js',
   // The first screen test on a cold cache compiles the whole app.
   testTimeout: 180_000,
   // Jest's default on two cores is one worker. Each worker needs about 2 GB of memory.
   maxWorkers: Math.min(availableParallelism(), 4),
-  // A worker retains some memory from each screen-test file.
-  workerIdleMemoryLimit: '1.5GB',
 };

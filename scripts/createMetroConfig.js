@@ -25,6 +25,9 @@ function createMetroConfig(projectRoot) {
     // inlineRequires evaluates each module at its first use instead of at start-up.
     transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
   });
+  config.transformer.minifierPath = require.resolve('./minifyWithSwc');
+  // Skips a slow Babel pass that shortens the module wrapper's parameters, as the minifier does.
+  config.transformer.optimizationSizeLimit = 0;
   return config;
 }
 

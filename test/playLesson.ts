@@ -27,13 +27,14 @@ export function findTargetName({
   library = createLibrary(),
   isCorrect = true,
 }: AnswerOptions = {}): string {
-  const isOnScreen = ({ label }: Card): boolean => `${getCardName()},`.startsWith(`${label},`);
+  const cardName = getCardName();
+  const isOnScreen = ({ label }: Card): boolean => `${cardName},`.startsWith(`${label},`);
   const cardId = library.cards.find(isOnScreen)?.id ?? '';
   const category = library.categories.find(
     ({ id, cardIds }) =>
       library.lessons[0]?.categoryIds.includes(id) && cardIds.includes(cardId) === isCorrect,
   );
-  if (!category) throw new Error(`No target with isCorrect=${isCorrect} for "${getCardName()}"`);
+  if (!category) throw new Error(`No target with isCorrect=${isCorrect} for "${cardName}"`);
   return category.name;
 }
 
@@ -62,13 +63,15 @@ export async function playLesson({
 }: { library?: Library; wrongCount?: number } = {}): Promise<string[]> {
   const cardNames: string[] = [];
   await advanceTime(INPUT_GUARD_MS);
-  while (screen.queryByTestId('player-card')) {
-    const cardView = screen.getByTestId('player-card');
-    cardNames.push(getCardName());
+  let cardView = screen.queryByTestId('player-card');
+  while (cardView) {
+    cardNames.push(cardView.props['aria-label']);
     await answerCard({ library, isCorrect: cardNames.length > wrongCount });
-    if (screen.queryByTestId('player-card') === cardView) {
+    const nextCardView = screen.queryByTestId('player-card');
+    if (nextCardView === cardView) {
       throw new Error(`The player did not advance past "${getCardName()}"`);
     }
+    cardView = nextCardView;
   }
   return cardNames;
 }

@@ -5,6 +5,16 @@ Error.stackTraceLimit = 10;
 // load, and React records stacks for the first 10,000 elements instead of 10,000 each second.
 performance.now = (): number => 0;
 
+// Each export of react-native is a getter that calls `require`, which is slow under Jest.
+jest.mock('react-native', () => {
+  const once = jest.requireActual('lodash/once');
+  const reactNative = jest.requireActual('react-native');
+  for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+    if (get) Object.defineProperty(reactNative, name, { get: once(get) });
+  }
+  return reactNative;
+});
+
 // There is no layout engine under Jest, so FlashList gets the measurements of a phone.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
