@@ -60,6 +60,7 @@ defineScreens([
           id: `session-${weekNumber}`,
           lessonId: `lesson-${weekNumber}`,
           lessonTitle: `Homework, week ${weekNumber}`,
+          startedAt: new Date(2026, 0, 7 * weekNumber).toISOString(),
         }),
       );
       await chooseFiles(
