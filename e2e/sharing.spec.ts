@@ -99,3 +99,14 @@ test('imports a file with a byte order mark and CRLF line endings', async ({ pag
 
   await expect(page.getByTestId('stored-image').first()).toHaveJSProperty('naturalWidth', 256);
 });
+
+test('reports a picture that does not match its hash as missing', async ({ page }) => {
+  const json = await renderLessonsJson();
+  const [card, otherCard] = json.cards;
+  json.images[card.imageHash] = json.images[otherCard.imageHash];
+  await page.goto('/');
+
+  await chooseFiles(getButton(page, /^Import a file/), createJsonFile(json));
+
+  await expect(page.getByText(`The picture for ${card.label} is missing.`)).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import type { Session } from '@/lib/results/schemas';
 import type { SessionSummary } from '@/lib/results/summarizeSession';
+import { listSettingChanges } from '@/lib/settings/settingChanges';
 import { findChangedKeys, markBackupOutdated, type AppData } from '@/lib/storage/appData';
 import { DELETE_IMPORT_UNDO, planImportUndoWrite } from '@/lib/storage/importUndoFile';
 import { createSessionNotices } from '@/lib/storage/notices';
@@ -21,7 +22,7 @@ import { setSummaries } from './sessionsSlice';
 import { addNotices } from './storageSlice';
 import type { AppThunk } from './types';
 import { setUndoEntry } from './undoSlice';
-import { applyUpdate, type DataUpdate, type UndoOptions } from './updateData';
+import { trackChanges, type DataUpdate, type UndoOptions } from './updateData';
 
 // A thunk that takes a `Writer` is a step of a task that is already in the write queue.
 
@@ -35,8 +36,9 @@ export interface Edit extends UndoOptions {
 }
 
 interface Changes extends SessionChanges {
-  update?: DataUpdate;
-  extraWrites?: Write[];
+  /** Defaults to the current data. */
+  data?: AppData;
+  extraWrites: Write[];
 }
 
 export function ensureSummariesLoaded(writer: Writer): AppThunk<Promise<SessionSummary[]>> {
@@ -53,21 +55,13 @@ export function ensureSummariesLoaded(writer: Writer): AppThunk<Promise<SessionS
   };
 }
 
-function hasSessionChanges({ saved, removed }: SessionChanges): boolean {
-  return saved.length + removed.length > 0;
-}
-
-function applyChanges(previous: AppData, changes: Changes): AppData {
-  const updated = changes.update ? applyUpdate(previous, changes.update) : previous;
-  return hasSessionChanges(changes) ? markBackupOutdated(updated, new Date()) : updated;
-}
-
 /** Writes collections and sessions in one transaction, then mirrors them in the state. */
 export function commitChanges(writer: Writer, changes: Changes): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { extraWrites = [] } = changes;
     const previous = getState().data;
-    const next = applyChanges(previous, changes);
+    const { data = previous, saved, removed, extraWrites } = changes;
+    const hasSessionChanges = saved.length + removed.length > 0;
+    const next = hasSessionChanges ? markBackupOutdated(data, new Date()) : data;
 
     await commitTransaction(writer, [
       ...findChangedKeys(previous, next).map((key) => ({ key, data: next[key] })),
@@ -80,19 +74,10 @@ export function commitChanges(writer: Writer, changes: Changes): AppThunk<Promis
       dispatch(scheduleSnapshot());
     }
     const { status, summaries } = getState().sessions;
-    if (hasSessionChanges(changes) && status === 'loaded') {
+    if (hasSessionChanges && status === 'loaded') {
       dispatch(setSummaries(applySessionChanges(summaries, changes)));
     }
   };
-}
-
-function planUndoWrites(
-  previous: UndoEntry | null,
-  next: UndoEntry | null,
-  data: AppData,
-): Write[] {
-  if (next?.importedAt) return [planImportUndoWrite(next, data)];
-  return previous?.importedAt ? [DELETE_IMPORT_UNDO] : [];
 }
 
 /** Commits an edit by the user, all or nothing, and replaces the undo entry. */
@@ -103,8 +88,9 @@ export function commitEdit(writer: Writer, edit: Edit): AppThunk<Promise<void>> 
     const affectedIds = new Set([...savedSessionIds, ...deletedSessionIds]);
     const summaries = affectedIds.size > 0 ? await dispatch(ensureSummariesLoaded(writer)) : [];
     const removed = summaries.filter((summary) => affectedIds.has(summary.id));
-    const { data: previous, undo: previousEntry } = getState();
-    const next = applyChanges(previous, { update, saved, removed });
+    const previous = getState().data;
+    const updated = update?.(previous) ?? previous;
+    const next = trackChanges(previous, updated);
 
     let undoEntry: UndoEntry | null = null;
     if (undoMessage) {
@@ -117,14 +103,16 @@ export function commitEdit(writer: Writer, edit: Edit): AppThunk<Promise<void>> 
           message: undoMessage,
           importedAt,
           data: previous,
-          settingsAfterEdit: next.settings,
+          settingChanges: listSettingChanges(previous.settings, updated.settings),
           sessions,
           savedSessionIds,
         };
       }
     }
-    const extraWrites = planUndoWrites(previousEntry, undoEntry, next);
-    await dispatch(commitChanges(writer, { update: () => next, saved, removed, extraWrites }));
+    const undoWrite = undoEntry?.importedAt
+      ? planImportUndoWrite(undoEntry, next)
+      : DELETE_IMPORT_UNDO;
+    await dispatch(commitChanges(writer, { data: next, saved, removed, extraWrites: [undoWrite] }));
     dispatch(setUndoEntry(undoEntry));
   };
 }

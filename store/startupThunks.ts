@@ -1,8 +1,7 @@
-import { deleteImportUndo, readImportUndo } from '@/lib/storage/importUndoFile';
+import { readImportUndo } from '@/lib/storage/importUndoFile';
 import { loadAppData, readAvailableData } from '@/lib/storage/loadAppData';
 import { deleteRecoveryData, type StorageNotice } from '@/lib/storage/notices';
 import { StorageError } from '@/lib/storage/StorageError';
-import type { Writer } from '@/lib/storage/writeQueue';
 
 import { setData } from './dataSlice';
 import { runMaintenance, scheduleMediaCleanup, scheduleSnapshot } from './maintenanceThunks';
@@ -19,18 +18,6 @@ function finishLoading(status: StorageStatus): AppThunk {
   };
 }
 
-/** The stored entry describes the data as the import left it, so a recovery makes it invalid. */
-function loadImportUndo(writer: Writer, isLoadedInFull: boolean): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    // An edit deletes the file only if its entry is in the state, so a failed read must delete it.
-    writer.addRollback(() => deleteImportUndo(writer));
-    const entry = await readImportUndo(writer, getState().data);
-    if (!entry) return;
-    if (isLoadedInFull) dispatch(setUndoEntry(entry));
-    else await deleteImportUndo(writer);
-  };
-}
-
 function replaceState(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { persistence }) => {
     const { data, notices, isLoadedInFull } = await persistence.writeQueue.enqueueTask(loadAppData);
@@ -41,11 +28,13 @@ function replaceState(): AppThunk<Promise<void>> {
     dispatch(finishLoading('ready'));
 
     dispatch(scheduleSnapshot());
-    if (isLoadedInFull) dispatch(scheduleMediaCleanup());
-    await Promise.all([
-      dispatch(runMaintenance((writer) => dispatch(loadImportUndo(writer, isLoadedInFull)))),
-      dispatch(runMaintenance((writer) => dispatch(archiveInterruptedSession(writer)))),
-    ]);
+    const loadImportUndo = runMaintenance(async (writer) => {
+      dispatch(setUndoEntry(await readImportUndo(writer, data)));
+      // Without the entry, the clean-up would delete the media that Undo needs.
+      if (isLoadedInFull) dispatch(scheduleMediaCleanup());
+    });
+    void dispatch(loadImportUndo);
+    await dispatch(runMaintenance((writer) => dispatch(archiveInterruptedSession(writer))));
   };
 }
 

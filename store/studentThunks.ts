@@ -51,7 +51,9 @@ export function ensureActiveStudent(): AppThunk<Promise<Student>> {
     const student = { id: crypto.createId(), name: '', updatedAt: new Date().toISOString() };
     // A concurrent call may have stored its student by the time that this update runs.
     await dispatch(
-      updateData((data) => (data.students.length > 0 ? data : { ...data, students: [student] })),
+      updateData((data) => (data.students.length > 0 ? data : { ...data, students: [student] }), {
+        isAutomatic: true,
+      }),
     );
     return selectActiveStudent(getState()) ?? student;
   };

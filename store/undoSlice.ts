@@ -1,4 +1,4 @@
-import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, freeze, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { UndoEntry } from '@/lib/storage/undoEntry';
 
@@ -7,10 +7,9 @@ export const undoSlice = createSlice({
   initialState: null as UndoEntry | null,
   reducers: {
     setUndoEntry: (_state, action: PayloadAction<UndoEntry | null>) => freeze(action.payload),
-    hideUndoBar(entry) {
-      delete entry?.message;
-    },
+    dismissUndoBar: (entry) =>
+      entry?.importedAt ? freeze({ ...current(entry), message: undefined }) : null,
   },
 });
 
-export const { setUndoEntry, hideUndoBar } = undoSlice.actions;
+export const { setUndoEntry, dismissUndoBar } = undoSlice.actions;

@@ -3,11 +3,12 @@ import { deleteImportUndo, planImportUndoWrite } from '@/lib/storage/importUndoF
 import { LOCKED_EMPTY_DATA } from '@/lib/storage/loadAppData';
 import { saveAppData } from '@/lib/storage/saveAppData';
 import { applyWrite } from '@/lib/storage/transaction';
+import type { Writer } from '@/lib/storage/writeQueue';
 
 import { setData } from './dataSlice';
 import { enqueueWrite } from './enqueueWrite';
 import { enqueueSnapshot, scheduleSnapshot } from './maintenanceThunks';
-import type { AppThunk } from './types';
+import type { AppThunk, RootState } from './types';
 import { setUndoEntry } from './undoSlice';
 
 /** Must not mutate `data`, and must reuse the collections that it does not change. */
@@ -18,13 +19,17 @@ export interface UndoOptions {
   undoMessage?: string;
 }
 
+interface UpdateOptions extends UndoOptions {
+  /** For a change that the user did not make. The last edit stays undoable, and Undo keeps it. */
+  isAutomatic?: boolean;
+}
+
 function hasChangedRecords(previous: AppData, next: AppData): boolean {
   return findChangedKeys(previous, next).some((key) => key !== 'settings');
 }
 
-/** Runs `update`. A change to any record, unlike one to the settings, outdates the last backup. */
-export function applyUpdate(previous: AppData, update: DataUpdate): AppData {
-  const next = update(previous);
+/** Marks the backup as outdated if a record has changed. Returns `previous` if nothing has. */
+export function trackChanges(previous: AppData, next: AppData): AppData {
   if (hasChangedRecords(previous, next)) return markBackupOutdated(next, new Date());
   return next.settings === previous.settings ? previous : next;
 }
@@ -44,28 +49,37 @@ function updateSettingsInMemory(update: DataUpdate): AppThunk<{ isApplied: boole
   };
 }
 
-function saveUpdate(update: DataUpdate, { undoMessage }: UndoOptions): AppThunk<Promise<void>> {
+/** Runs before an edit, so that a crash cannot leave the file beside records that it predates. */
+async function discardImportUndo(writer: Writer, { data, undo }: RootState): Promise<void> {
+  await deleteImportUndo(writer);
+  if (!undo?.importedAt) return;
+  // A rollback that rejects would block the write queue for as long as the disk is full.
+  writer.addRollback(() =>
+    applyWrite(writer, planImportUndoWrite(undo, data)).catch((error: unknown) =>
+      console.warn('Restoring the import undo file failed', error),
+    ),
+  );
+}
+
+function saveUpdate(update: DataUpdate, options: UpdateOptions): AppThunk<Promise<void>> {
   return enqueueWrite(async (writer, dispatch, getState) => {
+    const { undoMessage, isAutomatic = false } = options;
     const { data: previous, undo } = getState();
-    const next = applyUpdate(previous, update);
+    const next = trackChanges(previous, update(previous));
     if (next === previous) return;
-    const isEdit = undoMessage !== undefined || hasChangedRecords(previous, next);
-    if (isEdit && undo?.importedAt) {
-      // It goes first, so that a crash cannot leave it beside records that it does not describe.
-      await deleteImportUndo(writer);
-      writer.addRollback(() => applyWrite(writer, planImportUndoWrite(undo, previous)));
-    }
+    const isEdit = !isAutomatic && hasChangedRecords(previous, next);
+    if (isEdit) await discardImportUndo(writer, getState());
     await saveAppData(writer, previous, next);
 
     dispatch(setData(next));
     // A recovery from an earlier snapshot would bring back the previous PIN, or none.
     const hasPinChanged = next.settings.pinLock?.hash !== previous.settings.pinLock?.hash;
     dispatch(hasPinChanged ? enqueueSnapshot() : scheduleSnapshot());
-    if (undoMessage) {
-      const entry = { message: undoMessage, data: previous, settingsAfterEdit: next.settings };
-      dispatch(setUndoEntry({ ...entry, sessions: [], savedSessionIds: [] }));
-    } else if (isEdit) {
-      dispatch(setUndoEntry(null));
+    if (isEdit) {
+      const entry = { data: previous, settingChanges: [], sessions: [], savedSessionIds: [] };
+      dispatch(setUndoEntry(undoMessage ? { ...entry, message: undoMessage } : null));
+    } else if (isAutomatic && undo) {
+      dispatch(setUndoEntry({ ...undo, data: update(undo.data) }));
     }
   });
 }
@@ -75,7 +89,10 @@ function saveUpdate(update: DataUpdate, { undoMessage }: UndoOptions): AppThunk<
  * If it rejects, nothing has changed. An edit that also changes sessions needs `commitEdit`, which
  * first copies the old contents to a journal.
  */
-export function updateData(update: DataUpdate, options: UndoOptions = {}): AppThunk<Promise<void>> {
+export function updateData(
+  update: DataUpdate,
+  options: UpdateOptions = {},
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const isReadOnly = getState().storage.status === 'readOnly';
     if (isReadOnly && dispatch(updateSettingsInMemory(update)).isApplied) return;

@@ -14,7 +14,7 @@ import { BAR_MAX_TEXT_SCALE, RADIUS, SHADOWS, SIZES, SPACING } from '@/constants
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import type { UndoEntry } from '@/lib/storage/undoEntry';
-import { hideUndoBar } from '@/store/undoSlice';
+import { dismissUndoBar } from '@/store/undoSlice';
 
 import { useUndoAction } from './useUndoAction';
 
@@ -64,7 +64,7 @@ function UndoPanel({ message }: { message: string }): ReactNode {
           icon={X}
           label={t('common.dismiss')}
           color="secondaryText"
-          onPress={() => dispatch(hideUndoBar())}
+          onPress={() => dispatch(dismissUndoBar())}
         />
       </View>
       <FieldError message={errorMessage} />

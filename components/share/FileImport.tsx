@@ -19,9 +19,9 @@ export function FileImport({ files, onPickAgain, onClose }: FileImportProps): Re
   const [packageIndex, setPackageIndex] = useState(0);
   if (state.status === 'starting') return null;
 
-  const openImport = state.status === 'staged' ? state : undefined;
-  if (openImport?.packages.length === 0) {
-    const { rejectedFiles } = openImport;
+  const pendingImport = state.status === 'staged' ? state : undefined;
+  if (pendingImport?.packages.length === 0) {
+    const { rejectedFiles } = pendingImport;
     return (
       <RejectedFilesDialog files={rejectedFiles} onPickAgain={onPickAgain} onClose={onClose} />
     );
@@ -31,7 +31,7 @@ export function FileImport({ files, onPickAgain, onClose }: FileImportProps): Re
       <ImportSheet
         key={packageIndex}
         fileCount={files.length}
-        openImport={openImport}
+        pendingImport={pendingImport}
         packageIndex={packageIndex}
         onNextPackage={() => setPackageIndex(packageIndex + 1)}
         onClose={onClose}

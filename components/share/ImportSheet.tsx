@@ -15,13 +15,13 @@ import { PackagePreview } from './PackagePreview';
 import { ReadProgress } from './ReadProgress';
 import { RejectedFileNotices } from './RejectedFiles';
 import { usePackageCommit } from './usePackageCommit';
-import type { OpenImport } from './useStagedImport';
+import type { PendingImport } from './useStagedImport';
 import { WarningList } from './WarningList';
 
 interface ImportSheetProps {
   fileCount: number;
   /** Absent while the files are read. */
-  openImport: OpenImport | undefined;
+  pendingImport: PendingImport | undefined;
   packageIndex: number;
   onNextPackage: () => void;
   onClose: () => void;
@@ -33,7 +33,7 @@ interface ImportSheetProps {
  */
 export function ImportSheet({
   fileCount,
-  openImport,
+  pendingImport,
   packageIndex,
   onNextPackage,
   onClose,
@@ -42,7 +42,7 @@ export function ImportSheet({
   const summaries = useAppSelector(selectSessionSummaries);
   const commit = usePackageCommit();
 
-  const staged = openImport?.packages[packageIndex];
+  const staged = pendingImport?.packages[packageIndex];
   if (!staged) {
     return (
       <Sheet stepKey="progress" title={t('share.import.action')} onClose={onClose}>
@@ -51,10 +51,10 @@ export function ImportSheet({
     );
   }
 
-  const { packages, rejectedFiles, transaction } = openImport;
+  const { packages, rejectedFiles, transaction } = pendingImport;
   const { content, restoredMediaCount } = staged;
   const hasNextPackage = packageIndex + 1 < packages.length;
-  const closePackage = hasNextPackage ? onNextPackage : onClose;
+  const finishPackage = hasNextPackage ? onNextPackage : onClose;
   const reportTitle = t(`share.import.reportTitles.${content.packageType}`);
   const rejectionNotices = packageIndex === 0 && <RejectedFileNotices files={rejectedFiles} />;
   const omissionsNotice = (
@@ -68,7 +68,7 @@ export function ImportSheet({
       <Sheet
         stepKey="preview"
         title={t(`share.import.previewTitles.${content.packageType}`)}
-        onClose={commit.isSaving ? noop : closePackage}
+        onClose={commit.isSaving ? noop : finishPackage}
       >
         {rejectionNotices}
         {omissionsNotice}
@@ -77,7 +77,7 @@ export function ImportSheet({
           restoredMediaCount={restoredMediaCount}
           commit={commit}
           commitOptions={{ transaction, undoMessage: reportTitle }}
-          onCancel={closePackage}
+          onCancel={finishPackage}
         />
       </Sheet>
     );
@@ -89,9 +89,9 @@ export function ImportSheet({
       title={
         hasChanges(plan) || restoredMediaCount > 0 ? reportTitle : t('share.import.nothingNew')
       }
-      onClose={closePackage}
+      onClose={finishPackage}
       footer={
-        <ImportReportActions plan={plan} hasNextPackage={hasNextPackage} onClose={closePackage} />
+        <ImportReportActions plan={plan} hasNextPackage={hasNextPackage} onClose={finishPackage} />
       }
     >
       <ImportReport

@@ -96,7 +96,7 @@ export function ShareScreen(): ReactNode {
           {t('share.privacy')}
         </Text>
       </View>
-      {openSheet === 'undoImport' && undoEntry && (
+      {openSheet === 'undoImport' && undoEntry?.importedAt !== undefined && (
         <UndoImportDialog entry={undoEntry} onClose={closeSheet} />
       )}
       {(openSheet === 'results' || openSheet === 'backup') && (

@@ -9,13 +9,13 @@ import { stageImportFiles, type StagedImport } from '@/store/stageImportFiles';
 
 import { createProgressReporter } from './createProgressReporter';
 
-export interface OpenImport extends StagedImport {
+export interface PendingImport extends StagedImport {
   transaction: ImportTransaction;
 }
 
 /** `starting` lasts at most SPINNER_DELAY_MS, so that a small file shows no progress bar. */
 type StagingState =
-  { status: 'starting' } | { status: 'reading' } | ({ status: 'staged' } & OpenImport);
+  { status: 'starting' } | { status: 'reading' } | ({ status: 'staged' } & PendingImport);
 
 /** Reads `files` once. Unmounting stops the read and deletes the media that were not imported. */
 export function useStagedImport(files: InputFile[]): { state: StagingState; readFraction: number } {

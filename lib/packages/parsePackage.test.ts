@@ -133,6 +133,10 @@ describe.each(JSON_READERS)('%s', (reader) => {
     ['does not match its hash', fromByteArray(createFakeJpeg('other'))],
     ['is not base64', '%%%'],
     ['is not a string', 7],
+    [
+      'supplies its own hash',
+      { bytes: [...createFakeJpeg('other')], hash: hashBytes(createFakeJpeg('banana')) },
+    ],
   ])('skips an image that %s', async (_name, value) => {
     const images = { [hashBytes(createFakeJpeg('banana'))]: value };
 

@@ -1,4 +1,4 @@
-import { indexById } from '@/lib/library/indexById';
+import { findByIds, indexById } from '@/lib/library/indexById';
 
 import type { AppData } from './appData';
 
@@ -17,9 +17,13 @@ function diffCollection<Item extends { id: string }>(
   before: Item[],
   after: Item[],
 ): CollectionDiff<Item> {
+  const beforeById = indexById(before);
+  const changedIds = after
+    .filter((record) => record !== beforeById.get(record.id))
+    .map(({ id }) => id);
   return {
-    addedIds: after.slice(before.length).map(({ id }) => id),
-    replacedRecords: before.filter((record, index) => record !== after[index]),
+    addedIds: changedIds.filter((id) => !beforeById.has(id)),
+    replacedRecords: findByIds(changedIds, beforeById),
   };
 }
 

@@ -11,7 +11,6 @@ const IMPORT_UNDO_PATH = 'undo/lastImport.json';
 /** An `UndoEntry` whose `data` is reduced to its differences from the stored collections. */
 interface StoredUndoEntry extends Omit<UndoEntry, 'message' | 'data'> {
   diff: ImportDiff;
-  settings: AppData['settings'];
 }
 
 export const DELETE_IMPORT_UNDO: Write = { path: IMPORT_UNDO_PATH, data: null };
@@ -21,7 +20,7 @@ export function planImportUndoWrite(
   importedData: AppData,
 ): Write {
   const diff = createImportDiff(data, importedData);
-  const storedEntry: StoredUndoEntry = { ...fields, diff, settings: data.settings };
+  const storedEntry: StoredUndoEntry = { ...fields, diff };
   return { path: IMPORT_UNDO_PATH, data: storedEntry };
 }
 
@@ -33,10 +32,11 @@ export async function readImportUndo(
   const text = await stores.fileStore.readText(IMPORT_UNDO_PATH);
   const storedEntry = decodeValue<StoredUndoEntry>(text, isObject);
   if (storedEntry.status !== 'valid') return null;
-  const { diff, settings, ...fields } = storedEntry.data;
-  return { ...fields, data: { ...revertImportDiff(importedData, diff), settings } };
+  const { diff, ...fields } = storedEntry.data;
+  return { ...fields, data: { ...importedData, ...revertImportDiff(importedData, diff) } };
 }
 
-export function deleteImportUndo(stores: Stores): Promise<void> {
-  return stores.fileStore.deleteFile(IMPORT_UNDO_PATH);
+export async function deleteImportUndo({ fileStore }: Stores): Promise<void> {
+  const sizeBytes = await fileStore.getSizeBytes(IMPORT_UNDO_PATH);
+  if (sizeBytes !== null) await fileStore.deleteFile(IMPORT_UNDO_PATH);
 }

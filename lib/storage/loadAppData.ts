@@ -5,6 +5,7 @@ import {
   type AppData,
   type CollectionKey,
 } from './appData';
+import { deleteImportUndo } from './importUndoFile';
 import {
   createSessionNotices,
   readStoredNotices,
@@ -78,6 +79,8 @@ async function recoverCollections(
   );
   if (lostKeys.length === 0) return data;
 
+  // The undo file describes the records that were lost.
+  await deleteImportUndo(writer);
   const notice: StorageNotice = { type: snapshot ? 'snapshotRestored' : 'collectionsReset' };
   await commitTransaction(writer, [
     ...planCollectionWrites(data, lostKeys),

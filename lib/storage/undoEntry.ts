@@ -1,4 +1,5 @@
 import type { Session } from '@/lib/results/schemas';
+import type { SettingChange } from '@/lib/settings/settingChanges';
 
 import type { AppData } from './appData';
 
@@ -8,8 +9,9 @@ export interface UndoEntry {
   message?: string;
   /** Present only for an import, whose entry is stored and outlasts the bar. */
   importedAt?: string;
+  /** Undo restores its records. It reverts only `settingChanges`, so never the PIN or the mode. */
   data: AppData;
-  settingsAfterEdit: AppData['settings'];
+  settingChanges: SettingChange[];
   /** The previous versions of the sessions that the edit replaced or deleted. */
   sessions: Session[];
   savedSessionIds: string[];

@@ -39,7 +39,8 @@ function transformSource(source, path, options) {
     options.config.cacheDirectory,
     `${getCacheKey(source, path, options)}.json`,
   );
-  if (existsSync(cachePath)) return JSON.parse(readFileSync(cachePath, 'utf8'));
+  if (options.config.cache && existsSync(cachePath))
+    return JSON.parse(readFileSync(cachePath, 'utf8'));
   const result = selectTransformer(source, options).process(source, path, options);
   // Another worker may read the file at any moment.
   writeFileAtomic.sync(cachePath, JSON.stringify(result), { fsync: false });
