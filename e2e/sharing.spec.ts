@@ -108,5 +108,18 @@ test('reports a picture that does not match its hash as missing', async ({ page 
 
   await chooseFiles(getButton(page, /^Import a file/), createJsonFile(json));
 
-  await expect(page.getByText(`The picture for ${card.label} is missing.`)).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText(`The picture for ${card.label} is missing.`);
+});
+
+test('keeps the report open after a double click on Import', async ({ page }) => {
+  await page.clock.install({ time: '2027-01-04T09:00:00Z' });
+  await page.goto('/');
+  await chooseFiles(getButton(page, /^Import a file/), createJsonFile(await renderLessonsJson()));
+  await getButton(page, 'Import').hover();
+  await page.clock.pauseAt('2027-01-04T10:00:00Z');
+
+  await pressButton(page, 'Import');
+  await getButton(page, 'Done').click({ force: true });
+
+  await expect(page.getByRole('heading', { name: 'Lessons imported' })).toBeVisible();
 });

@@ -56,7 +56,9 @@ export function ImportSheet({
   const hasNextPackage = packageIndex + 1 < packages.length;
   const finishPackage = hasNextPackage ? onNextPackage : onClose;
   const reportTitle = t(`share.import.reportTitles.${content.packageType}`);
-  const rejectionNotices = packageIndex === 0 && <RejectedFileNotices files={rejectedFiles} />;
+  const rejectionNotices = packageIndex === 0 && (
+    <RejectedFileNotices title={t('share.import.skippedTitle')} files={rejectedFiles} />
+  );
   const omissionsNotice = (
     <WarningList title={t('share.omissions.title')} warnings={listImportOmissions(staged, t)} />
   );
@@ -68,7 +70,7 @@ export function ImportSheet({
       <Sheet
         stepKey="preview"
         title={t(`share.import.previewTitles.${content.packageType}`)}
-        onClose={commit.isSaving ? noop : finishPackage}
+        onClose={commit.isSaving ? noop : onClose}
       >
         {rejectionNotices}
         {omissionsNotice}
@@ -77,6 +79,7 @@ export function ImportSheet({
           restoredMediaCount={restoredMediaCount}
           commit={commit}
           commitOptions={{ transaction, undoMessage: reportTitle }}
+          cancelLabel={t(hasNextPackage ? 'share.import.skipFile' : 'common.cancel')}
           onCancel={finishPackage}
         />
       </Sheet>

@@ -16,6 +16,7 @@ export interface PreviewProps {
   commit: PackageCommit;
   commitOptions: CommitOptions;
   restoredMediaCount: number;
+  cancelLabel: string;
   onCancel: () => void;
 }
 
@@ -31,6 +32,7 @@ export function PreviewLayout({
   commit,
   commitOptions,
   createThunk,
+  cancelLabel,
   onCancel,
   children,
 }: PreviewLayoutProps): ReactNode {
@@ -50,12 +52,7 @@ export function PreviewLayout({
           isBusy={isSaving}
           onPress={() => startCommit(createThunk(commitOptions))}
         />
-        <Button
-          label={t('common.cancel')}
-          variant="plain"
-          isDisabled={isSaving}
-          onPress={onCancel}
-        />
+        <Button label={cancelLabel} variant="plain" isDisabled={isSaving} onPress={onCancel} />
       </View>
     </>
   );

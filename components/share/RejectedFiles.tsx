@@ -7,14 +7,19 @@ import type { RejectedFile } from '@/store/stageImportFiles';
 
 import { describeImportError } from './errorMessages';
 
-export function RejectedFileNotices({ files }: { files: RejectedFile[] }): ReactNode {
+interface RejectedFileNoticesProps {
+  files: RejectedFile[];
+  /** Defaults to the cause of each rejection. */
+  title?: string;
+}
+
+export function RejectedFileNotices({ files, title }: RejectedFileNoticesProps): ReactNode {
   const { t, i18n } = useTranslation();
   return files.map(({ fileName, error }, index) => {
     const { cause, advice } = describeImportError(error, i18n);
-    const lines = [advice, fileName && t('share.import.fileName', { fileName })];
-    return (
-      <Notice key={index} tone="error" title={cause} message={lines.filter(Boolean).join('\n')} />
-    );
+    const lines = [title && cause, advice, fileName && t('share.import.fileName', { fileName })];
+    const message = lines.filter(Boolean).join('\n');
+    return <Notice key={index} tone="error" title={title ?? cause} message={message} />;
   });
 }
 

@@ -24,6 +24,7 @@ export function describeImportUndo(entry: UndoEntry, data: AppData, t: TFunction
   return compact([
     added && t('share.undoImport.removes', { added }),
     replaced && t('share.undoImport.restores', { replaced }),
+    entry.settingChanges.length > 0 && t('share.undoImport.revertsSettings'),
     t('share.undoImport.keepsResults'),
   ]).join(' ');
 }

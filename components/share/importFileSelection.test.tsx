@@ -29,6 +29,14 @@ it('opens one file picker for a double tap', async () => {
   expect(services.filePicker.pickFiles).toHaveBeenCalledTimes(1);
 });
 
+it('skips one of several files', async () => {
+  await pickFromShare([createLessonsFile(), createResultsFile({})]);
+
+  await pressButton('Skip this file');
+
+  expect(await screen.findByRole('heading', { name: 'Import results' })).toBeOnTheScreen();
+});
+
 describe('rejected files', () => {
   it('tells the user to update the app for a newer format', async () => {
     await pickFromShare([createPackageFile({ formatVersion: 2 })]);

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Heading } from './Heading';
 import { ModalWindow } from './ModalWindow';
 import { SheetPanel } from './SheetPanel';
@@ -84,6 +85,7 @@ export function Sheet({
           {!isFooterScrolled && footerView}
         </SheetPanel>
       </KeyboardAvoidingView>
+      {stepKey !== undefined && <DoubleTapGuard key={stepKey} />}
     </ModalWindow>
   );
 }

@@ -91,6 +91,16 @@ defineScreens([
     },
   },
   {
+    name: 'share-import-several-files',
+    url: '/share',
+    async runSteps(page) {
+      const contents = [await renderLessonsJson(), { formatVersion: 1, sessions: SESSIONS }, {}];
+      const files = contents.map((json) => createJsonFile(json));
+      await chooseFiles(getButton(page, /^Import a file/), files);
+    },
+    expectedText: 'Skip this file',
+  },
+  {
     name: 'share-after-import',
     url: '/share',
     runSteps: finishLessonsImport,

@@ -159,6 +159,8 @@ export const share = {
     restoredMedia_one: '{{count}} missing picture or recording',
     restoredMedia_other: '{{count}} missing pictures or recordings',
     nextFile: 'Next file',
+    skipFile: 'Skip this file',
+    skippedTitle: 'One of your files was skipped',
     undo: 'Undo this import',
     rejectedTitle: 'Nothing was imported',
     fileName: 'File: {{fileName}}',
@@ -180,10 +182,11 @@ export const share = {
   },
   undoImport: {
     title: 'Undo the last import',
-    description: 'Imported {{date}}. You can undo it until your next edit.',
+    description: 'Imported {{date}}. You can undo it until your next edit or import.',
     question: 'Undo the last import?',
     removes: 'Removes {{added}}.',
     restores: 'Brings back the earlier version of {{replaced}}.',
+    revertsSettings: 'Brings back your earlier settings.',
     keepsResults: 'Results of lessons played here since then are kept.',
   },
   omissions: {

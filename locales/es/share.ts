@@ -168,6 +168,8 @@ export const share: Translation['share'] = {
     restoredMedia_one: '{{count}} imagen o grabación que faltaba',
     restoredMedia_other: '{{count}} imágenes o grabaciones que faltaban',
     nextFile: 'Siguiente archivo',
+    skipFile: 'Omitir este archivo',
+    skippedTitle: 'Se omitió uno de tus archivos',
     undo: 'Deshacer esta importación',
     rejectedTitle: 'No se ha importado nada',
     fileName: 'Archivo: {{fileName}}',
@@ -192,10 +194,11 @@ export const share: Translation['share'] = {
   },
   undoImport: {
     title: 'Deshacer la última importación',
-    description: 'Importado el {{date}}. Puedes deshacerlo hasta tu próximo cambio.',
+    description: 'Importado el {{date}}. Puedes deshacerlo hasta tu próximo cambio o importación.',
     question: '¿Deshacer la última importación?',
     removes: 'Quita {{added}}.',
     restores: 'Recupera la versión anterior de {{replaced}}.',
+    revertsSettings: 'Recupera tus ajustes anteriores.',
     keepsResults: 'Los resultados de las lecciones jugadas aquí desde entonces se conservan.',
   },
   omissions: {
