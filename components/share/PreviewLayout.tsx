@@ -1,10 +1,13 @@
+import noop from 'lodash/noop';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { SPINNER_DELAY_MS } from '@/constants/motion';
 import { SPACING } from '@/constants/theme';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
 import type { PackageContent } from '@/lib/packages/packageContent';
 import type { CommitOptions, ImportThunk } from '@/store/importThunks';
 
@@ -38,6 +41,7 @@ export function PreviewLayout({
 }: PreviewLayoutProps): ReactNode {
   const { t } = useTranslation();
   const { isSaving, errorMessage, startCommit } = commit;
+  const isBusy = useHasElapsed(SPINNER_DELAY_MS, isSaving) && isSaving;
   return (
     <>
       <PackageSummary content={content}>
@@ -48,11 +52,16 @@ export function PreviewLayout({
       <View style={styles.buttons}>
         {errorMessage !== undefined && <Notice tone="error" title={errorMessage} />}
         <Button
-          label={t(isSaving ? 'share.import.saving' : 'share.import.confirm')}
-          isBusy={isSaving}
+          label={t(isBusy ? 'share.import.saving' : 'share.import.confirm')}
+          isBusy={isBusy}
           onPress={() => startCommit(createThunk(commitOptions))}
         />
-        <Button label={cancelLabel} variant="plain" isDisabled={isSaving} onPress={onCancel} />
+        <Button
+          label={cancelLabel}
+          variant="plain"
+          isDisabled={isBusy}
+          onPress={isSaving ? noop : onCancel}
+        />
       </View>
     </>
   );

@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { SPINNER_DELAY_MS } from '@/constants/motion';
 import { OPACITY, RADIUS, SIZES, SPACING, type ColorRole } from '@/constants/theme';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
 
 import { createStyles, useTheme } from './theme';
 
@@ -18,12 +19,7 @@ export function Spinner({ variant = 'block', color = 'primary' }: SpinnerProps):
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const timerId = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timerId);
-  }, []);
+  const isVisible = useHasElapsed(SPINNER_DELAY_MS);
 
   return (
     <View
