@@ -46,11 +46,11 @@ const OPERATIONS = {
     const dataUrl = await readDataUrl(blob);
     return new Blob([dataUrl.slice(dataUrl.indexOf(',') + 1)]);
   },
-  readFiles: ({ location, paths }) => idbKeyval.getMany(paths, openStore(location)),
-  writeFiles: ({ location, files }) =>
+  readFiles: ({ storeLocation, paths }) => idbKeyval.getMany(paths, openStore(storeLocation)),
+  writeFiles: ({ storeLocation, files }) =>
     idbKeyval.setMany(
       files.map(({ path, bytes, type }) => [path, new Blob([bytes], { type })]),
-      openStore(location),
+      openStore(storeLocation),
     ),
 };
 

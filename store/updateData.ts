@@ -20,7 +20,7 @@ export interface UndoOptions {
 }
 
 interface UpdateOptions extends UndoOptions {
-  /** For a change that the user did not make. The last edit stays undoable, and Undo keeps it. */
+  /** For a change that the user did not make. It keeps the undo entry, and updates its data too. */
   isAutomatic?: boolean;
 }
 

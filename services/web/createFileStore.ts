@@ -30,13 +30,13 @@ export function createFileStore(): FileStore {
   const readInBatch = batchCalls((paths: string[]) =>
     paths.length < MIN_WORKER_READ_COUNT
       ? getMany<StoredFile | undefined>(paths, store)
-      : runFileWorker('readFiles', { location: STORE_LOCATION, paths }),
+      : runFileWorker('readFiles', { storeLocation: STORE_LOCATION, paths }),
   );
   const writeTextInBatch = batchCalls((entries: [string, string][]) => setMany(entries, store));
   const writeBytesInBatch = batchCalls((files: BinaryFile[]) =>
     runFileWorker(
       'writeFiles',
-      { location: STORE_LOCATION, files },
+      { storeLocation: STORE_LOCATION, files },
       files.map(({ bytes }) => bytes.buffer),
     ),
   );

@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { FilePicker, InputFile } from '../fileTransfer';
 import type { ImagePicker } from '../images';
 import { createInputFile } from './createInputFile';
+import { ensureFileWorker } from './runFileWorker';
 
 /** Windows and Linux do not count HEIC among `image/*`. */
 const IMAGE_TYPES = ['image/*', '.heic', '.heif'];
@@ -15,7 +16,13 @@ async function pickDocuments(types: string[], isMultiple: boolean): Promise<Inpu
 }
 
 export function createFilePicker(): FilePicker {
-  return { pickFiles: () => pickDocuments(['*/*'], true) };
+  return {
+    pickFiles() {
+      // The worker that parses the files starts while the user chooses them.
+      ensureFileWorker();
+      return pickDocuments(['*/*'], true);
+    },
+  };
 }
 
 export function createImagePicker(): ImagePicker {

@@ -20,10 +20,10 @@ interface Operations {
   parseJson: { input: { blob: Blob; base64Fields: readonly string[] }; result: unknown };
   encodeBase64: { input: Blob; result: Blob };
   readFiles: {
-    input: { location: StoreLocation; paths: string[] };
+    input: { storeLocation: StoreLocation; paths: string[] };
     result: (StoredFile | undefined)[];
   };
-  writeFiles: { input: { location: StoreLocation; files: BinaryFile[] }; result: void };
+  writeFiles: { input: { storeLocation: StoreLocation; files: BinaryFile[] }; result: void };
 }
 
 type Outcome = { result: unknown } | { error: unknown };
@@ -48,13 +48,17 @@ function startWorker(): Worker {
   return worker;
 }
 
+export function ensureFileWorker(): Worker {
+  return (sharedWorker ??= startWorker());
+}
+
 /** Runs one operation of public/file-worker.js. A worker that fails to load is replaced. */
 export async function runFileWorker<Name extends keyof Operations>(
   operationName: Name,
   input: Operations[Name]['input'],
   transferredBuffers: Transferable[] = [],
 ): Promise<Operations[Name]['result']> {
-  const worker = (sharedWorker ??= startWorker());
+  const worker = ensureFileWorker();
   const requestId = uniqueId();
   const outcome = await new Promise<Outcome>((resolve) => {
     worker.postMessage({ requestId, operationName, input }, transferredBuffers);
