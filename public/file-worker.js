@@ -24,6 +24,18 @@ async function decodeFile(value, transferredBuffers) {
   return { bytes, hash };
 }
 
+/** For a large file, Chromium decodes a stream faster than it runs `blob.text()`. */
+async function readText(blob) {
+  let text = '';
+  const textWriter = new WritableStream({
+    write(chunk) {
+      text += chunk;
+    },
+  });
+  await blob.stream().pipeThrough(new TextDecoderStream()).pipeTo(textWriter);
+  return text;
+}
+
 function readDataUrl(blob) {
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
@@ -35,7 +47,7 @@ function readDataUrl(blob) {
 
 const OPERATIONS = {
   async parseJson({ blob, base64Fields }, transferredBuffers) {
-    const root = JSON.parse(await blob.text());
+    const root = JSON.parse(await readText(blob));
     for (const members of base64Fields.map((field) => root[field])) {
       if (typeof members !== 'object') continue;
       for (const key in members) members[key] = await decodeFile(members[key], transferredBuffers);
