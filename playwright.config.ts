@@ -30,7 +30,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 3,
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -55,7 +55,8 @@ export default defineConfig({
       name: 'production',
       testMatch: '*.spec.ts',
       testIgnore: 'deployment/*',
-      use: { baseURL: getServerUrl(PRODUCTION_PORT) },
+      // Playwright clears the storage of a reused context, but not its permissions.
+      use: { baseURL: getServerUrl(PRODUCTION_PORT), reuseContext: true },
     },
     { name: 'axe', grep: /@axe/, ...SCREENS_PROJECT },
     { name: 'screenshots', grep: /@screenshot/, ...SCREENS_PROJECT },

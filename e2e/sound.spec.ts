@@ -1,6 +1,8 @@
 import { expect, test } from './support/fixtures';
 import { pressButton } from './support/pageActions';
 
+test.afterEach(({ context }) => context.clearPermissions());
+
 test('records a voice clip as a WAV file that plays to its end', async ({ page, context }) => {
   await context.grantPermissions(['microphone']);
   await page.addInitScript(() => {
