@@ -1,16 +1,26 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { advanceTime } from './renderApp';
 
 const FRAME_DURATION_MS = 17;
 
-export function getButton(name: string | RegExp): ReturnType<typeof screen.getByRole> {
+type HostElement = ReturnType<typeof screen.getByRole>;
+
+export function getButton(name: string | RegExp): HostElement {
   return screen.getByRole('button', { name });
+}
+
+/** Tries the label first, because a role query with a name checks twice for hidden ancestors. */
+function getControl(role: string, name: string | RegExp): HostElement {
+  const [control, ...otherControls] = screen
+    .queryAllByLabelText(name)
+    .filter(({ props }) => props.accessible && props.role === role);
+  return control && otherControls.length === 0 ? control : screen.getByRole(role, { name });
 }
 
 /** Presses a control, then settles its effects, including a sheet that opens on the next frame. */
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press(await waitFor(() => getControl(role, name)));
   await advanceTime(0);
   await advanceTime(FRAME_DURATION_MS);
 }
