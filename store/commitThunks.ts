@@ -22,7 +22,7 @@ import { setSummaries } from './sessionsSlice';
 import { addNotices } from './storageSlice';
 import type { AppThunk } from './types';
 import { setUndoEntry } from './undoSlice';
-import { trackChanges, type DataUpdate, type UndoOptions } from './updateData';
+import { updateBackupStatus, type DataUpdate, type UndoOptions } from './updateData';
 
 // A thunk that takes a `Writer` is a step of a task that is already in the write queue.
 
@@ -90,7 +90,7 @@ export function commitEdit(writer: Writer, edit: Edit): AppThunk<Promise<void>> 
     const removed = summaries.filter((summary) => affectedIds.has(summary.id));
     const previous = getState().data;
     const updated = update?.(previous) ?? previous;
-    const next = trackChanges(previous, updated);
+    const next = updateBackupStatus(previous, updated);
 
     let undoEntry: UndoEntry | null = null;
     if (undoMessage) {

@@ -29,7 +29,7 @@ function hasChangedRecords(previous: AppData, next: AppData): boolean {
 }
 
 /** Marks the backup as outdated if a record has changed. Returns `previous` if nothing has. */
-export function trackChanges(previous: AppData, next: AppData): AppData {
+export function updateBackupStatus(previous: AppData, next: AppData): AppData {
   if (hasChangedRecords(previous, next)) return markBackupOutdated(next, new Date());
   return next.settings === previous.settings ? previous : next;
 }
@@ -65,7 +65,7 @@ function saveUpdate(update: DataUpdate, options: UpdateOptions): AppThunk<Promis
   return enqueueWrite(async (writer, dispatch, getState) => {
     const { undoMessage, isAutomatic = false } = options;
     const { data: previous, undo } = getState();
-    const next = trackChanges(previous, update(previous));
+    const next = updateBackupStatus(previous, update(previous));
     if (next === previous) return;
     const isEdit = !isAutomatic && hasChangedRecords(previous, next);
     if (isEdit) await discardImportUndo(writer, getState());
