@@ -1,5 +1,7 @@
 const { availableParallelism } = require('node:os');
 
+const { createTransformConfig } = require('./test/jest/createTransformConfig');
+
 /** Packages that ship only ES modules or Flow, and so must be compiled for Jest. */
 const UNCOMPILED_PACKAGE_PREFIXES = [
   '@expo',
@@ -22,7 +24,10 @@ const UNCOMPILED_PACKAGE_PREFIXES = [
 ];
 
 /** These do not import React Native, so a second preset would run the same code again. */
-const PLATFORM_INDEPENDENT_TESTS = '<rootDir>/(lib|locales|plugins|store)/';
+const PLATFORM_INDEPENDENT_TESTS = [
+  '<rootDir>/(lib|locales|plugins|scripts|services/web|store)/',
+  '<rootDir>/app\\.config\\.test\\.ts',
+];
 
 function createProject(platform, ignoredTests = []) {
   return {
@@ -39,16 +44,13 @@ function createProject(platform, ignoredTests = []) {
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
     },
-    transform: {
-      '\\.m?[jt]sx?$': ['<rootDir>/test/jest/sharedTransformer.js', { platform }],
-    },
+    transform: createTransformConfig(platform),
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`],
   };
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android', [PLATFORM_INDEPENDENT_TESTS])],
-  testSequencer: '<rootDir>/test/jest/CompileOnceSequencer.js',
+  projects: [createProject('ios'), createProject('android', PLATFORM_INDEPENDENT_TESTS)],
   // The first screen test on a cold cache compiles the whole app.
   testTimeout: 180_000,
   // Jest's default on two cores is one worker. Each worker needs about 2 GB of memory.
