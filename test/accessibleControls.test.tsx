@@ -22,26 +22,38 @@ function openUrl(url) {
   return renderApp({ url, data, sessions, settings: { mode } });
 }
 
-/** Reads `accessibilityLabel`, the prop that reaches the native view. */
 function listControls() {
   return screen.UNSAFE_root.findAll(
     ({ type, props }) =>
       typeof type === 'string' &&
       props.accessible !== false &&
       (props.onClick !== undefined || TYPES_WITH_NATIVE_ROLE.includes(type)),
-  )
-    .filter((element) => !isHiddenFromAccessibility(element))
-    .map(({ type, props }) => ({
-      role: TYPES_WITH_NATIVE_ROLE.includes(type) ? type : props.role,
-      // Jest's TextInput mock omits the real component's translation of aria-label.
-      name: type === 'TextInput' ? props['aria-label'] : props.accessibilityLabel,
-    }));
+  );
+}
+
+/** Reads `accessibilityLabel`, the prop that reaches the native view. */
+function getRoleAndName({ type, props }) {
+  return {
+    role: TYPES_WITH_NATIVE_ROLE.includes(type) ? type : props.role,
+    // Jest's TextInput mock omits the real component's translation of aria-label.
+    name: type === 'TextInput' ? props['aria-label'] : props.accessibilityLabel,
+  };
+}
+
+function isMissingRoleOrName(control) {
+  const { role, name } = getRoleAndName(control);
+  return !role || !name;
+}
+
+function isAccessible(control) {
+  return !isHiddenFromAccessibility(control);
 }
 
 function expectRolesAndNames() {
   const controls = listControls();
-  expect(controls).not.toHaveLength(0);
-  expect(controls.filter(({ role, name }) => !role || !name)).toEqual([]);
+  const invalidControls = controls.filter(isMissingRoleOrName).filter(isAccessible);
+  expect(controls.some(isAccessible)).toBe(true);
+  expect(invalidControls.map(getRoleAndName)).toEqual([]);
 }
 
 describe('every control has a role and a name', () => {

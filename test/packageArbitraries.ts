@@ -12,6 +12,7 @@ const textArbitrary = fc
   .oneof(fc.string(), fc.string({ unit: 'binary' }), fc.string({ unit: 'grapheme' }))
   .map(normalizeText)
   .filter((text) => text !== '' && countCharacters(text) <= MAX_CATEGORY_NAME_LENGTH);
+const colorArbitrary = fc.stringMatching(/^#[0-9a-fA-F]{6}$/);
 const originIdArbitrary = fc.uuid();
 
 function createIds(prefix: string, count: number): string[] {
@@ -27,7 +28,7 @@ function createCategoryArbitrary(id: string, cardIds: string[]): fc.Arbitrary<Ca
   const fields = {
     name: textArbitrary,
     cardIds: fc.shuffledSubarray(cardIds),
-    color: fc.stringMatching(/^#[0-9a-fA-F]{6}$/),
+    color: colorArbitrary,
     originId: originIdArbitrary,
   };
   return fc
