@@ -5,6 +5,7 @@ import { indexById } from '@/lib/library/indexById';
 import { resolveLesson, type LibraryIndex } from '@/lib/library/resolveLesson';
 import { sortCardsByLabel } from '@/lib/library/searchCards';
 import { foldText } from '@/lib/text/foldText';
+import { padNumbers } from '@/lib/text/padNumbers';
 
 import { selectCards, selectCategories, selectLessons } from './selectors';
 
@@ -18,7 +19,7 @@ export const selectLibraryIndex = createSelector(
 export const selectSortedCards = createSelector([selectCards], sortCardsByLabel);
 
 export const selectSortedCategories = createSelector([selectCategories], (categories) =>
-  sortBy(categories, (category) => foldText(category.name)),
+  sortBy(categories, (category) => padNumbers(foldText(category.name))),
 );
 
 /** Every lesson, drafts included, in the order of creation. */

@@ -23,3 +23,9 @@ it('sorts without regard to case and accents', () => {
 
   expect(labels.slice(0, 3)).toEqual(['apple', 'Éclair', 'Straße']);
 });
+
+it('sorts the numbers in labels by value', () => {
+  const numberCards = ['10', '9', '100'].map((label) => createCard({ label }));
+
+  expect(sortCardsByLabel(numberCards).map((card) => card.label)).toEqual(['9', '10', '100']);
+});

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
 import { foldText } from '@/lib/text/foldText';
+import { padNumbers } from '@/lib/text/padNumbers';
 
 import type { Card, Category } from './schemas';
 
@@ -17,7 +18,7 @@ function getFoldedLabel(card: Card): string {
 }
 
 export function sortCardsByLabel(cards: readonly Card[]): Card[] {
-  return sortBy(cards, getFoldedLabel);
+  return sortBy(cards, (card) => padNumbers(getFoldedLabel(card)));
 }
 
 export function searchCards(cards: readonly Card[], query: string): readonly Card[] {
