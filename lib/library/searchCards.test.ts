@@ -24,8 +24,11 @@ it('sorts without regard to case and accents', () => {
   expect(labels.slice(0, 3)).toEqual(['apple', 'Éclair', 'Straße']);
 });
 
-it('sorts the numbers in labels by value', () => {
-  const numberCards = ['10', '9', '100'].map((label) => createCard({ label }));
+it.each([
+  ['integers', ['9', '10', '100']],
+  ['decimals', ['0.125', '0.25', '0.5']],
+])('sorts %s in labels by value', (_description, expectedLabels) => {
+  const numberCards = expectedLabels.map((label) => createCard({ label })).reverse();
 
-  expect(sortCardsByLabel(numberCards).map((card) => card.label)).toEqual(['9', '10', '100']);
+  expect(sortCardsByLabel(numberCards).map((card) => card.label)).toEqual(expectedLabels);
 });

@@ -17,6 +17,7 @@ function getFoldedLabel(card: Card): string {
   return foldedLabel;
 }
 
+/** Compares folded labels, because a collator is slow on thousands of cards. */
 export function sortCardsByLabel(cards: readonly Card[]): Card[] {
   return sortBy(cards, (card) => padNumbers(getFoldedLabel(card)));
 }

@@ -10,5 +10,5 @@ it("follows the language's alphabet", () => {
 });
 
 it('sorts the numbers in names by value', () => {
-  expect(sortNames(['Pupil 10', 'Pupil 2'], 'en')).toEqual(['Pupil 2', 'Pupil 10']);
+  expect(sortNames(['Student 10', 'Student 2'], 'en')).toEqual(['Student 2', 'Student 10']);
 });
