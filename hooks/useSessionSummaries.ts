@@ -1,6 +1,6 @@
-import noop from 'lodash/noop';
 import { useEffect } from 'react';
 
+import { createFailureLogger } from '@/services/shared/createFailureLogger';
 import { resetSummaries, type SessionsState } from '@/store/sessionsSlice';
 import { loadSessionSummaries } from '@/store/sessionThunks';
 
@@ -13,7 +13,9 @@ export function useSessionSummaries(): SessionsState & { retryLoad: () => void }
 
   useEffect(() => {
     // The thunk also reports its failure in `status`, which is what a screen shows.
-    if (status === 'loading') dispatch(loadSessionSummaries()).catch(noop);
+    if (status === 'loading') {
+      dispatch(loadSessionSummaries()).catch(createFailureLogger('loadSessionSummaries'));
+    }
   }, [dispatch, status]);
 
   return { status, summaries, retryLoad: () => dispatch(resetSummaries()) };

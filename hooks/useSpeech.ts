@@ -35,7 +35,8 @@ function createSpeaker(
     const path = getAudioPath(audioHash);
     try {
       return (await fileStore.getSizeBytes(path)) === null ? null : await fileStore.loadUri(path);
-    } catch {
+    } catch (error) {
+      console.warn(`Loading ${path} failed`, error);
       return null;
     }
   }

@@ -4,6 +4,7 @@ import { findMissingMedia, type MissingMedia } from '@/lib/packages/packageMedia
 import { getAsciiSizeBytes, type PackageSources } from '@/lib/packages/packageSections';
 import { serializePackage } from '@/lib/packages/serializePackage';
 import type { ExportDestination } from '@/services/fileTransfer';
+import { createFailureLogger } from '@/services/shared/createFailureLogger';
 
 import { exportFile, type FileDelivery } from './exportFile';
 import { readSessions } from './sessionThunks';
@@ -46,8 +47,8 @@ export function exportPackage(
     const sources: PackageSources = {
       async readBase64(path) {
         const readFile = fileStore.readBase64Blob ?? fileStore.readBase64;
-        const base64 = await readFile(path).catch(() => null);
-        if (base64 === null || getAsciiSizeBytes(base64) === 0) return null;
+        const base64 = await readFile(path).catch(createFailureLogger(`Reading ${path}`));
+        if (!base64 || getAsciiSizeBytes(base64) === 0) return null;
         exportedPaths.add(path);
         return base64;
       },

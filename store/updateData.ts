@@ -4,6 +4,7 @@ import { LOCKED_EMPTY_DATA } from '@/lib/storage/loadAppData';
 import { saveAppData } from '@/lib/storage/saveAppData';
 import { applyWrite } from '@/lib/storage/transaction';
 import type { Writer } from '@/lib/storage/writeQueue';
+import { createFailureLogger } from '@/services/shared/createFailureLogger';
 
 import { setData } from './dataSlice';
 import { enqueueWrite } from './enqueueWrite';
@@ -55,8 +56,8 @@ async function discardImportUndo(writer: Writer, { data, undo }: RootState): Pro
   if (!undo?.importedAt) return;
   // A rollback that rejects would block the write queue for as long as the disk is full.
   writer.addRollback(() =>
-    applyWrite(writer, planImportUndoWrite(undo, data)).catch((error: unknown) =>
-      console.warn('Restoring the import undo file failed', error),
+    applyWrite(writer, planImportUndoWrite(undo, data)).catch(
+      createFailureLogger('Restoring the import undo file'),
     ),
   );
 }

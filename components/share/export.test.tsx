@@ -102,6 +102,7 @@ describe('Export lessons', () => {
   });
 
   it('finishes and names the card when one image cannot be read', async () => {
+    captureWarnings();
     const services = await openExportSheet();
     services.disk.failReads((path) => path === getImagePath(LIBRARY.cards[1].imageHash));
 
@@ -256,6 +257,7 @@ describe('backup', () => {
   );
 
   it('offers no backup while the results cannot be read', async () => {
+    captureWarnings();
     const services = createFakeServices();
     await renderApp({ data: LIBRARY, sessions: SESSIONS, services });
     services.disk.failReads((name) => name.startsWith('sessions:'));

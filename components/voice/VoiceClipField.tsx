@@ -13,6 +13,7 @@ import { Section } from '@/components/ui/Section';
 import { Surface } from '@/components/ui/Surface';
 import { useServices } from '@/hooks/useServices';
 import { getAudioPath } from '@/lib/storage/filePaths';
+import { createFailureLogger } from '@/services/shared/createFailureLogger';
 
 import { RecordingSheet } from './RecordingSheet';
 import type { RecordingResult } from './useVoiceRecorder';
@@ -58,8 +59,8 @@ export function VoiceClipField({
   }
 
   async function playClip(hash: string): Promise<void> {
-    const uri = await fileStore.loadUri(getAudioPath(hash)).catch(() => null);
-    if (uri === null) setMissingHash(hash);
+    const uri = await fileStore.loadUri(getAudioPath(hash)).catch(createFailureLogger('loadUri'));
+    if (!uri) setMissingHash(hash);
     else await audioPlayer.playClip(uri);
   }
 
