@@ -45,7 +45,7 @@ export function Notice({
   message,
   icon = TONES[tone].icon,
   leading,
-  isAnnounced = tone === 'error',
+  isAnnounced,
   onDismiss,
   children,
 }: NoticeProps): ReactNode {
@@ -53,7 +53,8 @@ export function Notice({
   const { colors } = useTheme();
   const { isStacked } = useLayout();
   const { color, container } = TONES[tone];
-  useAnnouncement(isAnnounced ? joinLabelParts(title, message) : undefined);
+  const hasAnnouncement = isAnnounced ?? tone === 'error';
+  useAnnouncement(hasAnnouncement ? joinLabelParts(title, message) : undefined);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[container] }]}>

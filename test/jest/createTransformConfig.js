@@ -1,30 +1,29 @@
+const escapeRegExp = require('lodash/escapeRegExp');
+const { join } = require('node:path');
+
+const TEST_DIRECTORY_PATTERN = escapeRegExp(join(__dirname, '../'));
+
 const JAVASCRIPT_PARSER = { syntax: 'ecmascript', jsx: true };
 const TYPESCRIPT_PARSER = { syntax: 'typescript' };
 const FLOW_PARSER = { syntax: 'flow', jsx: true, all: true, components: true, enums: true };
 
 /** Like Metro's inlineRequires: a test file compiles and evaluates only the modules that it uses. */
-const ALL_IMPORTS = { patterns: ['.*'] };
+const LAZY_IMPORT_CONFIG = { patterns: ['.*'] };
 
-function createSwcTransform(platform, { parser, lazy = ALL_IMPORTS, reactCompiler = false }) {
+function createSwcTransform(
+  platform,
+  { parser, lazy = LAZY_IMPORT_CONFIG, reactCompiler = false },
+) {
   const transform = {
     react: { runtime: 'automatic' },
     reactCompiler,
-    // Expo's Babel preset also assigns class fields and inlines the platform.
+    // React Native's classes redeclare inherited fields, which must be assigned and not redefined.
     useDefineForClassFields: false,
-    optimizer: {
-      simplify: false,
-      globals: { envs: [], vars: { 'process.env.EXPO_OS': JSON.stringify(platform) } },
-    },
+    optimizer: { globals: { vars: { 'process.env.EXPO_OS': JSON.stringify(platform) } } },
   };
-  return [
-    '@swc/jest',
-    {
-      jsc: { parser, transform, target: 'es2021' },
-      module: { lazy },
-      inputSourceMap: false,
-      inlineSourcesContent: false,
-    },
-  ];
+  // Jest reads a module's inline source map again for every test file, so the maps are kept small.
+  const sourceMapOptions = { inputSourceMap: false, inlineSourcesContent: false };
+  return ['@swc/jest', { jsc: { parser, transform }, module: { lazy }, ...sourceMapOptions }];
 }
 
 function createBabelTransform(platform) {
@@ -42,13 +41,13 @@ function createBabelTransform(platform) {
 /** Returns Jest's `transform` option. The first pattern that matches a file's path applies. */
 function createTransformConfig(platform) {
   return {
-    // These define worklets, for which only Babel has a plugin.
+    // These call Reanimated's hooks, which need the worklets plugin. It exists only for Babel.
     '/(components/player/stage|node_modules/react-native-sortables)/':
       createBabelTransform(platform),
     '/node_modules/@?react-native/.+\\.js$': createSwcTransform(platform, { parser: FLOW_PARSER }),
     '/node_modules/.+\\.tsx?$': createSwcTransform(platform, { parser: TYPESCRIPT_PARSER }),
     // Test helpers register their hooks and mocks on import.
-    '(/test/.+|\\.test)\\.tsx?$': createSwcTransform(platform, {
+    [`(${TEST_DIRECTORY_PATTERN}.+|\\.test)\\.tsx?$`]: createSwcTransform(platform, {
       parser: TYPESCRIPT_PARSER,
       lazy: false,
     }),
