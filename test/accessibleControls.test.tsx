@@ -45,14 +45,14 @@ function isMissingRoleOrName(control) {
   return !role || !name;
 }
 
-function isAccessible(control) {
+function isExposedToAccessibility(control) {
   return !isHiddenFromAccessibility(control);
 }
 
 function expectRolesAndNames() {
   const controls = listControls();
-  const invalidControls = controls.filter(isMissingRoleOrName).filter(isAccessible);
-  expect(controls.some(isAccessible)).toBe(true);
+  const invalidControls = controls.filter(isMissingRoleOrName).filter(isExposedToAccessibility);
+  expect(controls.some(isExposedToAccessibility)).toBe(true);
   expect(invalidControls.map(getRoleAndName)).toEqual([]);
 }
 

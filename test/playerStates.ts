@@ -74,7 +74,7 @@ export function endFeedback(state: PlayerState): PlayerState {
 }
 
 /** Gives one answer per element of `results`, true for a correct one, and ends each feedback. */
-export function giveAnswers(initialState: PlayerState, results: boolean[]): PlayerState {
+export function submitAnswers(initialState: PlayerState, results: boolean[]): PlayerState {
   return results.reduce(
     (state, isCorrect) => endFeedback(tapTarget(state, findTarget(state, isCorrect))),
     initialState,

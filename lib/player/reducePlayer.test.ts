@@ -6,8 +6,8 @@ import {
   createResolvedLesson,
   endFeedback,
   findTarget,
-  giveAnswers,
   startSession,
+  submitAnswers,
   tapTarget,
 } from '@/test/playerStates';
 
@@ -41,7 +41,7 @@ describe('input guard', () => {
   });
 
   it('ignores a press that began on the previous card', () => {
-    const state = giveAnswers(startSession(), [true]);
+    const state = submitAnswers(startSession(), [true]);
     const press = { startedAtMs: 400, inputMethod: 'touch' };
 
     expect(
@@ -72,7 +72,7 @@ describe('pause', () => {
 });
 
 describe('retry pass', () => {
-  const startRetryPass = (results) => giveAnswers(startSession({ retryWrong: true }), results);
+  const startRetryPass = (results) => submitAnswers(startSession({ retryWrong: true }), results);
 
   it('repeats the missed cards with its own counter', () => {
     const state = startRetryPass([false, true, false, true, true, true]);
@@ -120,20 +120,20 @@ describe('Keep trying', () => {
   const initialState = startSession({ method: 'keepTrying' });
 
   it('keeps the card and fades the wrong target', () => {
-    const state = giveAnswers(initialState, [false]);
+    const state = submitAnswers(initialState, [false]);
 
     expect(state.trialIndex).toBe(0);
     expect(getStatuses(state)).toEqual({ wrong: 'dimmed', correct: 'idle' });
   });
 
   it('ignores the faded target', () => {
-    const state = giveAnswers(initialState, [false]);
+    const state = submitAnswers(initialState, [false]);
 
     expect(tapWrongTarget(state)).toBe(state);
   });
 
   it('scores only the first choice', () => {
-    expect(buildSummary(giveAnswers(initialState, [false, true])).score.correct).toBe(0);
+    expect(buildSummary(submitAnswers(initialState, [false, true])).score.correct).toBe(0);
   });
 });
 

@@ -70,7 +70,7 @@ function calculateZScore(choices: Choice[], { targetIndex, choiceCount }: Positi
   return excessCount > 0 ? excessCount / Math.sqrt(errorCount * variancePerError) : 0;
 }
 
-function testPosition(choices: Choice[], targetIndex: number): PositionBias | undefined {
+function evaluatePositionBias(choices: Choice[], targetIndex: number): PositionBias | undefined {
   const opportunities = choices.filter((choice) => isWrongTarget(choice, targetIndex));
   const hasMinChoiceFraction = (group: Choice[]): boolean =>
     countChoicesOf(group, targetIndex) >= MIN_CHOICE_FRACTION * group.length;
@@ -91,7 +91,7 @@ function testPosition(choices: Choice[], targetIndex: number): PositionBias | un
 export function findPositionBias(sessions: readonly Session[]): PositionBias | undefined {
   const choices = sessions.flatMap(getChoices);
   const biases = range(MAX_LESSON_CATEGORY_COUNT).flatMap(
-    (targetIndex) => testPosition(choices, targetIndex) ?? [],
+    (targetIndex) => evaluatePositionBias(choices, targetIndex) ?? [],
   );
   return maxBy(biases, (bias) => bias.choiceCount / bias.opportunityCount);
 }
