@@ -33,6 +33,16 @@ test('draws a focus ring on the control that Tab reaches', async ({ page }) => {
   await expect(getButton(page, 'Categories')).toHaveCSS('outline', /solid 3px/);
 });
 
+test('focuses the heading of a section that is opened again from the sidebar', async ({ page }) => {
+  await page.goto('/categories');
+  await getButton(page, 'Create a category').focus();
+  await pressButton(page, 'Lessons');
+
+  await pressButton(page, 'Categories');
+
+  await expect(getPageHeading(page, 'Categories')).toBeFocused();
+});
+
 test('closes a dialog with Escape', async ({ page }) => {
   await openEditedCategory(page);
   await pressButton(page, 'Close');

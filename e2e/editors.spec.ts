@@ -121,3 +121,12 @@ test('chooses a radio with an arrow key', async ({ page }) => {
 
   await expect(page.getByRole('radio', { name: 'None' })).toBeChecked();
 });
+
+test('returns the focus to the card that opened the editor', async ({ page }) => {
+  await openWithSampleData(page, '/cards');
+  await getButton(page, 'Banana').press('Enter');
+
+  await getButton(page, 'Save').press('Enter');
+
+  await expect(getButton(page, 'Banana')).toBeFocused();
+});

@@ -14,6 +14,8 @@ export interface ScreenReaderService {
   announceText(text: string): Promise<void>;
   /** Moves the screen reader's cursor, and on desktop the keyboard focus, to `view`. */
   focusView(view: View): void;
+  /** Desktop only. Focuses the button through which the user left the page, or else `heading`. */
+  focusPage?(heading: View): void;
 }
 
 export interface KeyEvent {

@@ -11,7 +11,7 @@ interface PageFocusEffectsProps {
 }
 
 /**
- * Sets the window title and moves a screen reader to the heading when the page gains focus. It is a
+ * Sets the window title and moves a screen reader into the page when that gains focus. It is a
  * component, because `useFocusEffect` renders its caller a second time after mounting.
  */
 export function PageFocusEffects({ title, titleRef }: PageFocusEffectsProps): ReactNode {
@@ -19,7 +19,8 @@ export function PageFocusEffects({ title, titleRef }: PageFocusEffectsProps): Re
   useWindowTitle(title);
   useFocusEffect(
     useCallback(() => {
-      if (titleRef.current) screenReader.focusView(titleRef.current);
+      const focusPage = screenReader.focusPage ?? screenReader.focusView;
+      if (titleRef.current) focusPage(titleRef.current);
     }, [screenReader, titleRef]),
   );
   return null;

@@ -1,7 +1,9 @@
 import noop from 'lodash/noop';
+import type { View } from 'react-native';
 
 import type { ScreenReaderService } from '../accessibility';
 import { restoreLostFocus } from './restoreLostFocus';
+import { trackPageFocus } from './trackPageFocus';
 
 /** Long enough for a busy screen reader to reach the message. */
 const MESSAGE_LIFETIME_MS = 10_000;
@@ -16,9 +18,22 @@ function createLiveRegion(): HTMLElement {
   return region;
 }
 
+/** In react-native-web a view's ref is its DOM element. */
+function getElement(view: View): HTMLElement {
+  return view as unknown as HTMLElement;
+}
+
+function focusView(view: View): void {
+  const element = getElement(view);
+  // An element that is not focusable reads -1, and becomes focusable when that is assigned.
+  if (element.tabIndex < 0) element.tabIndex = -1;
+  element.focus({ preventScroll: true });
+}
+
 export function createScreenReader(): ScreenReaderService {
   // A screen reader announces changes only in a region that it already knows.
   const liveRegion = createLiveRegion();
+  const findLastFocusedButton = trackPageFocus();
   restoreLostFocus();
 
   return {
@@ -32,12 +47,11 @@ export function createScreenReader(): ScreenReaderService {
       liveRegion.append(message);
       setTimeout(() => message.remove(), MESSAGE_LIFETIME_MS);
     },
-    focusView(view) {
-      // In react-native-web a view's ref is its DOM element.
-      const element = view as unknown as HTMLElement;
-      // An element that is not focusable reads -1, and becomes focusable when that is assigned.
-      if (element.tabIndex < 0) element.tabIndex = -1;
-      element.focus({ preventScroll: true });
+    focusView,
+    focusPage(heading) {
+      const button = findLastFocusedButton(getElement(heading));
+      if (button) button.focus({ preventScroll: true });
+      else focusView(heading);
     },
   };
 }
