@@ -31,6 +31,12 @@ it('saves one card per image, labelled from its file name', async () => {
   expect(await readCardLabels(services)).toEqual(['Red apple', 'Pear']);
 });
 
+it('includes the file name in the accessible name of a label field', async () => {
+  await openBatch(['IMG_2040.jpg', 'IMG_2041.jpg']);
+
+  expect(await screen.findByLabelText('Label for picture 2, IMG_2041.jpg')).toBeOnTheScreen();
+});
+
 it('opens when several images are picked for a new card', async () => {
   const { services, getPathname } = await renderApp({ url: '/card/new' });
   await pickImages(services, 'Add image', ['apple.png', 'pear.jpg']);

@@ -6,6 +6,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
 import { IconButton } from '@/components/ui/IconButton';
+import { joinLabelParts } from '@/components/ui/RowContent';
 import { Surface } from '@/components/ui/Surface';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
@@ -81,7 +82,8 @@ export function BatchRow({
               // The list recycles rows. A focused field must not pass to another image.
               key={cardId}
               ref={inputRef}
-              label={t('batch.labelField', { position })}
+              // Without sight, the file name is the only way to tell the pictures apart.
+              label={joinLabelParts(t('batch.labelField', { position }), item.fileName)}
               isLabelHidden
               placeholder={t('cards.label')}
               value={item.label}

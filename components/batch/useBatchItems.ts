@@ -14,6 +14,7 @@ import type { QueuedImage } from './useImageQueue';
 
 /** One row of the review list. Its `cardId` is the id that a new card would get. */
 export interface BatchItem extends CardBatchEntry {
+  fileName: string;
   queueIndex: number;
   /** A card that already has this image, used in place of a new one while it is set. */
   existingCard?: Card;
@@ -41,6 +42,7 @@ export function useBatchItems(initialItems: readonly BatchItem[]): BatchItems {
         formatPathSegment(file.directoryName ?? ''),
         MAX_CATEGORY_NAME_LENGTH,
       ),
+      fileName: file.name,
       queueIndex: firstQueueIndex + queueIndex,
       existingCard: cards.find((card) => card.imageHash === imageHash),
     };
