@@ -15,6 +15,8 @@ it.each([
   ['pin\u0303a.png', 'Piña'],
   ['b.png', 'b'],
   ['7.png', '7'],
+  ['2.25.png', '2.25'],
+  ['5-3.png', '5-3'],
 ])('derives a label from %s', (fileName, expectedLabel) => {
   expect(getLabelFromFileName(fileName)).toBe(expectedLabel);
 });

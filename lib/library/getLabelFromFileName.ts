@@ -5,6 +5,7 @@ import { normalizeText, truncateText } from '@/lib/text/normalizeText';
 
 const EXTENSION = /\.[a-z][a-z0-9]{1,4}$/i;
 const COPY_SUFFIX = /(\s*\(\d+\)|(\s+-)?\s+copy(\s+\d+)?)+$/i;
+const DECIMAL_OR_SUBTRACTION = /^\d{1,3}[.,-]\d{1,3}$/;
 const GENERATED_NAME_PATTERNS = [
   /^(img|image|photo|picture|pic|scan|dsc[nf]?|dji|gopr|mvimg|pxl|win|signal|received|fb img)([ -]?e?\d|$)/i,
   /^(screenshot|screen shot|whatsapp image|pasted image|captura de pantalla)\b/i,
@@ -28,6 +29,7 @@ export function formatPathSegment(name: string): string {
 /** Returns the label that a file name suggests, or '' for a name that a camera or app generated. */
 export function getLabelFromFileName(fileName: string): string {
   const baseName = fileName.replace(EXTENSION, '').replace(COPY_SUFFIX, '');
+  if (DECIMAL_OR_SUBTRACTION.test(baseName)) return baseName;
   const label = formatPathSegment(baseName);
   const isGenerated = GENERATED_NAME_PATTERNS.some(
     (pattern) => pattern.test(label) || pattern.test(baseName),
