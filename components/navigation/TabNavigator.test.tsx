@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createLibrary } from '@/test/records';
 import { advanceTime, renderApp } from '@/test/renderApp';
@@ -32,4 +32,18 @@ it('shows a change that was made while the tab was hidden', async () => {
   await pressButton('Lessons');
 
   expect(screen.getByText(/5 cards/)).toBeOnTheScreen();
+});
+
+it('keeps "Student mode" in the header of a scrolled tab', async () => {
+  const { getPathname } = await renderApp({ url: '/cards', data: createLibrary() });
+  const nativeEvent = {
+    contentOffset: { x: 0, y: 200 },
+    contentSize: { width: 390, height: 2000 },
+    layoutMeasurement: { width: 390, height: 844 },
+  };
+  fireEvent.scroll(await screen.findByText('Banana'), { nativeEvent });
+
+  await pressButton('Student mode');
+
+  expect(getPathname()).toBe('/student');
 });

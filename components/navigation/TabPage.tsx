@@ -24,6 +24,7 @@ export function TabPage<T>(
         variant="tab"
         maxWidth={SIZES.gridMaxWidth}
         leading={!hasSidebar && <StudentModeButton />}
+        compactLeading={<StudentModeButton isCompact />}
         actions={!hasSidebar && <HeaderLinks />}
         {...props}
       />

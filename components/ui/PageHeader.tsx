@@ -12,6 +12,7 @@ import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useEntryProgress } from './useEntryProgress';
+import { useLayout } from './useLayout';
 
 export interface PageHeaderOptions {
   title: string;
@@ -19,6 +20,8 @@ export interface PageHeaderOptions {
   variant?: 'tab' | 'detail' | 'form';
   /** Shown at the start of the bar until the large title collapses into it. */
   leading?: ReactNode;
+  /** Replaces `leading` beside the collapsed title. */
+  compactLeading?: ReactNode;
   actions?: ReactNode;
 }
 
@@ -31,13 +34,17 @@ export function PageHeader({
   title,
   variant = 'detail',
   leading,
+  compactLeading,
   actions,
   isCollapsed,
   titleRef,
 }: PageHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigateBack = useNavigateBack();
+  const { isStacked } = useLayout();
   const isForm = variant === 'form';
+  // With very large text, the title does not fit beside a leading control.
+  const hasCollapsedTitle = !isForm && isCollapsed && !(isStacked && leading);
   return (
     <View style={styles.bar}>
       {variant !== 'tab' && (
@@ -49,13 +56,14 @@ export function PageHeader({
           />
         </View>
       )}
+      {hasCollapsedTitle && compactLeading}
       <View style={styles.title}>
         {isForm && (
           <Heading ref={titleRef} level={1} maxScale={BAR_MAX_TEXT_SCALE} numberOfLines={2}>
             {title}
           </Heading>
         )}
-        {!isForm && (isCollapsed ? <CollapsedTitle title={title} /> : leading)}
+        {hasCollapsedTitle ? <CollapsedTitle title={title} /> : leading}
       </View>
       {actions}
     </View>

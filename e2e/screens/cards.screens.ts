@@ -19,6 +19,14 @@ async function pickImages(page: Page): Promise<void> {
 
 defineScreens([
   { name: 'cards', url: '/cards' },
+  {
+    name: 'cards-scrolled',
+    url: '/cards',
+    async runSteps(page) {
+      await page.getByRole('textbox').hover();
+      await page.mouse.wheel(0, 400);
+    },
+  },
   { name: 'cards-empty', url: '/cards', states: ['empty'] },
   { name: 'cards-long-content', url: '/cards', states: ['longContent'] },
   {
