@@ -15,7 +15,11 @@ interface EditorInput<Values = unknown> {
   source?: ImageSource;
 }
 
-type OpenEditor = (pathname: string, input: EditorInput, method?: 'push' | 'replace') => void;
+type OpenEditor = (
+  pathname: string,
+  input: EditorInput,
+  method?: 'push' | 'replace' | 'navigate',
+) => void;
 
 const inputsById = new Map<string, EditorInput>();
 

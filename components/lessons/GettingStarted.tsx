@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useOpenEditor } from '@/components/forms/editorInput';
 import { ImportFileButton } from '@/components/share/ImportFileButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -20,6 +21,8 @@ import { MIN_LESSON_CATEGORY_COUNT } from '@/constants/limits';
 import { RADIUS, SIZES } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectLibrary } from '@/store/selectors';
+
+import { suggestLessonTitle } from './lessonText';
 
 const BADGE_SIZE_PT = 28;
 const STEP_NAMES = ['cards', 'categories', 'lesson'] as const;
@@ -41,6 +44,7 @@ function getNextActionName(cardCount: number, categoryCount: number): keyof type
 export function GettingStarted(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
+  const openEditor = useOpenEditor();
   const { isShort, isStacked } = useLayout();
   const { cards, categories } = useAppSelector(selectLibrary);
   const actionName = getNextActionName(cards.length, categories.length);
@@ -55,13 +59,22 @@ export function GettingStarted(): ReactNode {
     return t(`lessons.empty.steps.${name}.description`);
   }
 
+  function openNextStep(): void {
+    const hasOnePossibleLesson =
+      actionName === 'firstLesson' && categories.length === MIN_LESSON_CATEGORY_COUNT;
+    if (!hasOnePossibleLesson) return router.navigate(action.href);
+    const categoryIds = categories.map(({ id }) => id);
+    const title = suggestLessonTitle(categories, t);
+    openEditor(action.href, { initialValues: { title, categoryIds } }, 'navigate');
+  }
+
   // With little height, the steps would push the button under the dock.
   const isActionFirst = isShort || isStacked;
   const actionButton = (
     <Button
       label={t(`lessons.empty.actions.${actionName}`)}
       icon={action.icon}
-      onPress={() => router.navigate(action.href)}
+      onPress={openNextStep}
     />
   );
 

@@ -132,6 +132,18 @@ describe('Author Home', () => {
     expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
   });
 
+  it('starts the first lesson with the only two categories', async () => {
+    const { cards, categories } = createLibrary();
+    const { services } = await renderApp({ data: { cards, categories } });
+
+    await pressButton('Build your first lesson');
+    await pressButton('Save');
+
+    expect((await readStoredData(services)).lessons).toMatchObject([
+      { title: 'Fruit or Vehicles?', categoryIds: ['fruit', 'vehicles'] },
+    ]);
+  });
+
   async function deleteLesson() {
     const students = [createStudent({ assignedLessonIds: ['lesson'] })];
     const { services } = await renderApp({
