@@ -95,6 +95,8 @@ export const progress = {
     title: 'Report',
     sessionCount_one: '{{count}} session',
     sessionCount_other: '{{count}} sessions',
+    countedSessions_one: '{{count}} counts in progress',
+    countedSessions_other: '{{count}} count in progress',
     printable: 'Progress report',
     shareDescription: 'A PDF to send or print',
     printDescription: 'Print it, or save it as a PDF',

@@ -97,6 +97,8 @@ export const progress: Translation['progress'] = {
     title: 'Informe',
     sessionCount_one: '{{count}} sesión',
     sessionCount_other: '{{count}} sesiones',
+    countedSessions_one: '{{count}} cuenta en el progreso',
+    countedSessions_other: '{{count}} cuentan en el progreso',
     printable: 'Informe de progreso',
     shareDescription: 'Un PDF para enviar o imprimir',
     printDescription: 'Imprímelo o guárdalo como PDF',

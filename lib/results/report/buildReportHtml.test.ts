@@ -53,6 +53,12 @@ it('evaluates the goal on sessions before the period too', () => {
   );
 });
 
+it('says how many sessions count in progress when one stopped early', () => {
+  expect(renderReport({ summaries: createHistory(5, 5, { status: 'abandoned' }) })).toContain(
+    '2 count in progress',
+  );
+});
+
 it('says how many sessions it does not list', () => {
   expect(renderReport({ summaries: createHistory(...times(25, () => 5)) })).toContain(
     '5 earlier sessions are not listed.',

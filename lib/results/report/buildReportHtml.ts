@@ -5,6 +5,7 @@ import { buildHtmlDocument } from '@/lib/print/buildHtmlDocument';
 import { formatDate } from '@/locales/formatDate';
 import type { PaperSize } from '@/services/printer';
 
+import { isCountedInProgress } from '../accuracy';
 import {
   describeCardDifficulty,
   describeMostFrequentError,
@@ -36,9 +37,13 @@ function buildSubtitle({ periodSummaries, goal }: Report, { t, language }: Trans
   const [firstDate = '', lastDate = ''] = [periodSummaries.at(-1), periodSummaries[0]].map(
     (summary) => summary && formatDate(summary.startedAt, 'date', language),
   );
+  const sessionCount = periodSummaries.length;
+  const countedSessionCount = periodSummaries.filter(isCountedInProgress).length;
   const text = joinDetails(
     firstDate === lastDate ? firstDate : t('progress.report.dateRange', { firstDate, lastDate }),
-    t('progress.report.sessionCount', { count: periodSummaries.length }),
+    t('progress.report.sessionCount', { count: sessionCount }),
+    countedSessionCount < sessionCount &&
+      t('progress.report.countedSessions', { count: countedSessionCount }),
     t('progress.report.goal', { goal: describeGoal(goal, t) }),
   );
   return buildTextElement('p', text);
