@@ -15,7 +15,7 @@ export const help = {
     sending: {
       question: 'How do I send a lesson?',
       answer:
-        'Open Share and choose “Export lessons”. You get one file, pictures included, to send by email or chat or to save to your cloud drive. It never holds students, results or your PIN.',
+        'Open Share and choose “Export lessons”. You get one file, pictures included, to send by email or chat or to save to your cloud drive. It never holds students, results or your PIN, so a family sets up a switch or other access settings on their own device.',
     },
     receiving: {
       question: 'How do I open a file I was sent?',

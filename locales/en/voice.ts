@@ -2,7 +2,7 @@ export const voice = {
   title: 'Your voice',
   explanation: 'Lessons play this instead of the built-in voice.',
   record: 'Record your own voice',
-  recordName: 'Record what it is called',
+  recordName: 'Record the category name',
   recording: 'Recording',
   wait: 'One moment',
   speakNow: 'Speak now',

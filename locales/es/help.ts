@@ -17,7 +17,7 @@ export const help: Translation['help'] = {
     sending: {
       question: '¿Cómo envío una lección?',
       answer:
-        'Abre Compartir y elige «Exportar lecciones». Obtendrás un archivo con sus imágenes, que puedes enviar por correo o chat, o guardar en tu nube. Nunca incluye estudiantes, resultados ni tu PIN.',
+        'Abre Compartir y elige «Exportar lecciones». Obtendrás un archivo con sus imágenes, que puedes enviar por correo o chat, o guardar en tu nube. Nunca incluye estudiantes, resultados ni tu PIN, así que cada familia configura el pulsador y los demás ajustes de acceso en su propio dispositivo.',
     },
     receiving: {
       question: '¿Cómo abro un archivo que me han enviado?',
