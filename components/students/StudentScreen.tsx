@@ -20,6 +20,7 @@ import { AssignedLessonsSection } from './AssignedLessonsSection';
 import { DeleteStudentDialog } from './DeleteStudentDialog';
 import { formatStudentName } from './formatStudentName';
 import { GoalRow } from './GoalRow';
+import { MergeStudentRow } from './MergeStudentRow';
 import { StudentNameField } from './StudentNameField';
 import { StudentPhotoField } from './StudentPhotoField';
 
@@ -54,6 +55,7 @@ export function StudentScreen(): ReactNode {
         }
         onToggleLesson={(lessonId) => runWrite(toggleLessonAssignment(id, lessonId))}
       />
+      <MergeStudentRow student={student} onMerged={navigateBack} />
       <Button
         label={t('students.delete.action')}
         variant="plainDestructive"

@@ -86,6 +86,14 @@ describe('several students', () => {
     expect(await readStoredSessions(services)).toMatchObject([{ id: 'other' }]);
   });
 
+  it('can be merged into one', async () => {
+    const services = await openStudent();
+    await pressButton(/^Merge into another student/);
+    await pressControl('radio', 'Noor');
+    await pressButton('Merge');
+    expect((await readStoredData(services)).students).toMatchObject([{ id: 'noor' }]);
+  });
+
   it('are asked who is playing on entering Student mode', async () => {
     const { services } = await renderApp({ data });
     await pressButton('Student mode');

@@ -65,6 +65,22 @@ defineScreens([
     states: ['classroom'],
     runSteps: pressInOrder('Delete student'),
   },
+  {
+    name: 'student-merge',
+    url: '/students/noor',
+    states: ['classroom'],
+    runSteps: pressInOrder(/^Merge into another student/),
+  },
+  {
+    name: 'student-merge-confirmation',
+    url: '/students/noor',
+    states: ['classroom'],
+    async runSteps(page) {
+      await pressButton(page, /^Merge into another student/);
+      await page.getByRole('radio').first().click();
+    },
+    expectedText: 'will be filed under',
+  },
   { name: 'pin-new', url: '/settings', runSteps: pressInOrder('Set a PIN') },
   {
     name: 'pin-wrong',

@@ -17,6 +17,13 @@ export function addAlias(student: Student, { id, name }: Alias): Student {
   return result;
 }
 
+/** Returns `target` with every id and name of `source` as an alias. */
+export function mergeAliases(target: Student, source: Student): Student {
+  const aliasIds = union(target.aliasIds, source.aliasIds);
+  const aliasNames = unionWith(target.aliasNames, source.aliasNames, isSameName);
+  return addAlias({ ...target, aliasIds, aliasNames }, source);
+}
+
 export function removeAlias(student: Student, { id, name }: Alias): Student {
   const result = { ...student };
   result.aliasIds &&= result.aliasIds.filter((aliasId) => aliasId !== id);

@@ -49,6 +49,16 @@ export const students = {
     explanation:
       'If you untick a student who has “All lessons”, they no longer get new lessons automatically.',
   },
+  merge: {
+    action: 'Merge into another student',
+    description: 'For a student who is listed twice',
+    question: 'Merge {{name}} into which student?',
+    title: 'Merge {{sourceName}} into {{targetName}}?',
+    message:
+      "{{sourceName}}'s results will be filed under {{targetName}}, now and in later imports. Only {{targetName}}'s photo, assigned lessons, goal and access settings are kept.",
+    confirm: 'Merge',
+    done: '{{sourceName}} merged into {{targetName}}',
+  },
   delete: {
     action: 'Delete student',
     title: 'Delete {{name}}?',

@@ -51,6 +51,16 @@ export const students: Translation['students'] = {
     explanation:
       'Si desmarcas a quien tiene «Todas las lecciones», ya no recibirá las nuevas automáticamente.',
   },
+  merge: {
+    action: 'Combinar con otro estudiante',
+    description: 'Para quien aparece dos veces en la lista',
+    question: '¿Con quién quieres combinar a {{name}}?',
+    title: '¿Combinar a {{sourceName}} con {{targetName}}?',
+    message:
+      'Los resultados de {{sourceName}} se guardarán a nombre de {{targetName}}, ahora y en futuras importaciones. Solo se conservan la foto, las lecciones asignadas, el objetivo y los ajustes de acceso de {{targetName}}.',
+    confirm: 'Combinar',
+    done: 'Se combinó a {{sourceName}} con {{targetName}}',
+  },
   delete: {
     action: 'Eliminar estudiante',
     title: '¿Eliminar a {{name}}?',

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useWriteAction } from '@/components/forms/useWriteAction';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import type { Student } from '@/lib/students/schemas';
+import { mergeStudent } from '@/store/mergeStudent';
+
+import { formatStudentName } from './formatStudentName';
+
+interface MergeStudentDialogProps {
+  source: Student;
+  target: Student;
+  onMerged: () => void;
+  onCancel: () => void;
+}
+
+export function MergeStudentDialog({
+  source,
+  target,
+  onMerged,
+  onCancel,
+}: MergeStudentDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const { runWrite, errorMessage } = useWriteAction();
+  const names = {
+    sourceName: formatStudentName(source.name, t),
+    targetName: formatStudentName(target.name, t),
+  };
+  return (
+    <ConfirmDialog
+      title={t('students.merge.title', names)}
+      message={t('students.merge.message', names)}
+      confirmLabel={t('students.merge.confirm')}
+      errorMessage={errorMessage}
+      onConfirm={() =>
+        runWrite(mergeStudent(source, target, t('students.merge.done', names)), onMerged)
+      }
+      onCancel={onCancel}
+    />
+  );
+}
