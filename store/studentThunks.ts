@@ -1,7 +1,6 @@
 import xor from 'lodash/xor';
 
 import type { AppData } from '@/lib/storage/appData';
-import type { Writer } from '@/lib/storage/writeQueue';
 import type { Student } from '@/lib/students/schemas';
 import { isSameName } from '@/lib/students/studentIdentity';
 
@@ -108,23 +107,16 @@ export function renameActiveStudent(name: string): AppThunk<Promise<void>> {
   };
 }
 
-export function listStudentSessionIds(
-  writer: Writer,
-  studentId: string,
-): AppThunk<Promise<string[]>> {
-  return async (dispatch) => {
-    const summaries = await dispatch(ensureSummariesLoaded(writer));
-    return summaries.filter((summary) => summary.studentId === studentId).map(({ id }) => id);
-  };
-}
-
 /** Sessions that are kept stay listed under the name that they carry. */
 export function deleteStudent(
   studentId: string,
   options: { isDeletingResults: boolean; undoMessage: string },
 ): AppThunk<Promise<void>> {
   return enqueueWrite(async (writer, dispatch) => {
-    const sessionIds = await dispatch(listStudentSessionIds(writer, studentId));
+    const summaries = await dispatch(ensureSummariesLoaded(writer));
+    const sessionIds = summaries
+      .filter((summary) => summary.studentId === studentId)
+      .map((summary) => summary.id);
     await dispatch(
       commitEdit(writer, {
         update: (data) => ({

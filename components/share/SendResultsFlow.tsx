@@ -25,10 +25,14 @@ function ActiveStudentExport({ onClose }: { onClose: () => void }): ReactNode {
   const students = useAppSelector(selectStudents);
   const student = useAppSelector(selectActiveStudent);
   const summaries = useAppSelector(selectSessionSummaries);
-  const content = useMemo(() => {
-    const ownSummaries = summaries.filter(({ studentId }) => student && studentId === student.id);
-    return buildResultsExport(ownSummaries, students, { hasNotes: false });
-  }, [student, students, summaries]);
+  const ownSummaries = useMemo(
+    () => summaries.filter(({ studentId }) => student && studentId === student.id),
+    [student, summaries],
+  );
+  const content = useMemo(
+    () => buildResultsExport(ownSummaries, students, { hasNotes: false }),
+    [ownSummaries, students],
+  );
 
   if (content.sessions.length === 0) return <NoResultsDialog onClose={onClose} />;
   const nameGate = (
@@ -40,6 +44,7 @@ function ActiveStudentExport({ onClose }: { onClose: () => void }): ReactNode {
       />
     </StudentNameGate>
   );
-  const isSharedDevice = students.length > 1 || student?.isImported;
+  const hasImportedResults = ownSummaries.some(({ source }) => source === 'imported');
+  const isSharedDevice = students.length > 1 || student?.isImported || hasImportedResults;
   return isSharedDevice ? <PinGate onCancel={onClose}>{nameGate}</PinGate> : nameGate;
 }

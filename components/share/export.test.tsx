@@ -205,6 +205,18 @@ describe('Send results', () => {
     expect(await screen.findByRole('heading', { name: 'Enter the author PIN' })).toBeOnTheScreen();
   });
 
+  it('asks for the PIN when a session of the only student came from an import', async () => {
+    const sessions = [createSession({ source: 'imported' })];
+
+    await pressSendResults({
+      students: [createStudent()],
+      sessions,
+      pinLock: await createTestPinLock(),
+    });
+
+    expect(await screen.findByRole('heading', { name: 'Enter the author PIN' })).toBeOnTheScreen();
+  });
+
   it('asks for the PIN when the only student came from an import', async () => {
     const students = [createStudent({ isImported: true })];
 
