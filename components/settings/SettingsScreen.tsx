@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useWriteAction } from '@/components/forms/useWriteAction';
 import { PinSection } from '@/components/pin/PinSection';
+import { UndoPanel } from '@/components/recovery/UndoPanel';
+import { useVisibleUndoEntry } from '@/components/recovery/useVisibleUndoEntry';
 import { StudentsSection } from '@/components/students/StudentsSection';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
@@ -17,6 +19,7 @@ import { AppearanceSection, SoundSection, TextSizeSection } from './PreferenceSe
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const preferences = useAppSelector(selectSettings);
+  const undoEntry = useVisibleUndoEntry();
   const { runWrite, errorMessage } = useWriteAction();
   const savePreferences = (changes: Partial<Preferences>): void =>
     runWrite(updateSettings(changes));
@@ -24,6 +27,7 @@ export function SettingsScreen(): ReactNode {
     <Page
       title={t('navigation.settings')}
       banner={errorMessage && <Notice tone="error" title={errorMessage} />}
+      footer={undoEntry && <UndoPanel entry={undoEntry} />}
     >
       <StudentsSection />
       <PinSection />

@@ -81,6 +81,13 @@ defineScreens([
     },
     expectedText: 'will be filed under',
   },
+  {
+    name: 'settings-undo',
+    url: '/settings',
+    states: ['classroom'],
+    runSteps: pressInOrder(/^Noor/, 'Delete student', 'Delete'),
+    expectedText: 'Dismiss',
+  },
   { name: 'pin-new', url: '/settings', runSteps: pressInOrder('Set a PIN') },
   {
     name: 'pin-wrong',
