@@ -6,7 +6,6 @@ import { startStore } from '@/test/startStore';
 
 import { mergeStudent } from './mergeStudent';
 import { loadSessionSummaries } from './sessionThunks';
-import { updateSettings } from './settingsThunks';
 import { undoLastEdit } from './undoLastEdit';
 
 jest.useFakeTimers();
@@ -25,7 +24,7 @@ function startWithStudents(sessions = [SOURCE_SESSION]) {
 }
 
 function mergeSource(store) {
-  return store.dispatch(mergeStudent(SOURCE, TARGET, 'Merged'));
+  return store.dispatch(mergeStudent(SOURCE.id, TARGET.id, 'Merged'));
 }
 
 it("moves the source's sessions to the target", async () => {
@@ -64,22 +63,43 @@ it.each([
 );
 
 it('makes the target active in place of the source', async () => {
-  const { services, store } = await startWithStudents();
-  await store.dispatch(updateSettings({ activeStudentId: SOURCE.id }));
+  const { services, store } = await startStore({
+    data: { students: [SOURCE, createStudent(), TARGET] },
+  });
 
   await mergeSource(store);
 
   expect((await readStoredData(services)).settings.activeStudentId).toBe('leo');
 });
 
-it('restores both students and their sessions on undo', async () => {
+it("names an unnamed target's sessions after the source", async () => {
+  const { services, store } = await startStore({
+    data: { students: [{ ...TARGET, name: '' }, SOURCE] },
+    sessions: [createSession({ studentId: TARGET.id, studentName: '' })],
+  });
+
+  await mergeSource(store);
+
+  expect(await readStoredSessions(services)).toMatchObject([{ studentName: 'Leo G' }]);
+});
+
+it('returns the sessions to the source on undo', async () => {
   const { services, store } = await startWithStudents();
   await mergeSource(store);
 
   await store.dispatch(undoLastEdit());
 
-  expect((await readStoredData(services)).students).toEqual([TARGET, SOURCE]);
   expect(await readStoredSessions(services)).toEqual([SOURCE_SESSION]);
+});
+
+it('is not blocked by a damaged session file', async () => {
+  const { services, store } = await startWithStudents();
+  await store.dispatch(loadSessionSummaries());
+  await services.fileStore.writeText(getSessionPath(SOURCE_SESSION.id), '{');
+
+  await mergeSource(store);
+
+  expect((await readStoredData(services)).students).toMatchObject([{ id: 'leo' }]);
 });
 
 it('keeps both students when a session cannot be read', async () => {
@@ -87,7 +107,7 @@ it('keeps both students when a session cannot be read', async () => {
   await store.dispatch(loadSessionSummaries());
   services.disk.failReads((path) => path === getSessionPath(SOURCE_SESSION.id));
 
-  await expect(mergeSource(store)).rejects.toThrow('Read 0 of 1 sessions');
+  await expect(mergeSource(store)).rejects.toThrow('Cannot read session');
 
   expect((await readStoredData(services)).students).toEqual([TARGET, SOURCE]);
 });

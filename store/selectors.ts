@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Card, Category, Lesson, Library } from '@/lib/library/schemas';
 import type { SessionSummary } from '@/lib/results/summarizeSession';
 import type { Settings } from '@/lib/settings/settings';
+import { findActiveStudent } from '@/lib/students/findActiveStudent';
 import type { Student } from '@/lib/students/schemas';
 
 import type { RootState } from './types';
@@ -19,8 +20,7 @@ export const selectLibrary = createSelector(
 );
 
 export function selectActiveStudent(state: RootState): Student | undefined {
-  const { students, settings } = state.data;
-  return students.find((student) => student.id === settings.activeStudentId) ?? students[0];
+  return findActiveStudent(state.data);
 }
 
 /** Newest first. Empty until `loadSessionSummaries` has resolved. */

@@ -32,9 +32,11 @@ export function MergeStudentDialog({
       title={t('students.merge.title', names)}
       message={t('students.merge.message', names)}
       confirmLabel={t('students.merge.confirm')}
+      isDestructive
+      stepKey="confirmation"
       errorMessage={errorMessage}
       onConfirm={() =>
-        runWrite(mergeStudent(source, target, t('students.merge.done', names)), onMerged)
+        runWrite(mergeStudent(source.id, target.id, t('students.merge.done', names)), onMerged)
       }
       onCancel={onCancel}
     />

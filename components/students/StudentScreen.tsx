@@ -29,7 +29,8 @@ export function StudentScreen(): ReactNode {
   const router = useRouter();
   const navigateBack = useNavigateBack();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const student = useLastDefined(useAppSelector(selectStudents).find((other) => other.id === id));
+  const storedStudent = useAppSelector(selectStudents).find((other) => other.id === id);
+  const student = useLastDefined(storedStudent);
   const { runWrite, errorMessage } = useWriteAction();
   const [deletion, setDeletion] = useState<{ sessionCount: number }>();
   if (!student) return <NotFoundScreen />;
@@ -39,7 +40,8 @@ export function StudentScreen(): ReactNode {
       title={formatStudentName(student.name, t)}
       banner={errorMessage && <Notice tone="error" title={errorMessage} />}
     >
-      <StudentNameField student={student} />
+      {/* The key drops an unsaved name with the student, so that it cannot block the exit. */}
+      <StudentNameField key={storedStudent?.id} student={student} />
       <StudentPhotoField
         student={student}
         onChange={(imageHash) => runWrite(updateStudent(id, () => ({ imageHash })))}

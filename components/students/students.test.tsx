@@ -86,12 +86,30 @@ describe('several students', () => {
     expect(await readStoredSessions(services)).toMatchObject([{ id: 'other' }]);
   });
 
-  it('can be merged into one', async () => {
-    const services = await openStudent();
+  async function mergeIntoNoor() {
     await pressButton(/^Merge into another student/);
     await pressControl('radio', 'Noor');
     await pressButton('Merge');
+  }
+
+  it('can be merged into one', async () => {
+    const services = await openStudent();
+    await mergeIntoNoor();
     expect((await readStoredData(services)).students).toMatchObject([{ id: 'noor' }]);
+  });
+
+  it('are separated again by Undo in Settings', async () => {
+    const services = await openStudent();
+    await mergeIntoNoor();
+    await pressButton('Undo');
+    expect((await readStoredData(services)).students).toEqual([sam, noor]);
+  });
+
+  it('return to Settings after a merge despite an unsaved name', async () => {
+    await openStudent();
+    await enterText('Student name', 'Noor');
+    await mergeIntoNoor();
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });
 
   it('are asked who is playing on entering Student mode', async () => {

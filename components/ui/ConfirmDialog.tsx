@@ -12,6 +12,8 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** For a dialog that follows a sheet, so that a double tap there cannot confirm. See `Sheet`. */
+  stepKey?: string;
   /** Why the confirmed action failed. */
   errorMessage?: string;
   onConfirm: () => void;
@@ -25,6 +27,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   isDestructive,
+  stepKey,
   errorMessage,
   onConfirm,
   onCancel,
@@ -34,6 +37,7 @@ export function ConfirmDialog({
   return (
     <Sheet
       title={title}
+      stepKey={stepKey}
       onClose={onCancel}
       footer={
         <>

@@ -55,7 +55,7 @@ export const students = {
     question: 'Merge {{name}} into which student?',
     title: 'Merge {{sourceName}} into {{targetName}}?',
     message:
-      "{{sourceName}}'s results will be filed under {{targetName}}, now and in later imports. Only {{targetName}}'s photo, assigned lessons, goal and access settings are kept.",
+      "{{sourceName}}'s results will be filed under {{targetName}}, now and in later imports. {{sourceName}}'s photo, goal and access settings will be deleted.",
     confirm: 'Merge',
     done: '{{sourceName}} merged into {{targetName}}',
   },

@@ -57,7 +57,7 @@ export const students: Translation['students'] = {
     question: '¿Con quién quieres combinar a {{name}}?',
     title: '¿Combinar a {{sourceName}} con {{targetName}}?',
     message:
-      'Los resultados de {{sourceName}} se guardarán a nombre de {{targetName}}, ahora y en futuras importaciones. Solo se conservan la foto, las lecciones asignadas, el objetivo y los ajustes de acceso de {{targetName}}.',
+      'Los resultados de {{sourceName}} se guardarán a nombre de {{targetName}}, ahora y en futuras importaciones. Se eliminarán la foto, el objetivo y los ajustes de acceso de {{sourceName}}.',
     confirm: 'Combinar',
     done: 'Se combinó a {{sourceName}} con {{targetName}}',
   },
