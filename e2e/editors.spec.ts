@@ -130,3 +130,13 @@ test('returns the focus to the card that opened the editor', async ({ page }) =>
 
   await expect(getButton(page, 'Banana')).toBeFocused();
 });
+
+test('returns the focus to the heading when a renamed card has moved', async ({ page }) => {
+  await openWithSampleData(page, '/cards');
+  await getButton(page, 'Banana').press('Enter');
+  await page.getByRole('textbox', { name: 'Label' }).fill('Yellow banana');
+
+  await getButton(page, 'Save').press('Enter');
+
+  await expect(page.getByRole('heading', { name: 'Cards', level: 1 })).toBeFocused();
+});

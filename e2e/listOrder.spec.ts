@@ -59,6 +59,18 @@ test.describe('the Cards grid', () => {
   });
 });
 
+test('scrolls a focused control clear of the dock', async ({ page }) => {
+  await openWithSampleData(page, '/');
+  const button = getButton(page, 'More options for Road or sky?');
+  await button.waitFor();
+  await waitForStablePage(page);
+
+  await button.focus();
+
+  const { y, height } = await button.boundingBox();
+  expect(y + height).toBeLessThanOrEqual((await page.getByRole('navigation').boundingBox()).y);
+});
+
 test('keeps added pictures in visual order when the first one finishes last', async ({ page }) => {
   const labelFields = page.getByRole('textbox', { name: 'Label' });
   await page.goto('/cards');

@@ -44,7 +44,7 @@ export function VirtualGrid<T>({
   scrollProps,
 }: VirtualGridProps<T>): ReactNode {
   const { textScale } = useTheme();
-  const desktopProps = useDesktopListProps(scrollProps?.onScroll);
+  const desktopProps = useDesktopListProps(scrollProps?.onScroll, column.paddingBottom);
   const columnCount = countGridColumns(column.width, minItemWidth * textScale, gap);
   // FlashList has no column gap, so each cell carries half of it on both sides.
   const cellInset = gap / 2;
@@ -56,7 +56,7 @@ export function VirtualGrid<T>({
       keyboardShouldPersistTaps="handled"
       {...scrollProps}
       {...desktopProps}
-      overrideProps={OVERRIDE_PROPS}
+      overrideProps={{ ...OVERRIDE_PROPS, ...desktopProps.overrideProps }}
       style={styles.list}
       data={items}
       numColumns={columnCount}

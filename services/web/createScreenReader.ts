@@ -50,7 +50,7 @@ export function createScreenReader(): ScreenReaderService {
     focusView,
     focusPage(heading) {
       const button = findLastFocusedButton(getElement(heading));
-      if (button) button.focus({ preventScroll: true });
+      if (button) button.focus();
       else focusView(heading);
     },
   };
