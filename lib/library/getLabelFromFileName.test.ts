@@ -30,6 +30,7 @@ it.each([
   'PXL_20270104_091500123.jpg',
   '20270104_091500.jpg',
   '1000012345.jpg',
+  '001-002.jpg',
   'image.png',
   'Screenshot 2027-01-04 at 09.15.00.png',
   'WhatsApp Image 2027-01-04.jpeg',

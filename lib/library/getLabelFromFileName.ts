@@ -5,7 +5,7 @@ import { normalizeText, truncateText } from '@/lib/text/normalizeText';
 
 const EXTENSION = /\.[a-z][a-z0-9]{1,4}$/i;
 const COPY_SUFFIX = /(\s*\(\d+\)|(\s+-)?\s+copy(\s+\d+)?)+$/i;
-const DECIMAL_OR_SUBTRACTION = /^\d{1,3}[.,-]\d{1,3}$/;
+const DECIMAL_OR_SUBTRACTION = /^(0|[1-9]\d?)[.,-]\d{1,3}$/;
 const GENERATED_NAME_PATTERNS = [
   /^(img|image|photo|picture|pic|scan|dsc[nf]?|dji|gopr|mvimg|pxl|win|signal|received|fb img)([ -]?e?\d|$)/i,
   /^(screenshot|screen shot|whatsapp image|pasted image|captura de pantalla)\b/i,

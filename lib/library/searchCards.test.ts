@@ -27,6 +27,7 @@ it('sorts without regard to case and accents', () => {
 it.each([
   ['integers', ['9', '10', '100']],
   ['decimals', ['0.125', '0.25', '0.5']],
+  ['section numbers', ['Unit 1.2', 'Unit 1.10']],
 ])('sorts %s in labels by value', (_description, expectedLabels) => {
   const numberCards = expectedLabels.map((label) => createCard({ label })).reverse();
 
