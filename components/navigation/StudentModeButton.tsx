@@ -22,7 +22,7 @@ export function StudentModeButton({ isCompact }: { isCompact?: boolean }): React
   };
 
   function renderControl(): ReactNode {
-    if (isCompact) return <IconButton {...controlProps} />;
+    if (isCompact) return <IconButton {...controlProps} isOutlined />;
     if (hasSidebar)
       return <Button {...controlProps} variant="secondary" maxTextScale={BAR_MAX_TEXT_SCALE} />;
     return <Chip {...controlProps} color="primary" maxTextScale={BAR_MAX_TEXT_SCALE} />;

@@ -18,7 +18,7 @@ export interface PageHeaderOptions {
   title: string;
   /** `tab` and `detail` pages have a large title that collapses. A `form` has a close button. */
   variant?: 'tab' | 'detail' | 'form';
-  /** Shown at the start of the bar until the large title collapses into it. */
+  /** Shown at the start of the bar while the bar has no collapsed title. */
   leading?: ReactNode;
   /** Replaces `leading` beside the collapsed title. */
   compactLeading?: ReactNode;

@@ -55,7 +55,7 @@ it('evaluates the goal on sessions before the period too', () => {
 
 it('says how many sessions count in progress when one stopped early', () => {
   expect(renderReport({ summaries: createHistory(5, 5, { status: 'abandoned' }) })).toContain(
-    '2 count in progress',
+    '2 count towards progress',
   );
 });
 
