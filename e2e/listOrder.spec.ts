@@ -61,8 +61,12 @@ test.describe('the Cards grid', () => {
 
 test('scrolls a focused control clear of the dock', async ({ page }) => {
   await openWithSampleData(page, '/');
-  const button = getButton(page, 'More options for Road or sky?');
+  const button = getButton(page, /^More options/).nth(1);
   await button.waitFor();
+  await waitForStablePage(page);
+  const initialBox = await button.boundingBox();
+  // The window ends just below the button, so the dock covers it.
+  await page.setViewportSize({ width: 390, height: Math.ceil(initialBox.y + initialBox.height) });
   await waitForStablePage(page);
 
   await button.focus();
