@@ -14,6 +14,8 @@ export interface DeleteCallbacks {
 interface DeleteDialogProps extends DeleteCallbacks {
   title: string;
   message: string;
+  confirmLabel?: string;
+  stepKey?: string;
   createThunk: () => AppThunk<Promise<void>>;
   children?: ReactNode;
 }
@@ -25,7 +27,7 @@ export function DeleteDialog({ createThunk, onDeleted, ...props }: DeleteDialogP
   return (
     <ConfirmDialog
       {...props}
-      confirmLabel={t('common.delete')}
+      confirmLabel={props.confirmLabel ?? t('common.delete')}
       isDestructive
       errorMessage={errorMessage}
       onConfirm={() => runWrite(createThunk(), onDeleted)}

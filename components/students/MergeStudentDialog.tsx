@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWriteAction } from '@/components/forms/useWriteAction';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { DeleteDialog } from '@/components/forms/DeleteDialog';
 import type { Student } from '@/lib/students/schemas';
 import { mergeStudent } from '@/store/mergeStudent';
 
@@ -22,22 +21,18 @@ export function MergeStudentDialog({
   onCancel,
 }: MergeStudentDialogProps): ReactNode {
   const { t } = useTranslation();
-  const { runWrite, errorMessage } = useWriteAction();
   const names = {
     sourceName: formatStudentName(source.name, t),
     targetName: formatStudentName(target.name, t),
   };
   return (
-    <ConfirmDialog
+    <DeleteDialog
       title={t('students.merge.title', names)}
       message={t('students.merge.message', names)}
       confirmLabel={t('students.merge.confirm')}
-      isDestructive
       stepKey="confirmation"
-      errorMessage={errorMessage}
-      onConfirm={() =>
-        runWrite(mergeStudent(source.id, target.id, t('students.merge.done', names)), onMerged)
-      }
+      createThunk={() => mergeStudent(source.id, target.id, t('students.merge.done', names))}
+      onDeleted={onMerged}
       onCancel={onCancel}
     />
   );
