@@ -6,6 +6,7 @@ import { getSpeechTimeoutMs, type Phrase } from '@/lib/player/phrase';
 import { getAudioPath } from '@/lib/storage/filePaths';
 import { waitWithTimeout } from '@/lib/waitWithTimeout';
 import type { Services } from '@/services/services';
+import { logFailure } from '@/services/shared/createFailureLogger';
 import type { SpeechOptions } from '@/services/sound';
 
 import { useServices } from './useServices';
@@ -36,7 +37,7 @@ function createSpeaker(
     try {
       return (await fileStore.getSizeBytes(path)) === null ? null : await fileStore.loadUri(path);
     } catch (error) {
-      console.warn(`Loading ${path} failed`, error);
+      logFailure(`Loading ${path}`, error);
       return null;
     }
   }

@@ -1,6 +1,7 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import type { DeviceService } from '@/services/device';
+import { logFailure } from '@/services/shared/createFailureLogger';
 
 const devicesWithDestroyedActivity = new WeakSet<DeviceService>();
 
@@ -15,7 +16,7 @@ export function ActivityRecreationGate({
     if (!device.reloadNativeModules) return;
     if (devicesWithDestroyedActivity.has(device)) {
       device.reloadNativeModules().catch((error: unknown) => {
-        console.warn('reloadNativeModules failed', error);
+        logFailure('reloadNativeModules', error);
         setIsReloading(false);
       });
     }

@@ -7,7 +7,7 @@ import { useServices } from '@/hooks/useServices';
 import { releaseFiles } from '@/lib/releaseFiles';
 import type { InputFile } from '@/services/fileTransfer';
 import type { ImagePickResult, ImageSource } from '@/services/images';
-import { createFailureLogger } from '@/services/shared/createFailureLogger';
+import { createFailureLogger, logFailure } from '@/services/shared/createFailureLogger';
 import { saveCheckpoints } from '@/store/checkpointThunks';
 
 interface ImagePickerOptions {
@@ -82,7 +82,7 @@ export function useImagePicker({
   }
 
   function showFailure(error: unknown): void {
-    console.warn('pickImages failed', error);
+    logFailure('pickImages', error);
     setPickState({ status: 'failed' });
     setIsSheetOpen(true);
   }
