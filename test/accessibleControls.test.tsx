@@ -91,6 +91,15 @@ describe('every control has a role and a name', () => {
     expectRolesAndNames();
   });
 
+  it('on the sheet that merges a student', async () => {
+    const students = [createStudent({ id: RECORD_ID }), createStudent({ name: 'Noor' })];
+    await renderApp({ url: `/students/${RECORD_ID}`, data: { students } });
+
+    await pressButton(/^Merge into another student/);
+
+    expectRolesAndNames();
+  });
+
   it('on Summary', async () => {
     await openUrl('/student');
 
