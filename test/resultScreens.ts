@@ -3,7 +3,6 @@ import type { Session } from '@/lib/results/schemas';
 import { createLibrary, createStudent } from './records';
 import { renderApp } from './renderApp';
 import { createSessionWithAttempts, WRONG_CHOICE } from './resultRecords';
-import { pressButton, pressControl } from './userActions';
 
 const RESULTS_DATA = {
   ...createLibrary(),
@@ -48,9 +47,4 @@ export const SESSIONS = [
 
 export function renderWithResults(url: string, sessions = SESSIONS): ReturnType<typeof renderApp> {
   return renderApp({ url, data: RESULTS_DATA, sessions });
-}
-
-export async function chooseOption(buttonName: string | RegExp, optionName: string): Promise<void> {
-  await pressButton(buttonName);
-  await pressControl('radio', optionName);
 }

@@ -39,3 +39,8 @@ export async function setSwitch(label: string, value: boolean): Promise<void> {
   fireEvent(await screen.findByLabelText(label), 'valueChange', value);
   await advanceTime(0);
 }
+
+export async function chooseOption(buttonName: string | RegExp, optionName: string): Promise<void> {
+  await pressButton(buttonName);
+  await pressControl('radio', optionName);
+}

@@ -82,7 +82,7 @@ export function BatchRow({
               // The list recycles rows. A focused field must not pass to another image.
               key={cardId}
               ref={inputRef}
-              // Without sight, the file name is the only way to tell the pictures apart.
+              // `fileName` identifies the image for a screen reader.
               label={joinLabelParts(t('batch.labelField', { position }), item.fileName)}
               isLabelHidden
               placeholder={t('cards.label')}

@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { captureWarnings } from '@/test/captureWarnings';
 import { createSession } from '@/test/records';
 import { renderApp } from '@/test/renderApp';
-import { chooseOption, renderWithResults } from '@/test/resultScreens';
-import { pressButton, pressControl, setSwitch } from '@/test/userActions';
+import { renderWithResults } from '@/test/resultScreens';
+import { chooseOption, pressButton, pressControl, setSwitch } from '@/test/userActions';
 
 describe('progress', () => {
   async function openProgress(...rowNames) {

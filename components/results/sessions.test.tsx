@@ -4,14 +4,9 @@ import { captureWarnings } from '@/test/captureWarnings';
 import { createSession, createStudent } from '@/test/records';
 import { renderApp } from '@/test/renderApp';
 import { createSessionWithAttempts, WRONG_CHOICE } from '@/test/resultRecords';
-import {
-  chooseOption,
-  createDatedSession,
-  renderWithResults,
-  SESSIONS,
-} from '@/test/resultScreens';
+import { createDatedSession, renderWithResults, SESSIONS } from '@/test/resultScreens';
 import { readStoredSessions } from '@/test/seedStorage';
-import { enterText, pressButton } from '@/test/userActions';
+import { chooseOption, enterText, pressButton } from '@/test/userActions';
 
 describe('the session list', () => {
   const listScores = () => screen.getAllByText(/^\d\/6$/).map((text) => text.props.children);

@@ -7,7 +7,7 @@ import { createTestPinLock, enterPin, TEST_PIN } from '@/test/pin';
 import { createLesson, createLibrary, createSession, createStudent } from '@/test/records';
 import { advanceTime, renderApp, restartApp } from '@/test/renderApp';
 import { readStoredData, readStoredSessions } from '@/test/seedStorage';
-import { enterText, pressButton, pressControl, setSwitch } from '@/test/userActions';
+import { chooseOption, enterText, pressButton, pressControl, setSwitch } from '@/test/userActions';
 
 const sam = createStudent();
 const noor = createStudent({ id: 'noor', name: 'Noor' });
@@ -87,8 +87,7 @@ describe('several students', () => {
   });
 
   async function mergeIntoNoor() {
-    await pressButton(/^Merge into another student/);
-    await pressControl('radio', 'Noor');
+    await chooseOption(/^Merge into another student/, 'Noor');
     await pressButton('Merge');
   }
 
